@@ -1,0 +1,53 @@
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+import type { App, Context, Routes } from './context';
+import { handleError, notFound } from './errors';
+
+/** In order: the web and sign-in areas add hooks that apply to all the others. */
+const AREAS: Routes[] = [
+  // web
+  // sign-in
+  // photos
+  // ledger
+  // feed
+  // account
+  // money
+  // tags
+  // imports
+  // exports
+  // recovery
+  // malls
+];
+
+export async function buildApp(context: Context, options: FastifyServerOptions = {}): Promise<App> {
+  const app = Fastify(options).withTypeProvider<ZodTypeProvider>();
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler({}, () => Promise.reject(notFound('page')));
+  app.decorateRequest('userId', '');
+  app.decorateRequest('sessionId', '');
+
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Booth Vendor Sales', version: '1' },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      security: [{ token: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  for (const addRoutes of AREAS) await addRoutes(app, context);
+
+  const open = { config: { public: true }, schema: { security: [] } };
+  app.get('/health', open, (_request, reply) => reply.status(204).send());
+  app.get('/openapi.json', open, () => app.swagger());
+  return app;
+}

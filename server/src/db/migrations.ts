@@ -1,0 +1,16 @@
+import { createUserTables } from '../account/tables';
+import { createLedgerTables } from '../ledger/tables';
+import { createMetaTable } from './epoch';
+import type { Db } from './tables';
+
+type Step = (tx: Db) => Promise<void>;
+
+const FIRST_RELEASE: Step[] = [
+  createMetaTable,
+  createUserTables,
+  createLedgerTables,
+  // Tables that refer to users come after them.
+];
+
+/** Append only: a released migration never changes. */
+export const MIGRATIONS: readonly Step[][] = [FIRST_RELEASE];

@@ -1,0 +1,45 @@
+import Sqlite from 'better-sqlite3';
+import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
+import { inGroups } from './inGroups';
+import type { Database, Db, Tables, Write } from './tables';
+
+const BUSY_TIMEOUT_MS = 30_000;
+
+/** A deferred transaction fails, instead of waiting, when another process has written meanwhile. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+export function openSqlite(path: string): Database {
+  const database = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new ImmediateDriver({ database });
+  const db = new Kysely<Tables>({ dialect });
+  return { engine: 'sqlite', db, write: groupCommit(db) };
+}
+
+/** Writes that arrive together share one commit. A savepoint each keeps their failures apart. */
+function groupCommit(db: Db): Write {
+  return inGroups((works: ((tx: Db) => Promise<unknown>)[]) =>
+    db.transaction().execute(async (tx) => {
+      const results: PromiseSettledResult<unknown>[] = [];
+      for (const work of works) {
+        await sql`savepoint work`.execute(tx);
+        try {
+          results.push({ status: 'fulfilled', value: await work(tx) });
+        } catch (reason) {
+          // A full disk ends the whole transaction, and the savepoint with it.
+          await sql`rollback to work`.execute(tx).catch(() => Promise.reject(reason));
+          results.push({ status: 'rejected', reason });
+        }
+        await sql`release work`.execute(tx);
+      }
+      return results;
+    }),
+  ) as Write;
+}

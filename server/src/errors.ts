@@ -1,0 +1,41 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** A refusal whose message is fit to show, beside `field` when there is one. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly field?: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Also the answer for another account's record, so that ids reveal nothing. */
+export const notFound = (what: string) => new ApiError(404, 'notFound', `That ${what} could not be found.`);
+
+export const accountDeleted = () => new ApiError(410, 'accountDeleted', 'This account has been deleted.');
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, code, message, field } = toApiError(error);
+  if (status >= 500) request.log.error(error);
+  return reply.status(status).type('application/json').send({ code, message, field });
+}
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+
+  const issue = error.validation?.[0];
+  if (issue) {
+    const field = issue.instancePath.split('/').slice(1).join('.') || undefined;
+    return new ApiError(400, 'invalid', issue.message ?? error.message, field);
+  }
+
+  const status = error.statusCode ?? 500;
+  if (status === 413) {
+    return new ApiError(413, 'tooLarge', 'That is too much to send at once. Send it in parts.');
+  }
+  if (status < 500) return new ApiError(status, 'invalid', error.message);
+  return new ApiError(500, 'serverError', 'Something went wrong on the server. Try again shortly.');
+}
