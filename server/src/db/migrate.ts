@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { OperatorError } from '../settings';
 import { MIGRATIONS } from './migrations';
 import type { Database } from './tables';
 
@@ -25,7 +26,7 @@ export function migrate({ engine, write }: Database): Promise<void> {
 
     const applied = await tx.selectFrom('migrations').select('number').execute();
     if (applied.length > MIGRATIONS.length) {
-      throw new Error(
+      throw new OperatorError(
         'This database was last used by a newer version of Booth Vendor Sales. Nothing was changed. Update the program and start it again.',
       );
     }
