@@ -1,0 +1,25 @@
+import type { Item, Sale } from '../records';
+import { unitsLeft, withSalesCounted } from '../stock';
+import type { Run } from './run';
+
+function refuseShortage(run: Run, item: Item): void {
+  const left = unitsLeft(item);
+  if (item.status === 'removed') {
+    run.refuse('already_sold', `“${item.title}” was removed, so none are left to sell.`, 'itemId');
+  } else if (left <= 0) {
+    run.refuse('already_sold', `“${item.title}” is already sold.`, 'itemId');
+  } else {
+    run.refuse('already_sold', `Only ${left} of “${item.title}” left.`, 'quantity');
+  }
+}
+
+/** Recounts an item as it stands once this sale is stored. No sale may take it below zero. */
+export function recountStock(run: Run, itemId: string, sale: Sale): void {
+  const item = run.existing('items', itemId, 'itemId');
+  const sales = run.ledger.rowsAt('sales', itemId).filter(({ id }) => id !== sale.id);
+  if (sale.itemId === itemId && !sale.deletedAt) sales.push(sale);
+
+  const recounted = withSalesCounted(item, sales);
+  if (recounted.unitsSold > item.unitsSold && unitsLeft(recounted) < 0) refuseShortage(run, item);
+  if (recounted !== item) run.put('items', recounted);
+}

@@ -1,0 +1,11 @@
+import type { Item } from './records';
+
+const photoPath = '/photos/';
+
+export const photoUrlOf = (photoId: string): string => photoPath + photoId;
+
+export const photoIdOf = (photoUrl: string): string => photoUrl.slice(photoPath.length);
+
+/** The cover first. */
+export const photoUrlsOf = (item: Pick<Item, 'photoUrl' | 'morePhotoUrls'>): string[] =>
+  item.photoUrl ? [item.photoUrl, ...item.morePhotoUrls] : item.morePhotoUrls;

@@ -1,0 +1,46 @@
+/** Search ignores case, accents, apostrophes and word order. */
+import type { Item } from './records';
+
+const lettersWithoutAccentForms: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+};
+
+export function foldText(text: string): string {
+  const lower = text.toLowerCase();
+  // Most titles need nothing more, and normalising is the slow step on a phone.
+  if (!/[^ -&(-_a-~]/.test(lower)) return lower;
+  return lower
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'`‘’ʼ´]/g, '')
+    .replace(/[øłđßæœ]/g, (letter) => lettersWithoutAccentForms[letter] ?? letter)
+    .replace(/[“”]/g, '"');
+}
+
+export const searchWords = (query: string): string[] => foldText(query).split(/\s+/).filter(Boolean);
+
+export function hasEveryWord(foldedText: string, words: readonly string[]): boolean {
+  return words.every((word) => foldedText.includes(word));
+}
+
+// Rows never change in place, so an item's folded text holds for as long as the row does.
+const foldedItems = new WeakMap<Item, string>();
+
+/** The folded title, SKU and tags. */
+export function searchTextOf(item: Item): string {
+  let text = foldedItems.get(item);
+  if (text === undefined) {
+    text = foldText(`${item.title} ${item.sku} ${item.tags.join(' ')}`);
+    foldedItems.set(item, text);
+  }
+  return text;
+}
+
+export function searchItems(items: readonly Item[], query: string): readonly Item[] {
+  const words = searchWords(query);
+  return words.length === 0 ? items : items.filter((item) => hasEveryWord(searchTextOf(item), words));
+}
