@@ -90,7 +90,7 @@ export class Run {
 /** The row with those of its fields that the command gives. */
 export function patched<Row extends object>(row: Row, given: Partial<NoInfer<Row>>): Row {
   const result = { ...row };
-  for (const name in given) {
+  for (const name of Object.keys(given) as (keyof Row)[]) {
     const value = given[name];
     if (value !== undefined && name in row) result[name] = value;
   }
