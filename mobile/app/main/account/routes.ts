@@ -1,0 +1,9 @@
+import type { Screens } from '../../navigation/routes';
+
+export type AccountRoutes = {
+  Account: undefined;
+  BoothForm: { boothId?: string } | undefined;
+  Waiting: undefined;
+};
+
+export const accountScreens: Screens<AccountRoutes> = {};

@@ -1,0 +1,8 @@
+import type { Screens } from '../../navigation/routes';
+
+export type ImportRoutes = {
+  Import: { kind?: 'items' | 'sales' } | undefined;
+  Export: undefined;
+};
+
+export const importScreens: Screens<ImportRoutes> = {};

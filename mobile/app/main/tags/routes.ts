@@ -1,0 +1,8 @@
+import type { Screens } from '../../navigation/routes';
+
+export type TagRoutes = {
+  QuickAdd: undefined;
+  PrintTags: { itemIds: string[] };
+};
+
+export const tagScreens: Screens<TagRoutes> = {};

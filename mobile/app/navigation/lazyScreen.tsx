@@ -1,0 +1,46 @@
+import { useEffect, useState, type ComponentType } from 'react';
+import { EmptyState } from '@/components/EmptyState';
+import { Page } from '@/components/Page';
+
+export type LazyScreen<Props> = ComponentType<Props> & { preload: () => Promise<void> };
+
+/**
+ * Keeps a screen's code off the start-up path. Unlike `React.lazy`, a preloaded screen draws in the same frame
+ * with no fallback, and a failed load can be tried again.
+ */
+export function lazyScreen<Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+): LazyScreen<Props> {
+  let module: { default: ComponentType<Props> } | undefined;
+
+  async function preload() {
+    module ??= await load();
+  }
+
+  function Screen(props: Props) {
+    const [loaded, setLoaded] = useState(module);
+    const [failed, setFailed] = useState(false);
+    useEffect(() => {
+      if (loaded || failed) return;
+      preload().then(
+        () => setLoaded(module),
+        () => setFailed(true),
+      );
+    }, [loaded, failed]);
+
+    if (loaded) return <loaded.default {...props} />;
+    if (!failed) return null;
+    return (
+      <Page>
+        <EmptyState
+          icon="cloud-offline-outline"
+          title="This screen did not load"
+          hint="Check your connection, then try again."
+          action={{ label: 'Try again', onPress: () => setFailed(false) }}
+        />
+      </Page>
+    );
+  }
+
+  return Object.assign(Screen, { preload });
+}

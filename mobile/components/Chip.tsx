@@ -1,0 +1,74 @@
+import type { Tone } from '@/constants/colors';
+import { radius, space, touchTarget } from '@/constants/layout';
+import { themedStyles } from '@/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipLook {
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+  count?: number;
+}
+
+export interface Choice<Value> extends ChipLook {
+  value: Value;
+}
+
+interface ChipProps extends ChipLook {
+  onPress: () => void;
+  selected?: boolean;
+  /** `radio` for one of several, `checkbox` for any of several, `button` for an action. */
+  role?: 'button' | 'radio' | 'checkbox';
+}
+
+export function Chip({
+  label,
+  icon,
+  tone = 'primary',
+  count,
+  onPress,
+  selected = false,
+  role = 'button',
+}: ChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={() => onPress()}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={18} color="onPrimary" tone={selected ? undefined : tone} />}
+      <Text variant="label" color={selected ? 'onPrimary' : 'secondary'} style={styles.label}>
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="badge" color={selected ? 'onPrimary' : 'muted'}>
+          {count.toLocaleString()}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: touchTarget,
+    minWidth: touchTarget,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderRadius: radius.chip,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,25 @@
+import { DayInput } from '@/lib/device/DayInput';
+import { inputType } from '@/constants/typography';
+import { useTheme } from '@/hooks/useTheme';
+import { View } from 'react-native';
+import { Field, useFieldBoxStyles, type FieldProps } from './Field';
+
+interface DayFieldProps extends FieldProps {
+  /** `YYYY-MM-DD`, or null while no day is chosen. */
+  value: string | null;
+  onChange: (day: string) => void;
+  min?: string;
+  max?: string;
+}
+
+export function DayField({ label, hint, error, ...input }: DayFieldProps) {
+  const box = useFieldBoxStyles();
+  const { colors, scheme } = useTheme();
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={[box.box, Boolean(error) && box.invalid]}>
+        <DayInput label={label} scheme={scheme} textStyle={{ ...inputType, color: colors.text }} {...input} />
+      </View>
+    </Field>
+  );
+}

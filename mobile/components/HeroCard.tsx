@@ -1,0 +1,37 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { radius, space } from '@/constants/layout';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { Text } from './Text';
+
+interface HeroCardProps {
+  label: string;
+  figure: string;
+  /** Anything beneath the figure, in the `onNavy` colours. */
+  children?: ReactNode;
+}
+
+export function HeroCard({ label, figure, children }: HeroCardProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <LinearGradient
+      colors={[colors.header, colors.heroEnd]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.hero}
+    >
+      <Text variant="label" color="onNavyMuted">
+        {label}
+      </Text>
+      <Text variant={figure.length > 12 ? 'figure' : 'hero'} color="onNavy">
+        {figure}
+      </Text>
+      {children}
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  hero: { gap: space.xs, padding: 20, borderRadius: radius.card, backgroundColor: colors.header },
+}));

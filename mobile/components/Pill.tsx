@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface PillProps {
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+export function Pill({ label, tone, icon }: PillProps) {
+  const backgroundColor = useTheme().tones[tone].ground;
+  return (
+    <View style={[styles.pill, { backgroundColor }]}>
+      {icon && <Icon name={icon} size={14} tone={tone} />}
+      <Text variant="badge" tone={tone} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.round,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,14 @@
+import { useSyncExternalStore } from 'react';
+
+export const nativeAnimations: boolean = false;
+
+const preference = matchMedia('(prefers-reduced-motion: reduce)');
+
+function subscribe(onChange: () => void) {
+  preference.addEventListener('change', onChange);
+  return () => preference.removeEventListener('change', onChange);
+}
+
+export function useReducedMotion(): boolean {
+  return useSyncExternalStore(subscribe, () => preference.matches);
+}
