@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { root } from './checkout.js';
 
-/** One file that holds the server and core. The package's `dependencies` stay outside it. */
+/** Bundles the server with core. The package's `dependencies` stay outside the bundle. */
 export async function buildServer() {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
@@ -11,11 +11,12 @@ export async function buildServer() {
     entryPoints: ['server/src/cli.ts'],
     outdir: 'dist',
     bundle: true,
+    // What the server imports lazily, such as the PDF libraries, stays off its start-up path.
+    splitting: true,
     platform: 'node',
     format: 'esm',
     target: 'node20',
     external: Object.keys(dependencies),
-    loader: { '.ttf': 'binary' },
     logLevel: 'warning',
   });
 }
