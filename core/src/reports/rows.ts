@@ -11,13 +11,17 @@ export interface ReportRows {
   itemsById: ItemsById;
 }
 
-export function rowsOfBooths(rows: ReportRows, booths: readonly { id: string }[]): ReportRows {
+export function inBooths(booths: readonly { id: string }[]): (row: { boothId: string }) => boolean {
   const ids = new Set(booths.map(({ id }) => id));
-  const inBooths = (row: { boothId: string }) => ids.has(row.boothId);
+  return (row) => ids.has(row.boothId);
+}
+
+export function rowsOfBooths(rows: ReportRows, booths: readonly { id: string }[]): ReportRows {
+  const isHere = inBooths(booths);
   return {
-    items: rows.items.filter(inBooths),
-    sales: rows.sales.filter(inBooths),
-    expenses: rows.expenses.filter(inBooths),
+    items: rows.items.filter(isHere),
+    sales: rows.sales.filter(isHere),
+    expenses: rows.expenses.filter(isHere),
     itemsById: rows.itemsById,
   };
 }
