@@ -1,6 +1,6 @@
 /** What travels between a phone and the server when they sync. */
 import type { Instant } from './calendar';
-import type { Profile, RowsByKind } from './records';
+import type { Change, RowsByKind } from './records';
 import type { Command } from './schemas/commands';
 
 /** The body of every error reply. */
@@ -12,7 +12,7 @@ export interface Problem {
 
 export interface SignInReply {
   token: string;
-  user: Profile;
+  user: { id: string; email: string; createdAt: Instant };
 }
 
 export interface BatchEntry {
@@ -44,4 +44,19 @@ export interface SyncPage extends RowsByKind {
   /** How far this page reaches, and how far the feed does. */
   version: number;
   latestVersion: number;
+}
+
+/** The kinds that a phone can bring back after the server was restored from a backup. */
+export const recoverableKinds = ['profiles', 'booths', 'sales', 'items', 'expenses'] as const;
+
+export type RecoverableChange = Extract<Change, { kind: (typeof recoverableKinds)[number] }>;
+
+export interface RecoveryRequest {
+  /** The phone's cursor from before the restore, which says what the rows' versions count in. */
+  cursor: string;
+  rows: RecoverableChange[];
+}
+
+export interface RecoveryReply {
+  recovered: number;
 }

@@ -1,0 +1,79 @@
+import { dayOf } from '@booth/core/calendar';
+import { applyAndWrite } from '@booth/core/commands/apply';
+import { skuLookup } from '@booth/core/ledger/ledger';
+import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
+import { LedgerOverlay } from '@booth/core/ledger/overlay';
+import type { Item, Kind, Rows, Sale } from '@booth/core/records';
+import type { OutboxEntry } from './entry';
+
+/** What the screens show. Every change makes a new `Books`; unchanged rows and lists keep their identity. */
+export interface Books {
+  /** The live rows, in the order they reached this phone. */
+  list<K extends Kind>(kind: K): readonly Rows[K][];
+  row<K extends Kind>(kind: K, id: string | null | undefined): Rows[K] | undefined;
+  salesOf(itemId: string): readonly Sale[];
+  itemWithSku(boothId: string, sku: string): Item | undefined;
+}
+
+/** The outbox replayed over the confirmed rows. */
+export class BooksView {
+  ledger: LedgerOverlay;
+  books = this.snapshot();
+  private readonly lists = new Map<Kind, readonly Rows[Kind][]>();
+  private replayedKinds = new Set<Kind>();
+
+  constructor(
+    private readonly userId: string,
+    private confirmed = new MemoryLedger(),
+  ) {
+    this.ledger = new LedgerOverlay(confirmed);
+  }
+
+  /** Replays entries on top of those already shown, at a cost that does not grow with the books. */
+  add(entries: readonly OutboxEntry[]): void {
+    for (const { command, at } of entries) {
+      const context = { userId: this.userId, at, latestDay: dayOf(at), mode: 'replay' } as const;
+      const result = applyAndWrite(this.ledger, command, context);
+      for (const { kind } of result.ok ? result.changes : []) {
+        this.replayedKinds.add(kind);
+        this.lists.delete(kind);
+      }
+    }
+    this.books = this.snapshot();
+  }
+
+  rebuild(confirmed: MemoryLedger, entries: readonly OutboxEntry[], pulledKinds: Iterable<Kind>): void {
+    if (confirmed !== this.confirmed) this.lists.clear();
+    for (const kind of [...pulledKinds, ...this.replayedKinds]) this.lists.delete(kind);
+    this.confirmed = confirmed;
+    this.ledger = new LedgerOverlay(confirmed);
+    this.replayedKinds = new Set();
+    this.add(entries);
+  }
+
+  private snapshot(): Books {
+    return {
+      list: (kind) => this.list(kind),
+      row: (kind, id) => {
+        const row = id ? this.ledger.row(kind, id) : undefined;
+        return row?.deletedAt ? undefined : row;
+      },
+      salesOf: (itemId) => this.ledger.rowsAt('sales', itemId),
+      itemWithSku: (boothId, sku) => this.ledger.rowsAt('items', skuLookup(boothId, sku))[0],
+    };
+  }
+
+  private list<K extends Kind>(kind: K): readonly Rows[K][] {
+    const known = this.lists.get(kind) as readonly Rows[K][] | undefined;
+    if (known) return known;
+
+    const confirmed = this.confirmed.all(kind);
+    const replayed = this.ledger.written.all(kind);
+    const rows: Rows[K][] = [];
+    const keep = (row: Rows[K]) => row.deletedAt === null && rows.push(row);
+    confirmed.forEach((row, id) => keep(replayed.get(id) ?? row));
+    replayed.forEach((row, id) => !confirmed.has(id) && keep(row));
+    this.lists.set(kind, rows);
+    return rows;
+  }
+}
