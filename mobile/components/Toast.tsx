@@ -1,9 +1,5 @@
 import { View } from 'react-native';
-import FlashMessage, {
-  hideMessage,
-  showMessage,
-  type MessageOptions,
-} from 'react-native-flash-message';
+import FlashMessage, { hideMessage, showMessage, type MessageOptions } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, radius, shadow, space } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/hooks/useTheme';

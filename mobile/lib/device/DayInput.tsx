@@ -1,6 +1,5 @@
+import { formatDay, localDay, localNoon } from '@booth/core/localTime';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 
@@ -17,13 +16,13 @@ export interface DayInputProps {
 /** Opens the system's date picker: a dialog on Android, and a calendar in place on iOS. */
 export function DayInput({ label, value, onChange, min, max, scheme, textStyle }: DayInputProps) {
   const [calendarOpen, setCalendarOpen] = useState(false);
-  const shown = value ? format(parseISO(value), 'MMM d, yyyy') : 'Choose a day';
+  const shown = value ? formatDay(value) : 'Choose a day';
   const picker = {
     mode: 'date' as const,
-    value: value ? parseISO(value) : new Date(),
-    minimumDate: min ? parseISO(min) : undefined,
-    maximumDate: max ? parseISO(max) : undefined,
-    onValueChange: (_event: unknown, picked: Date) => onChange(format(picked, 'yyyy-MM-dd')),
+    value: value ? localNoon(value) : new Date(),
+    minimumDate: min ? localNoon(min) : undefined,
+    maximumDate: max ? localNoon(max) : undefined,
+    onValueChange: (_event: unknown, picked: Date) => onChange(localDay(picked)),
   };
 
   function open() {

@@ -1,0 +1,61 @@
+import { photoIdOf } from '@booth/core/photos';
+import { get, set } from 'idb-keyval';
+import { useEffect, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { onReconnect } from './connection';
+import type { PhotoImageProps } from './PhotoImage';
+import { seenPhotos, waitingPhotos } from './photoShelves.web';
+import { serverUrl } from './serverUrl';
+
+type Wanted = Omit<PhotoImageProps, 'fit'>;
+
+/** Shows the best copy on this device, then fetches the wanted size if that copy falls short. */
+async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (photo: Blob) => void) {
+  const thumbPath = `${url}?size=thumb`;
+  const [thumb, waiting, full] = await Promise.all([
+    get<Blob>(thumbPath, seenPhotos),
+    get<Blob>(photoIdOf(url), waitingPhotos),
+    get<Blob>(url, seenPhotos),
+  ]);
+  const enough = (size === 'thumb' ? thumb : undefined) ?? waiting ?? full;
+  if (enough) return show(enough);
+  if (thumb) show(thumb);
+
+  const path = size === 'thumb' ? thumbPath : url;
+  const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
+  if (!reply.ok || !reply.headers.get('Content-Type')?.startsWith('image/')) return;
+  const photo = await reply.blob();
+  show(photo);
+  await set(path, photo, seenPhotos);
+}
+
+/** An image tag cannot send the bearer token, so the photo is fetched, kept for offline use and shown as a blob. */
+export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
+  const [shown, setShown] = useState<{ url: string; uri: string } | null>(null);
+
+  useEffect(() => {
+    const scrolledAway = new AbortController();
+    const uris: string[] = [];
+    function show(photo: Blob) {
+      if (scrolledAway.signal.aborted) return;
+      const uri = URL.createObjectURL(photo);
+      uris.push(uri);
+      setShown({ url, uri });
+    }
+    // With no connection the placeholder stays, until the next try.
+    const tryLoading = () => void load({ url, size, token }, scrolledAway.signal, show).catch(() => {});
+    tryLoading();
+    const stopListening = onReconnect(tryLoading);
+    return () => {
+      stopListening();
+      scrolledAway.abort();
+      for (const uri of uris) URL.revokeObjectURL(uri);
+    };
+  }, [url, size, token]);
+
+  return (
+    shown?.url === url && (
+      <Image source={{ uri: shown.uri }} resizeMode={fit} style={StyleSheet.absoluteFill} />
+    )
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone decodes barcodes itself. */
+export function prepareBarcodeDecoder(): void {}

@@ -1,0 +1,3 @@
+import type { haptics as nativeHaptics } from './haptics';
+
+export const haptics: typeof nativeHaptics = { tap() {}, success() {} };

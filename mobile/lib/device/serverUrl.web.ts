@@ -1,0 +1,1 @@
+export const serverUrl: string = (process.env.EXPO_PUBLIC_API_URL ?? location.origin).replace(/\/$/, '');
