@@ -150,7 +150,9 @@ export class SyncEngine {
 
   private async pushThenPull(): Promise<Failure | undefined> {
     const { http, now } = this.setup;
-    const pushFailure = await this.pusher.push(http);
+    // Without a cursor the phone could not tell later that a restore had lost what it sent, so it pulls first.
+    const canPush = this.replica.cache.bookmark.cursor !== '';
+    const pushFailure = canPush ? await this.pusher.push(http) : undefined;
     if (pushFailure && endsSession(pushFailure)) return pushFailure;
 
     const pullFailure = await pullFeed(this.replica, http, {
@@ -161,8 +163,8 @@ export class SyncEngine {
       },
     });
     if (pullFailure) return pullFailure;
-    const wasRestored = pushFailure?.code === 'restored' && this.replica.outbox.entries.some(isPending);
-    return wasRestored ? this.pushThenPull() : pushFailure;
+    const hasYetToPush = !canPush || pushFailure?.code === 'restored';
+    return hasYetToPush && this.replica.outbox.entries.some(isPending) ? this.pushThenPull() : pushFailure;
   }
 
   private announce(): void {
