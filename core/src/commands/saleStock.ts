@@ -15,7 +15,9 @@ function refuseShortage(run: Run, item: Item): void {
 
 /** Recounts an item as it stands once this sale is stored. No sale may take it below zero. */
 export function recountStock(run: Run, itemId: string, sale: Sale): void {
-  const item = run.existing('items', itemId, 'itemId');
+  const item = run.ledger.row('items', itemId);
+  // A sale can be without its item while a phone is still pulling, or after a restore from backup.
+  if (!item || item.deletedAt) return;
   const sales = run.ledger.rowsAt('sales', itemId).filter(({ id }) => id !== sale.id);
   if (sale.itemId === itemId && !sale.deletedAt) sales.push(sale);
 
