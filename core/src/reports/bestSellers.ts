@@ -1,12 +1,13 @@
 import { daysBetween, type DayRange } from '../calendar';
 import type { Item, Sale } from '../records';
+import { saleTitle } from './rows';
 import { saleProfit } from './saleProfit';
 import { stockedOn } from './stockOnHand';
 import type { SalesRows } from './totals';
 
 export interface BestSale {
   sale: Sale;
-  item: Item | null;
+  title: string;
   profitCents: number;
 }
 
@@ -66,7 +67,7 @@ export function bestSellers({ sales, itemsById }: SalesRows, { from, to }: DayRa
     if (profitCents === null) {
       best.costUnknownCount += 1;
     } else {
-      rank(best.sales, { sale, item, profitCents });
+      rank(best.sales, { sale, title: saleTitle(sale, itemsById), profitCents });
       if (item) addToTags(tags, item, profitCents);
     }
   }

@@ -15,6 +15,15 @@ export interface Charge {
 
 export type ExpenseTotals = Record<ExpenseKind, number>;
 
+export const expenseKindNames: Record<ExpenseKind, string> = {
+  rent: 'Rent',
+  supplies: 'Supplies',
+  travel: 'Travel',
+  other: 'Other',
+};
+
+const newestFirst = (a: Charge, b: Charge) => Number(a.day < b.day) - Number(a.day > b.day);
+
 /** What a series charges in a month, whether or not it is running then. */
 export function amountIn(expense: Expense, month: Month): number {
   let { amountCents } = expense;
@@ -74,11 +83,23 @@ export function chargesIn(expenses: readonly Expense[], range: DayRange): Charge
       charges.push({ expense, day: spentOn, amountCents });
     }
   }
-  return charges.sort((a, b) => Number(a.day < b.day) - Number(a.day > b.day));
+  return charges.sort(newestFirst);
 }
 
-/** Whether a series has a charge after today. */
-export function runsOn(expense: Expense, today: Day): boolean {
-  if (!expense.monthly) return false;
-  return expense.endMonth === null || sameDayIn(expense.endMonth, expense.spentOn) > today;
+/** The first charge after today, or null when there is none. */
+function nextCharge(expense: Expense, today: Day): Charge | null {
+  const { spentOn, endMonth } = expense;
+  if (spentOn > today) return { expense, day: spentOn, amountCents: amountIn(expense, monthOf(spentOn)) };
+  if (!expense.monthly) return null;
+  const month = addMonths(monthOf(today), Number(sameDayIn(monthOf(today), spentOn) <= today));
+  if (endMonth !== null && month > endMonth) return null;
+  return { expense, day: sameDayIn(month, spentOn), amountCents: amountIn(expense, month) };
 }
+
+/** Each expense's next charge, soonest first. */
+export const nextCharges = (expenses: readonly Expense[], today: Day): Charge[] =>
+  expenses.flatMap((expense) => nextCharge(expense, today) ?? []).sort((a, b) => newestFirst(b, a));
+
+/** Whether it is a series with a charge still to come. */
+export const runsOn = (expense: Expense, today: Day): boolean =>
+  expense.monthly && nextCharge(expense, today) !== null;

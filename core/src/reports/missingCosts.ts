@@ -1,12 +1,14 @@
 import { isWithin, type DayRange } from '../calendar';
-import type { Item, Sale } from '../records';
-import { groupAt } from './rows';
+import type { Sale } from '../records';
+import { groupAt, saleTitle } from './rows';
 import { saleCost } from './saleProfit';
 import type { SalesRows } from './totals';
 
 /** One cost to fill in: an item's, which serves all of its sales, or a free-text sale's own. */
 export interface MissingCost {
-  item: Item | null;
+  /** The item's id, or the free-text sale's. */
+  id: string;
+  title: string;
   latestSale: Sale;
   saleCount: number;
 }
@@ -18,8 +20,13 @@ export function missingCosts({ sales, itemsById }: SalesRows, range: DayRange): 
     .sort((a, b) => Number(a.soldOn < b.soldOn) - Number(a.soldOn > b.soldOn));
   const missing = new Map<string, MissingCost>();
   for (const sale of uncosted) {
-    const item = (sale.itemId && itemsById.get(sale.itemId)) || null;
-    groupAt(missing, sale.itemId ?? sale.id, () => ({ item, latestSale: sale, saleCount: 0 })).saleCount += 1;
+    const id = sale.itemId ?? sale.id;
+    groupAt(missing, id, () => ({
+      id,
+      title: saleTitle(sale, itemsById),
+      latestSale: sale,
+      saleCount: 0,
+    })).saleCount += 1;
   }
   return [...missing.values()];
 }

@@ -1,7 +1,7 @@
 import type { Day, DayRange } from '../calendar';
 import type { Booth, Expense } from '../records';
 import { allKinds, expensesByKind, type ExpenseTotals } from './expenses';
-import { upToToday } from './periods';
+import { rangeBefore, upToToday } from './periods';
 import { groupAt, type ReportRows } from './rows';
 import { noTotals, periodTotals, totalsBy, type Totals } from './totals';
 
@@ -24,6 +24,14 @@ function withExpenses(totals: Totals, rows: readonly Expense[], daysSoFar: DayRa
 
 export function periodReport(rows: MoneyRows, range: DayRange, today: Day): PeriodReport {
   return withExpenses(periodTotals(rows, range), rows.expenses, upToToday(range, today));
+}
+
+/** How far the net is above that of the period before, like for like. Null when nothing sold then. */
+export function netChange(rows: MoneyRows, range: DayRange, today: Day) {
+  const before = rangeBefore(range, today);
+  const earlier = periodTotals(rows, before);
+  if (earlier.saleCount === 0 && earlier.returnCount === 0) return null;
+  return { before, cents: periodTotals(rows, range).netCents - earlier.netCents };
 }
 
 export const hasActivity = (report: PeriodReport): boolean =>

@@ -26,6 +26,10 @@ export function rowsOfBooths(rows: ReportRows, booths: readonly { id: string }[]
   };
 }
 
+/** An item can be missing for a moment, while a sync's pages are still arriving. */
+export const saleTitle = ({ itemId, freeTitle }: Sale, itemsById: ItemsById): string =>
+  (itemId && itemsById.get(itemId)?.title) || freeTitle || 'Item';
+
 /** The group at this key, started if it is the first of its kind. */
 export function groupAt<Group>(groups: Map<string, Group>, key: string, start: () => Group): Group {
   let group = groups.get(key);

@@ -26,7 +26,7 @@ export function PeriodChips({ period, today, onChange }: PeriodChipsProps) {
   };
   return (
     <>
-      <ChipRow
+      <ChipRow<PeriodChoice['value']>
         // A chosen range moves to the front, and the new key scrolls the row back to show it.
         key={isNamed ? 'named' : 'custom'}
         label="Period"

@@ -1,12 +1,26 @@
+import type { DayRange } from '@booth/core/calendar';
+import type { Period } from '@booth/core/reports/periods';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 
 export type MoneyTabParams = undefined;
 
 export type MoneyRoutes = {
+  Expenses: { period: Period };
   ExpenseForm: { expenseId?: string } | undefined;
+  MissingCosts: { range: DayRange; boothIds: string[] };
+  WhatSells: undefined;
+  YearSummary: undefined;
+  SalesBehind: { title: string; range: DayRange; boothIds: string[] };
+  Markdown: { itemIds: string[] };
 };
 
 export const moneyTab = lazyScreen(() => import('./MoneyScreen'));
 
-export const moneyScreens: Screens<MoneyRoutes> = {};
+export const moneyScreens: Screens<MoneyRoutes> = {
+  Expenses: lazyScreen(() => import('./ExpensesScreen')),
+  ExpenseForm: lazyScreen(() => import('./ExpenseFormScreen')),
+  MissingCosts: lazyScreen(() => import('./MissingCostsScreen')),
+  WhatSells: lazyScreen(() => import('./WhatSellsScreen')),
+  YearSummary: lazyScreen(() => import('./YearSummaryScreen')),
+};

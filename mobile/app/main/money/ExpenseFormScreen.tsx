@@ -1,0 +1,16 @@
+import { EmptyState } from '@/components/EmptyState';
+import { Screen } from '@/components/Screen';
+import { ExpenseForm } from '@/features/expenses/ExpenseForm';
+import { useRow } from '@/hooks/useBooks';
+import type { ScreenProps } from '../../navigation/routes';
+
+export default function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
+  const expenseId = route.params?.expenseId;
+  const expense = useRow('expenses', expenseId);
+  if (expense || !expenseId) return <ExpenseForm expense={expense} />;
+  return (
+    <Screen title="Expense">
+      <EmptyState icon="receipt-outline" title="This expense was deleted" />
+    </Screen>
+  );
+}

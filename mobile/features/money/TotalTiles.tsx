@@ -1,0 +1,58 @@
+import type { PeriodReport } from '@booth/core/reports/periodReport';
+import { Columns } from '@/components/Columns';
+import { Tile } from '@/components/Tile';
+import { useMoneyFormat } from '@/hooks/useCurrency';
+import { countOf } from './countOf';
+
+export interface TotalLinks {
+  onOpenSales: (title: string) => void;
+  onOpenExpenses: () => void;
+}
+
+export function TotalTiles({ report, onOpenSales, onOpenExpenses }: TotalLinks & { report: PeriodReport }) {
+  const money = useMoneyFormat();
+  const { saleCount, returnCount } = report;
+  const returns = returnCount > 0 ? `, less ${countOf(returnCount, 'return')}` : '';
+  return (
+    <>
+      <Columns>
+        <Tile
+          icon="cash-outline"
+          tone="green"
+          label="Sales"
+          figure={money(report.salesCents)}
+          hint={countOf(saleCount, 'sale') + returns}
+          onPress={() => onOpenSales('Sales')}
+        />
+        <Tile
+          icon="card-outline"
+          tone="purple"
+          label="Fees"
+          figure={money(report.feeCents)}
+          hint={
+            report.salesCents > 0
+              ? `${Math.round((100 * report.feeCents) / report.salesCents)}% of sales`
+              : undefined
+          }
+          onPress={() => onOpenSales('Fees')}
+        />
+      </Columns>
+      <Columns>
+        <Tile
+          icon="pricetags-outline"
+          tone="blue"
+          label="Cost of goods"
+          figure={money(report.costCents)}
+          onPress={() => onOpenSales('Cost of goods')}
+        />
+        <Tile
+          icon="receipt-outline"
+          tone="accent"
+          label="Rent and expenses"
+          figure={money(report.expensesCents)}
+          onPress={onOpenExpenses}
+        />
+      </Columns>
+    </>
+  );
+}

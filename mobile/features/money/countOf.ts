@@ -1,0 +1,5 @@
+import { groupThousands } from '@booth/core/money';
+
+/** "1 sale" or "1,200 sales" */
+export const countOf = (count: number, noun: string): string =>
+  `${groupThousands(count)} ${noun}${count === 1 ? '' : 's'}`;

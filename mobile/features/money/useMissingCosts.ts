@@ -1,0 +1,29 @@
+import type { DayRange } from '@booth/core/calendar';
+import { missingCosts } from '@booth/core/reports/missingCosts';
+import { showToast } from '@/components/Toast';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { countOf } from './countOf';
+import { useReportRows } from './useReportRows';
+
+/** The costs to fill in, and one form for them all, whose fields are named by each item's or sale's id. */
+export function useMissingCosts(range: DayRange, boothIds: string[]) {
+  const missing = missingCosts(useReportRows(boothIds.map((id) => ({ id }))), range);
+  const form = useDraftForm<Record<string, string>>(`costs/${range.from}/${range.to}/${boothIds.join()}`, {});
+  const typed = missing.filter(({ id }) => form.values[id]?.trim());
+
+  async function save() {
+    const saved = await form.submit((read) =>
+      typed.map(({ id, latestSale }) => ({
+        type: latestSale.itemId ? 'item.update' : 'sale.update',
+        id,
+        costCents: read.amount(id, form.values[id] ?? ''),
+      })),
+    );
+    if (saved) showToast({ message: `${countOf(typed.length, 'cost')} saved` });
+  }
+
+  // The field at fault may be far up the list, so the footer names it too.
+  const mistyped = typed.find(({ id }) => form.errors[id]);
+  const problem = mistyped ? `Check the cost of “${mistyped.title}”.` : Object.values(form.errors)[0];
+  return { missing, form, typedCount: typed.length, problem, save };
+}
