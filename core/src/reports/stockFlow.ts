@@ -10,25 +10,31 @@ import { addAtCost, noCost, type CostValue } from './stockOnHand';
 
 export type StockFlow = Record<'opening' | 'purchases' | 'removed' | 'closing', CostValue>;
 
-const noSales: readonly Sale[] = [];
+/** What an item's sales say about it: when it first sold, and its units out at each end of the range. */
+interface Selling {
+  firstSoldOn: Day;
+  soldAtOpening: number;
+  soldAtClosing: number;
+}
 
-/** An item's units bought, removed and on hand when a day ends. */
-function unitsBy(day: Day, item: Item, sales: readonly Sale[]) {
-  let isCounted = item.acquiredOn <= day;
-  let sold = 0;
-  for (const { soldOn, returnedOn, quantity } of sales) {
-    if (soldOn > day) continue;
-    isCounted = true;
-    if (returnedOn === null || returnedOn > day) sold += quantity;
+const neverSold = (): Selling => ({ firstSoldOn: '9999-12-31', soldAtOpening: 0, soldAtClosing: 0 });
+
+const unitsOutOn = (day: Day, { soldOn, returnedOn, quantity }: Sale): number =>
+  soldOn <= day && (returnedOn === null || returnedOn > day) ? quantity : 0;
+
+// These run twice for every item, and without a JIT even a loop over nothing is slow.
+function unitsRemovedBy(day: Day, { removals }: Item): number {
+  if (removals.length === 0) return 0;
+  return removals.reduce((sum, { removedOn, units }) => sum + (removedOn <= day ? units : 0), 0);
+}
+
+function unitsBoughtBy(day: Day, item: Item, firstSoldOn: Day, unitsGone: number): number {
+  let bought = item.acquiredOn <= day || firstSoldOn <= day ? item.quantity : 0;
+  if (item.restocks.length > 0) {
+    for (const { addedOn, units } of item.restocks) if (addedOn <= day) bought += units;
   }
-  let removed = 0;
-  for (const removal of item.removals) if (removal.removedOn <= day) removed += removal.units;
-  let bought = isCounted ? item.quantity : 0;
-  for (const restock of item.restocks) if (restock.addedOn <= day) bought += restock.units;
-
   // A restock written down after its units had gone still bought them no later than they went.
-  if (bought < sold + removed) bought = Math.min(sold + removed, unitsAcquired(item));
-  return { bought, removed, onHand: bought - sold - removed };
+  return bought >= unitsGone ? bought : Math.min(unitsGone, unitsAcquired(item));
 }
 
 /** What a free-text sale sold was never in the inventory, so it is bought as it sells and un-bought as it returns. */
@@ -42,22 +48,34 @@ function addFreeTextSale(purchases: CostValue, sale: Sale, range: DayRange): voi
 
 export function stockFlow({ items, sales }: Pick<ReportRows, 'items' | 'sales'>, range: DayRange): StockFlow {
   const flow = { opening: noCost(), purchases: noCost(), removed: noCost(), closing: noCost() };
-  const salesByItem = new Map<string, Sale[]>();
-  const noneYet = (): Sale[] => [];
+  const opening = addDays(range.from, -1);
+  const closing = range.to;
+
+  const sellingByItem = new Map<string, Selling>();
   for (const sale of sales) {
-    if (sale.itemId === null) addFreeTextSale(flow.purchases, sale, range);
-    else groupAt(salesByItem, sale.itemId, noneYet).push(sale);
+    if (sale.itemId === null) {
+      addFreeTextSale(flow.purchases, sale, range);
+      continue;
+    }
+    const selling = groupAt(sellingByItem, sale.itemId, neverSold);
+    if (sale.soldOn < selling.firstSoldOn) selling.firstSoldOn = sale.soldOn;
+    selling.soldAtOpening += unitsOutOn(opening, sale);
+    selling.soldAtClosing += unitsOutOn(closing, sale);
   }
 
-  const dayBefore = addDays(range.from, -1);
+  const unsold = neverSold();
   for (const item of items) {
-    const itsSales = salesByItem.get(item.id) ?? noSales;
-    const start = unitsBy(dayBefore, item, itsSales);
-    const end = unitsBy(range.to, item, itsSales);
-    addAtCost(flow.opening, start.onHand, item.costCents);
-    addAtCost(flow.purchases, end.bought - start.bought, item.costCents);
-    addAtCost(flow.removed, end.removed - start.removed, item.costCents);
-    addAtCost(flow.closing, end.onHand, item.costCents);
+    const { firstSoldOn, soldAtOpening, soldAtClosing } = sellingByItem.get(item.id) ?? unsold;
+    const removedAtOpening = unitsRemovedBy(opening, item);
+    const removedAtClosing = unitsRemovedBy(closing, item);
+    const goneAtOpening = soldAtOpening + removedAtOpening;
+    const goneAtClosing = soldAtClosing + removedAtClosing;
+    const boughtAtOpening = unitsBoughtBy(opening, item, firstSoldOn, goneAtOpening);
+    const boughtAtClosing = unitsBoughtBy(closing, item, firstSoldOn, goneAtClosing);
+    addAtCost(flow.opening, boughtAtOpening - goneAtOpening, item.costCents);
+    addAtCost(flow.purchases, boughtAtClosing - boughtAtOpening, item.costCents);
+    addAtCost(flow.removed, removedAtClosing - removedAtOpening, item.costCents);
+    addAtCost(flow.closing, boughtAtClosing - goneAtClosing, item.costCents);
   }
   return flow;
 }
