@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ export function HeaderBar({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <StatusBar style="light" />
       <View style={styles.row}>{children}</View>
     </View>
   );

@@ -1,11 +1,9 @@
-import { createContext, useContext } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius } from '@/constants/layout';
+import { useToken } from '@/hooks/useHttp';
 import { themedStyles } from '@/hooks/useTheme';
 import { PhotoImage } from '@/lib/device/PhotoImage';
 import { Icon } from './Icon';
-
-export const PhotoTokenContext = createContext<string | null>(null);
 
 interface PhotoProps {
   /** As an item names it: `/photos/<id>`. */
@@ -20,7 +18,7 @@ interface PhotoProps {
 
 export function Photo({ url, size = 'thumb', fit = 'cover', label, style }: PhotoProps) {
   const styles = useStyles();
-  const token = useContext(PhotoTokenContext);
+  const token = useToken();
   const spoken =
     url && label
       ? ({ accessible: true, role: 'img', 'aria-label': label } as const)

@@ -11,19 +11,19 @@ export type LazyScreen<Props> = ComponentType<Props> & { preload: () => Promise<
 export function lazyScreen<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ): LazyScreen<Props> {
-  let module: { default: ComponentType<Props> } | undefined;
+  let code: { default: ComponentType<Props> } | undefined;
 
   async function preload() {
-    module ??= await load();
+    code ??= await load();
   }
 
   function Screen(props: Props) {
-    const [loaded, setLoaded] = useState(module);
+    const [loaded, setLoaded] = useState(code);
     const [failed, setFailed] = useState(false);
     useEffect(() => {
       if (loaded || failed) return;
       preload().then(
-        () => setLoaded(module),
+        () => setLoaded(code),
         () => setFailed(true),
       );
     }, [loaded, failed]);

@@ -8,7 +8,7 @@ export interface PhotoImageProps {
   url: string;
   size: 'thumb' | 'full';
   fit: 'cover' | 'contain';
-  token: string | null;
+  token: string | undefined;
 }
 
 /** Fills its parent with the photo: this phone's own file, else the disk cache, else the server. */

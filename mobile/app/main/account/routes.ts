@@ -1,3 +1,4 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 
 export type AccountRoutes = {
@@ -6,4 +7,8 @@ export type AccountRoutes = {
   Waiting: undefined;
 };
 
-export const accountScreens: Screens<AccountRoutes> = {};
+export const accountScreens: Screens<AccountRoutes> = {
+  Account: lazyScreen(() => import('./AccountScreen')),
+  BoothForm: lazyScreen(() => import('./BoothFormScreen')),
+  Waiting: lazyScreen(() => import('./WaitingScreen')),
+};

@@ -1,0 +1,52 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ConfirmProvider } from '@/components/ConfirmProvider';
+import { ToastHost } from '@/components/Toast';
+import { darkTheme, lightTheme } from '@/constants/colors';
+import { ThemeContext } from '@/hooks/useTheme';
+import { whenIdle } from '@/lib/device/idle';
+import { keepAppForOffline } from '@/lib/device/offlineCopy';
+import { createPhoneStore } from '@/lib/store/phoneStore';
+import { salesTab } from './main/sales/routes';
+import { SessionGate } from './navigation/SessionGate';
+
+const fontFiles = {
+  Poppins_400Regular,
+  Poppins_500Medium,
+  Poppins_600SemiBold,
+  Poppins_700Bold,
+  ...Ionicons.font,
+};
+
+export function App() {
+  const [store] = useState(createPhoneStore);
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+
+  useEffect(() => {
+    // The first screen loads while the books are read. If it fails here, it tries again when shown.
+    salesTab.preload().catch(() => {});
+    return whenIdle(keepAppForOffline);
+  }, []);
+
+  return (
+    <Provider store={store}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeContext value={theme}>
+          <ConfirmProvider>
+            <SessionGate fontsReady={fontsLoaded || fontError !== null} />
+            <ToastHost />
+          </ConfirmProvider>
+        </ThemeContext>
+      </SafeAreaProvider>
+    </Provider>
+  );
+}

@@ -1,0 +1,51 @@
+import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
+import { PercentField } from '@/components/PercentField';
+import { Screen } from '@/components/Screen';
+import { SectionCard } from '@/components/SectionCard';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/Toast';
+import { ArchiveBooth } from '@/features/booths/ArchiveBooth';
+import { BoothNameFields } from '@/features/booths/BoothNameFields';
+import { useBoothForm } from '@/features/booths/useBoothForm';
+import { useRow } from '@/hooks/useBooks';
+import { useSelectBooth } from '@/hooks/useBoothScope';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import type { ScreenProps } from '../../navigation/routes';
+
+export default function BoothFormScreen({ navigation, route }: ScreenProps<'BoothForm'>) {
+  const booth = useRow('booths', route.params?.boothId);
+  const form = useBoothForm(booth);
+  const allowLeaving = useLeaveGuard(form.isChanged);
+  const selectBooth = useSelectBooth();
+
+  async function save() {
+    const boothId = await form.submit();
+    if (!boothId) return;
+    if (!booth) void selectBooth(boothId);
+    showToast({ message: booth ? 'Booth saved' : 'Booth added' });
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={booth ? 'Edit booth' : 'Add a booth'}
+      footer={<Button label="Save" busy={form.saving} onPress={save} />}
+    >
+      <SectionCard title="Booth" tone="accent">
+        <BoothNameFields form={form} onSubmit={save} />
+      </SectionCard>
+      <SectionCard title="What the mall keeps" tone="purple">
+        <Text variant="hint" color="muted">
+          These fill in the fee when you record a sale. Past sales never change.
+        </Text>
+        <Columns minWidth={120}>
+          <PercentField label="Commission" placeholder="0" {...form.field('commissionPct')} />
+          <PercentField label="Card fee" placeholder="0" {...form.field('cardFeePct')} />
+        </Columns>
+      </SectionCard>
+      {booth && <ArchiveBooth booth={booth} onDone={navigation.goBack} />}
+    </Screen>
+  );
+}

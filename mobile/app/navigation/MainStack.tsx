@@ -1,0 +1,66 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, type ComponentType } from 'react';
+import { BoothAsker } from '@/features/booths/BoothAsker';
+import { whenIdle } from '@/lib/device/idle';
+import { accountScreens } from '../main/account/routes';
+import { connectedScreens, scheduleTab } from '../main/connected/routes';
+import { importScreens } from '../main/imports/routes';
+import { itemScreens, itemsTab } from '../main/items/routes';
+import { moneyScreens, moneyTab } from '../main/money/routes';
+import { saleScreens } from '../main/sales/routes';
+import { tagScreens } from '../main/tags/routes';
+import { mallScreens } from '../mall/routes';
+import { CrashGuard } from './CrashGuard';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+const screens = {
+  ...itemScreens,
+  ...saleScreens,
+  ...accountScreens,
+  ...moneyScreens,
+  ...tagScreens,
+  ...importScreens,
+  ...connectedScreens,
+  ...mallScreens,
+};
+
+/** One at a time and most used first, so that no tap waits for code and the loading never blocks one. */
+function warmUp(): () => void {
+  const loaders = [
+    itemsTab.preload,
+    moneyTab.preload,
+    () => import('@booth/core/schemas/parseCommand'),
+    scheduleTab.preload,
+    ...Object.values(screens).map((screen) => screen.preload),
+  ];
+  function loadNext() {
+    // A screen that fails to load here tries again when it is opened.
+    void loaders.shift()?.().then(loadNext, loadNext);
+  }
+  const cancel = whenIdle(loadNext);
+  return () => {
+    cancel();
+    loaders.length = 0;
+  };
+}
+
+export function MainStack() {
+  useEffect(warmUp, []);
+  return (
+    <BoothAsker>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation, route }) => (
+          <CrashGuard onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>{children}</CrashGuard>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {Object.entries(screens).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen as unknown as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </BoothAsker>
+  );
+}

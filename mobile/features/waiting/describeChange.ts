@@ -1,0 +1,57 @@
+import type { Command } from '@booth/core/schemas/commands';
+import type { IconName } from '@/components/Icon';
+import type { Books } from '@/lib/sync/books';
+
+const actions: Record<Command['type'], string> = {
+  'profile.update': 'Changed settings',
+  'notification.read': 'Read a notification',
+  'booth.create': 'New booth',
+  'booth.update': 'Edited booth',
+  'item.create': 'New item',
+  'item.update': 'Edited item',
+  'item.restock': 'Added stock',
+  'item.addPhoto': 'Added a photo',
+  'item.removePhoto': 'Removed a photo',
+  'item.delete': 'Deleted item',
+  'sale.create': 'New sale',
+  'sale.update': 'Edited sale',
+  'sale.delete': 'Deleted sale',
+  'expense.create': 'New expense',
+  'expense.update': 'Edited expense',
+  'expense.changeAmount': 'Changed an expense’s amount',
+  'expense.delete': 'Deleted expense',
+};
+
+const icons = {
+  profile: 'person-outline',
+  notification: 'notifications-outline',
+  booth: 'storefront-outline',
+  item: 'pricetag-outline',
+  sale: 'receipt-outline',
+  expense: 'card-outline',
+} as const satisfies Record<string, IconName>;
+
+export const subjectOf = (command: Command) => command.type.split('.')[0] as keyof typeof icons;
+
+function nameOf(command: Command, books: Books): string | null | undefined {
+  switch (subjectOf(command)) {
+    case 'booth':
+      return books.row('booths', command.id)?.name;
+    case 'item':
+      return books.row('items', command.id)?.title ?? ('title' in command ? command.title : null);
+    case 'sale': {
+      const sale = books.row('sales', command.id) ?? (command.type === 'sale.create' ? command : null);
+      return books.row('items', sale?.itemId)?.title ?? sale?.freeTitle;
+    }
+    case 'expense':
+      return books.row('expenses', command.id)?.note;
+    default:
+      return null;
+  }
+}
+
+/** A change in the vendor's words: "New sale: Brass lamp". */
+export function describeChange(command: Command, books: Books): { title: string; icon: IconName } {
+  const name = nameOf(command, books);
+  return { title: actions[command.type] + (name ? `: ${name}` : ''), icon: icons[subjectOf(command)] };
+}
