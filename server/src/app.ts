@@ -9,14 +9,16 @@ import {
 } from 'fastify-type-provider-zod';
 import type { App, Context, Routes } from './context';
 import { handleError, notFound } from './errors';
+import { feedRoutes } from './feed/routes';
+import { ledgerRoutes } from './ledger/routes';
 
 /** In order: the web and sign-in areas add hooks that apply to all the others. */
 const AREAS: Routes[] = [
   // web
   // sign-in
   // photos
-  // ledger
-  // feed
+  ledgerRoutes,
+  feedRoutes,
   // account
   // money
   // tags

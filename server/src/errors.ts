@@ -1,3 +1,4 @@
+import { refusalStatuses, type Refusal } from '@booth/core/commands/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 /** A refusal whose message is fit to show, beside `field` when there is one. */
@@ -13,9 +14,12 @@ export class ApiError extends Error {
 }
 
 /** Also the answer for another account's record, so that ids reveal nothing. */
-export const notFound = (what: string) => new ApiError(404, 'notFound', `That ${what} could not be found.`);
+export const notFound = (what: string) => new ApiError(404, 'not_found', `That ${what} could not be found.`);
 
-export const accountDeleted = () => new ApiError(410, 'accountDeleted', 'This account has been deleted.');
+export const refusalError = ({ code, message, field }: Refusal) =>
+  new ApiError(refusalStatuses[code], code, message, field);
+
+export const accountDeleted = () => new ApiError(410, 'account_deleted', 'This account has been deleted.');
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const { status, code, message, field } = toApiError(error);
@@ -34,8 +38,8 @@ function toApiError(error: FastifyError): ApiError {
 
   const status = error.statusCode ?? 500;
   if (status === 413) {
-    return new ApiError(413, 'tooLarge', 'That is too much to send at once. Send it in parts.');
+    return new ApiError(413, 'too_large', 'That is too much to send at once. Send it in parts.');
   }
   if (status < 500) return new ApiError(status, 'invalid', error.message);
-  return new ApiError(500, 'serverError', 'Something went wrong on the server. Try again shortly.');
+  return new ApiError(500, 'server_error', 'Something went wrong on the server. Try again shortly.');
 }

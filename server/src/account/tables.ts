@@ -1,4 +1,3 @@
-import type { Generated } from 'kysely';
 import type { Db } from '../db/tables';
 
 declare module '../db/tables' {
@@ -9,10 +8,6 @@ declare module '../db/tables' {
       email: string | null;
       created_at: string;
       deleted_at: string | null;
-      /** The version of the newest row in this user's feed. */
-      version: Generated<number>;
-      /** JSON: how many live rows of each kind the feed holds, for the account's limits. */
-      counts: Generated<string>;
     };
   }
 }
@@ -24,7 +19,5 @@ export async function createUserTables(tx: Db) {
     .addColumn('email', 'text', (column) => column.unique())
     .addColumn('created_at', 'text', (column) => column.notNull())
     .addColumn('deleted_at', 'text')
-    .addColumn('version', 'bigint', (column) => column.notNull().defaultTo(0))
-    .addColumn('counts', 'text', (column) => column.notNull().defaultTo('{}'))
     .execute();
 }

@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { newProfile, type Profile } from '@booth/core/records';
 import type { Db } from '../db/tables';
-
-export interface User {
-  id: string;
-  email: string;
-  createdAt: string;
-}
+import { editFeed } from '../ledger/editFeeds';
+import { createFeed } from '../ledger/lockFeeds';
+import { readProfile } from '../ledger/read';
 
 /** `email` must already be trimmed and in lower case. */
-export async function findOrCreateUser(tx: Db, email: string, now: Date): Promise<User> {
-  await tx
+export async function findOrCreateUser(tx: Db, email: string, now: Date): Promise<Profile> {
+  const at = now.toISOString();
+  const created = await tx
     .insertInto('users')
-    .values({ id: randomUUID(), email, created_at: now.toISOString() })
+    .values({ id: randomUUID(), email, created_at: at })
     .onConflict((conflict) => conflict.column('email').doNothing())
-    .execute();
-  const user = await tx
-    .selectFrom('users')
-    .select(['id', 'created_at as createdAt'])
-    .where('email', '=', email)
-    .executeTakeFirstOrThrow();
-  return { ...user, email };
+    .returning('id')
+    .executeTakeFirst();
+  if (created) {
+    await createFeed(tx, created.id);
+    await editFeed(tx, created.id, (feed) => feed.put({ kind: 'profiles', row: newProfile(created.id, email, at) }));
+  }
+  const { id } = await tx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirstOrThrow();
+  return readProfile(tx, id);
 }

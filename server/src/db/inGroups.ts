@@ -1,5 +1,7 @@
 import { setImmediate as endOfTick } from 'node:timers/promises';
 
+const LARGEST_GROUP = 256;
+
 interface Waiting<Job, Result> {
   job: Job;
   resolve(result: Result): void;
@@ -11,7 +13,7 @@ interface Waiting<Job, Result> {
  * `runGroup` in arrival order. Sharing one commit is what makes durable writes cheap.
  */
 export function inGroups<Job, Result>(
-  runGroup: (jobs: Job[]) => Promise<PromiseSettledResult<Result>[]>,
+  runGroup: (jobs: Job[]) => Promise<Result[]>,
 ): (job: Job) => Promise<Result> {
   const queue: Waiting<Job, Result>[] = [];
   let isDraining = false;
@@ -20,13 +22,10 @@ export function inGroups<Job, Result>(
     isDraining = true;
     while (queue.length > 0) {
       await endOfTick();
-      const group = queue.splice(0);
+      const group = queue.splice(0, LARGEST_GROUP);
       try {
         const results = await runGroup(group.map(({ job }) => job));
-        results.forEach((result, index) => {
-          if (result.status === 'fulfilled') group[index]?.resolve(result.value);
-          else group[index]?.reject(result.reason);
-        });
+        results.forEach((result, index) => group[index]?.resolve(result));
       } catch (error) {
         for (const { reject } of group) reject(error);
       }

@@ -32,7 +32,7 @@ export function migrate({ engine, write }: Database): Promise<void> {
     }
     for (const [index, steps] of MIGRATIONS.entries()) {
       if (index < applied.length) continue;
-      for (const step of steps) await step(tx);
+      for (const step of steps) await step(tx, engine);
       await tx
         .insertInto('migrations')
         .values({ number: index + 1 })

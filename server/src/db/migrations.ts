@@ -1,9 +1,9 @@
 import { createUserTables } from '../account/tables';
 import { createLedgerTables } from '../ledger/tables';
 import { createMetaTable } from './epoch';
-import type { Db } from './tables';
+import type { Database, Db } from './tables';
 
-type Step = (tx: Db) => Promise<void>;
+type Step = (tx: Db, engine: Database['engine']) => Promise<void>;
 
 const FIRST_RELEASE: Step[] = [
   createMetaTable,

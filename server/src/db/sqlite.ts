@@ -25,7 +25,7 @@ export function openSqlite(path: string): Database {
 
 /** Writes that arrive together share one commit. A savepoint each keeps their failures apart. */
 function groupCommit(db: Db): Write {
-  return inGroups((works: ((tx: Db) => Promise<unknown>)[]) =>
+  const inGroup = inGroups((works: ((tx: Db) => Promise<unknown>)[]) =>
     db.transaction().execute(async (tx) => {
       const results: PromiseSettledResult<unknown>[] = [];
       for (const work of works) {
@@ -41,5 +41,11 @@ function groupCommit(db: Db): Write {
       }
       return results;
     }),
-  ) as Write;
+  );
+
+  return async <Result>(work: (tx: Db) => Promise<Result>) => {
+    const result = await inGroup(work);
+    if (result.status === 'rejected') throw result.reason;
+    return result.value as Result;
+  };
 }

@@ -1,20 +1,48 @@
-import type { Db } from '../db/tables';
+/** A photo id belongs to the first account that names or uploads it. */
+import { worksAtMall } from '@booth/core/mall/roles';
+import { photoUrlOf } from '@booth/core/photos';
+import { sql } from 'kysely';
+import { chunksOf } from '../db/chunks';
+import type { Db, Tables } from '../db/tables';
+import { readRows } from './read';
 
-/** A photo id belongs to the first account that names or uploads it. False if that was another. */
-export async function claimPhoto(tx: Db, userId: string, id: string): Promise<boolean> {
-  await tx
-    .insertInto('photo_claims')
-    .values({ id, owner_id: userId })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  return mayViewPhoto(tx, userId, id);
+/** False if any of them is another account's. */
+export async function claimPhotos(tx: Db, claims: readonly Tables['photo_claims'][]): Promise<boolean> {
+  for (const chunk of chunksOf(claims)) {
+    const { numInsertedOrUpdatedRows } = await tx
+      .insertInto('photo_claims')
+      .values(chunk)
+      .onConflict((conflict) =>
+        conflict
+          .column('id')
+          .doUpdateSet(({ ref }) => ({ owner_id: ref('excluded.owner_id') }))
+          .whereRef('photo_claims.owner_id', '=', 'excluded.owner_id'),
+      )
+      .executeTakeFirstOrThrow();
+    if (Number(numInsertedOrUpdatedRows) !== chunk.length) return false;
+  }
+  return true;
 }
 
+export const claimPhoto = (tx: Db, userId: string, id: string) => claimPhotos(tx, [{ id, owner_id: userId }]);
+
+/** Its owner may, and so may the staff of a mall while an item in one of their booths shows it. */
 export async function mayViewPhoto(db: Db, userId: string, id: string): Promise<boolean> {
-  const claim = await db
-    .selectFrom('photo_claims')
-    .select('owner_id')
-    .where('id', '=', id)
+  const claim = await db.selectFrom('photo_claims').select('owner_id').where('id', '=', id).executeTakeFirst();
+  if (!claim) return false;
+  if (claim.owner_id === userId) return true;
+
+  const mallIds = (await readRows(db, userId, 'memberships')).filter(worksAtMall).map(({ mallId }) => mallId);
+  if (mallIds.length === 0) return false;
+  const item = await db
+    .selectFrom('records')
+    .select('id')
+    .where('owner_id', '=', claim.owner_id)
+    .where('kind', '=', 'items')
+    // Not the bare column, which would send SQLite through every item in the mall.
+    .where(sql`coalesce(mall_id, '')`, 'in', mallIds)
+    .where('body', 'like', `%"${photoUrlOf(id)}"%`)
+    .limit(1)
     .executeTakeFirst();
-  return claim?.owner_id === userId;
+  return item !== undefined;
 }

@@ -1,0 +1,59 @@
+import { applyCommand } from '@booth/core/commands/apply';
+import type { Refusal } from '@booth/core/commands/refusal';
+import type { CommandContext } from '@booth/core/commands/run';
+import { LedgerOverlay } from '@booth/core/ledger/overlay';
+import { photoIdOf, photoUrlsOf } from '@booth/core/photos';
+import type { Change, Kind } from '@booth/core/records';
+import type { Command } from '@booth/core/schemas/commands';
+import type { StoredRows } from './storedRows';
+
+export interface FeedHead {
+  id: string;
+  version: number;
+  counts: Partial<Record<Kind, number>>;
+  closed: boolean;
+}
+
+/** One owner's rows while its lock is held: a ledger that gives each row put in it the next version. */
+export class Feed extends LedgerOverlay {
+  readonly id: string;
+  readonly closed: boolean;
+  /** Photo ids that these changes are the first to name. */
+  readonly newPhotoIds = new Set<string>();
+  version: number;
+
+  constructor(
+    readonly head: FeedHead,
+    private readonly stored: StoredRows,
+  ) {
+    super(stored.ledgerOf(head.id, head.counts));
+    this.id = head.id;
+    this.closed = head.closed;
+    this.version = head.version;
+  }
+
+  override put({ kind, row }: Change): void {
+    super.put({ kind, row: { ...row, version: ++this.version } } as Change);
+  }
+
+  /** Runs the command and puts its rows, or puts nothing and returns why. */
+  run(command: Command, context: CommandContext): Refusal | undefined {
+    const result = applyCommand(this, command, context);
+    return result.ok ? this.putIfOwn(result.changes) : result.refusal;
+  }
+
+  /** Puts rows whose ids a client chose, unless one of them, or a photo it names, is another account's. */
+  putIfOwn(changes: readonly Change[]): Refusal | undefined {
+    const isForeign = (ownerId: string | undefined) => ownerId !== undefined && ownerId !== this.id;
+    if (changes.some(({ kind, row }) => isForeign(this.stored.ownerOf(kind, row.id)))) {
+      return { code: 'not_found', message: 'That record was not found.', field: 'id' };
+    }
+    const photoIds = changes.flatMap(({ kind, row }) => (kind === 'items' ? photoUrlsOf(row) : [])).map(photoIdOf);
+    if (photoIds.some((id) => isForeign(this.stored.photoOwner(id)))) {
+      return { code: 'not_found', message: 'That photo was not found. Add it again.', field: 'photoUrl' };
+    }
+
+    for (const id of photoIds) if (!this.stored.photoOwner(id)) this.newPhotoIds.add(id);
+    for (const change of changes) this.put(change);
+  }
+}

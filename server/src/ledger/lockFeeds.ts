@@ -1,0 +1,32 @@
+import type { Db } from '../db/tables';
+import { rowLock } from '../db/rowLock';
+import type { FeedHead } from './feed';
+
+export async function createFeed(tx: Db, id: string): Promise<void> {
+  await tx.insertInto('feeds').values({ id }).execute();
+}
+
+/**
+ * Holding a feed's lock until commit makes version order equal commit order, so a pull never skips
+ * a row. Locks are taken in id order, and after any mall's, so that two writers cannot deadlock.
+ */
+export async function lockFeeds(
+  tx: Db,
+  ids: readonly string[],
+  whenBusy: 'wait' | 'skip' = 'wait',
+): Promise<FeedHead[]> {
+  if (ids.length === 0) return [];
+  const heads = await tx
+    .selectFrom('feeds')
+    .selectAll()
+    .where('id', 'in', ids)
+    .orderBy('id')
+    .modifyEnd(rowLock(tx, whenBusy))
+    .execute();
+  return heads.map(({ id, version, counts, closed }) => ({
+    id,
+    version,
+    counts: JSON.parse(counts) as FeedHead['counts'],
+    closed: closed === 1,
+  }));
+}

@@ -1,0 +1,101 @@
+/** Requests to run a vendor's own commands. Any number of them share the same few statements. */
+import type { Instant } from '@booth/core/calendar';
+import { refusalStatuses, type Refusal } from '@booth/core/commands/refusal';
+import type { Command } from '@booth/core/schemas/commands';
+import type { Problem } from '@booth/core/wire';
+import { readEpoch } from '../db/epoch';
+import type { Db } from '../db/tables';
+import { accountDeleted, ApiError } from '../errors';
+import { isFromBeforeRestore, type Cursor } from '../feed/cursor';
+import { editLockedFeeds } from './editFeeds';
+import type { Feed, FeedHead } from './feed';
+import { fingerprintOf, keyReused, loadOutcomes, saveOutcomes, type StoredOutcome } from './outcomes';
+import { actedAt, commandContext, idsNamedBy, type Acting } from './run';
+
+export interface Entry {
+  key?: string;
+  at?: Instant;
+  command: Command;
+}
+
+export interface Submission extends Acting {
+  cursor?: Cursor;
+  entries: Entry[];
+}
+
+export interface Outcome {
+  status: number;
+  body: { version: number } | Problem;
+}
+
+export const refusedOutcome = (refusal: Refusal): Outcome => ({ status: refusalStatuses[refusal.code], body: refusal });
+
+const restored = () =>
+  new ApiError(409, 'restored', 'The server was restored from a backup. Sync first, then send this again.');
+
+/** Runs each submission whose feed is among `heads`. It is answered with an outcome for each entry, or refused whole. */
+export async function runSubmissions(
+  tx: Db,
+  heads: readonly FeedHead[],
+  all: readonly Submission[],
+): Promise<Map<Submission, Outcome[] | ApiError>> {
+  const locked = new Set(heads.map(({ id }) => id));
+  const submissions = all.filter(({ userId }) => locked.has(userId));
+  const epoch = submissions.some(({ cursor }) => cursor) ? await readEpoch(tx) : '';
+  const keys = submissions.flatMap(({ userId, entries }) =>
+    entries.flatMap(({ key }): [string, string][] => (key ? [[userId, key]] : [])),
+  );
+  const earlier = await loadOutcomes(tx, keys);
+
+  const { answers, memory } = await editLockedFeeds(
+    tx,
+    heads,
+    (feedOf) => {
+      const memory = new KeyMemory(earlier);
+      const answers = submissions.map(
+        (submission) => [submission, answer(submission, feedOf(submission.userId), memory, epoch)] as const,
+      );
+      return { answers, memory };
+    },
+    idsNamedBy(submissions.flatMap(({ entries }) => entries.map(({ command }) => command))),
+  );
+  await saveOutcomes(tx, memory.added);
+  return new Map(answers);
+}
+
+function answer(submission: Submission, feed: Feed, memory: KeyMemory, epoch: string): Outcome[] | ApiError {
+  const { cursor, entries } = submission;
+  if (feed.closed) return accountDeleted();
+  if (cursor && isFromBeforeRestore(cursor, { epoch, version: feed.head.version })) return restored();
+
+  const context = commandContext(submission);
+  return entries.map((entry) =>
+    memory.once(feed.id, entry, () => {
+      const refusal = feed.run(entry.command, actedAt(context, entry.at));
+      return refusal ? refusedOutcome(refusal) : { status: 200, body: { version: feed.version } };
+    }),
+  );
+}
+
+class KeyMemory {
+  readonly added: StoredOutcome[] = [];
+  private readonly seen: Map<string, StoredOutcome>;
+
+  constructor(earlier: readonly StoredOutcome[]) {
+    this.seen = new Map(earlier.map((outcome) => [outcome.user_id + outcome.key, outcome]));
+  }
+
+  once(userId: string, { key, command }: Entry, run: () => Outcome): Outcome {
+    if (!key) return run();
+    const fingerprint = fingerprintOf(command);
+    const seen = this.seen.get(userId + key);
+    if (seen?.fingerprint === fingerprint) return { status: seen.status, body: JSON.parse(seen.body) as Outcome['body'] };
+    if (seen) return { status: 422, body: keyReused };
+
+    const outcome = run();
+    const stored = { user_id: userId, key, fingerprint, status: outcome.status, body: JSON.stringify(outcome.body) };
+    this.seen.set(userId + key, stored);
+    this.added.push(stored);
+    return outcome;
+  }
+}

@@ -1,0 +1,30 @@
+import { inGroups } from '../db/inGroups';
+import type { Write } from '../db/tables';
+import { accountDeleted, ApiError } from '../errors';
+import { lockFeeds } from './lockFeeds';
+import { runSubmissions, type Outcome, type Submission } from './submissions';
+
+export type Submit = (submission: Submission) => Promise<Outcome[]>;
+
+/**
+ * Submissions that arrive together run as one transaction. A group never waits for a feed that is
+ * busy, say with an import, and never fails for one member's fault: those run again on their own.
+ */
+export function submitter(write: Write): Submit {
+  const run = (submissions: Submission[], whenBusy: 'wait' | 'skip') =>
+    write(async (tx) => {
+      const userIds = new Set(submissions.map(({ userId }) => userId));
+      return runSubmissions(tx, await lockFeeds(tx, [...userIds], whenBusy), submissions);
+    });
+
+  const inGroup = inGroups(async (submissions: Submission[]) => {
+    const answers = await run(submissions, 'skip').catch(() => undefined);
+    return submissions.map((submission) => answers?.get(submission));
+  });
+
+  return async (submission) => {
+    const answer = (await inGroup(submission)) ?? (await run([submission], 'wait')).get(submission) ?? accountDeleted();
+    if (answer instanceof ApiError) throw answer;
+    return answer;
+  };
+}
