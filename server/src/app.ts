@@ -7,26 +7,16 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { authRoutes } from './auth/routes';
 import type { App, Context, Routes } from './context';
 import { handleError, notFound } from './errors';
 import { feedRoutes } from './feed/routes';
 import { ledgerRoutes } from './ledger/routes';
+import { photoRoutes } from './photos/routes';
+import { webRoutes } from './web/routes';
 
 /** In order: the web and sign-in areas add hooks that apply to all the others. */
-const AREAS: Routes[] = [
-  // web
-  // sign-in
-  // photos
-  ledgerRoutes,
-  feedRoutes,
-  // account
-  // money
-  // tags
-  // imports
-  // exports
-  // recovery
-  // malls
-];
+const AREAS: Routes[] = [webRoutes, authRoutes, photoRoutes, ledgerRoutes, feedRoutes];
 
 export async function buildApp(context: Context, options: FastifyServerOptions = {}): Promise<App> {
   const app = Fastify(options).withTypeProvider<ZodTypeProvider>();

@@ -7,10 +7,19 @@ import type {
 } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Database } from './db/tables';
+import type { Mailer } from './mail/mailer';
+import type { PhotoStore } from './photos/photoStore';
 
 /** Everything outside the process that a route may use. Tests and the demo bring their own. */
 export interface Context extends Database {
   now(): Date;
+  mailer: Mailer;
+  photos: PhotoStore;
+  secretKey: string;
+  /** The fixed code is on. Only the demo command sets it. */
+  demo: boolean;
+  webFolder: string | null;
+  pushGatewayUrl: string | null;
 }
 
 export type App = FastifyInstance<

@@ -22,12 +22,12 @@ export const refusalError = ({ code, message, field }: Refusal) =>
 export const accountDeleted = () => new ApiError(410, 'account_deleted', 'This account has been deleted.');
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status, code, message, field } = toApiError(error);
+  const { status, code, message, field } = toApiError(error, request.routeOptions.bodyLimit);
   if (status >= 500) request.log.error(error);
   return reply.status(status).type('application/json').send({ code, message, field });
 }
 
-function toApiError(error: FastifyError): ApiError {
+function toApiError(error: FastifyError, bodyLimit: number): ApiError {
   if (error instanceof ApiError) return error;
 
   const issue = error.validation?.[0];
@@ -37,8 +37,12 @@ function toApiError(error: FastifyError): ApiError {
   }
 
   const status = error.statusCode ?? 500;
-  if (status === 413) {
-    return new ApiError(413, 'too_large', 'That is too much to send at once. Send it in parts.');
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError(
+      413,
+      'too_large',
+      `This request can hold up to ${bodyLimit / 1024} KB. Send it in parts.`,
+    );
   }
   if (status < 500) return new ApiError(status, 'invalid', error.message);
   return new ApiError(500, 'server_error', 'Something went wrong on the server. Try again shortly.');

@@ -16,8 +16,14 @@ export async function findOrCreateUser(tx: Db, email: string, now: Date): Promis
     .executeTakeFirst();
   if (created) {
     await createFeed(tx, created.id);
-    await editFeed(tx, created.id, (feed) => feed.put({ kind: 'profiles', row: newProfile(created.id, email, at) }));
+    await editFeed(tx, created.id, (feed) =>
+      feed.put({ kind: 'profiles', row: newProfile(created.id, email, at) }),
+    );
   }
-  const { id } = await tx.selectFrom('users').select('id').where('email', '=', email).executeTakeFirstOrThrow();
+  const { id } = await tx
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
   return readProfile(tx, id);
 }

@@ -1,5 +1,7 @@
 import { createUserTables } from '../account/tables';
+import { createSignInTables } from '../auth/tables';
 import { createLedgerTables } from '../ledger/tables';
+import { createPhotoTables } from '../photos/tables';
 import { createMetaTable } from './epoch';
 import type { Database, Db } from './tables';
 
@@ -9,7 +11,8 @@ const FIRST_RELEASE: Step[] = [
   createMetaTable,
   createUserTables,
   createLedgerTables,
-  // Tables that refer to users come after them.
+  createSignInTables,
+  createPhotoTables,
 ];
 
 /** Append only: a released migration never changes. */

@@ -11,7 +11,10 @@ export const formatCursor = ({ epoch, version }: Cursor) => `${epoch}.${version}
 /** Empty, or left out, at first. */
 export const cursorText = z
   .string()
-  .regex(/^([0-9a-f]{1,32}\.\d{1,15})?$/, 'That cursor is not one from this server. Leave it empty to start again.')
+  .regex(
+    /^([0-9a-f]{1,32}\.\d{1,15})?$/,
+    'That cursor is not one from this server. Leave it empty to start again.',
+  )
   .optional();
 
 export function parseCursor(text: string | undefined): Cursor | undefined {

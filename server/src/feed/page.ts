@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/tables';
 import { formatCursor, isFromBeforeRestore, type Cursor } from './cursor';
 
-const PAGE_ROWS = 5_000;
+const PAGE_ROWS = 2_500;
 const PAGE_BYTES = 4 * 1024 * 1024;
 /** Even at their longest, so few rows make a page of a tolerable size. */
 const ROWS_NOT_WORTH_WEIGHING = 100;
@@ -12,10 +12,19 @@ const ROWS_NOT_WORTH_WEIGHING = 100;
  * The JSON of a `SyncPage`, joined from the stored rows without parsing them.
  * `latest` must have been read first: everything up to it is then in the page's snapshot.
  */
-export async function readPage(db: Db, userId: string, since: Cursor | undefined, latest: Cursor): Promise<string> {
+export async function readPage(
+  db: Db,
+  userId: string,
+  since: Cursor | undefined,
+  latest: Cursor,
+): Promise<string> {
   const reset = since !== undefined && isFromBeforeRestore(since, latest);
   const after = reset ? 0 : (since?.version ?? 0);
-  const rowsAfter = db.selectFrom('records').where('owner_id', '=', userId).where('version', '>', after).orderBy('version');
+  const rowsAfter = db
+    .selectFrom('records')
+    .where('owner_id', '=', userId)
+    .where('version', '>', after)
+    .orderBy('version');
 
   let limit = Math.min(PAGE_ROWS, latest.version - after);
   while (limit > ROWS_NOT_WORTH_WEIGHING) {
@@ -36,7 +45,13 @@ export async function readPage(db: Db, userId: string, since: Cursor | undefined
   for (const { kind, body } of rows) bodies.get(kind)?.push(body);
 
   const cursor = formatCursor({ epoch: latest.epoch, version });
-  const head = JSON.stringify({ cursor, more, reset, version, latestVersion: Math.max(version, latest.version) });
+  const head = JSON.stringify({
+    cursor,
+    more,
+    reset,
+    version,
+    latestVersion: Math.max(version, latest.version),
+  });
   const lists = kinds.map((kind) => `"${kind}":[${bodies.get(kind)?.join()}]`);
   return `${head.slice(0, -1)},${lists.join()}}`;
 }

@@ -21,7 +21,12 @@ export const feedRoutes: Routes = (app, { db }) => {
 
   app.get(
     '/sync',
-    { schema: { summary: 'Read the rows changed after a cursor', querystring: z.object({ since: cursorText }) } },
+    {
+      schema: {
+        summary: 'Read the rows changed after a cursor',
+        querystring: z.object({ since: cursorText }),
+      },
+    },
     async ({ userId, query }, reply) => {
       const latest = await latestOf(userId);
       if (!latest) throw accountDeleted();

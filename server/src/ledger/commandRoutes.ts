@@ -40,7 +40,10 @@ function schemaOf([method, url, type, summary]: CommandRoute) {
   };
 }
 
-export function addCommandRoutes(app: App, run: (request: FastifyRequest, command: Command) => Promise<Outcome>) {
+export function addCommandRoutes(
+  app: App,
+  run: (request: FastifyRequest, command: Command) => Promise<Outcome>,
+) {
   for (const route of commandRoutes) {
     const [method, url, type] = route;
     const schema = schemaOf(route);

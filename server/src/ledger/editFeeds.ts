@@ -43,7 +43,11 @@ export async function editLockedFeeds<Result>(
   }
 }
 
-export async function editFeeds<Result>(tx: Db, ownerIds: readonly string[], edit: Edit<Result>): Promise<Result> {
+export async function editFeeds<Result>(
+  tx: Db,
+  ownerIds: readonly string[],
+  edit: Edit<Result>,
+): Promise<Result> {
   return editLockedFeeds(tx, await lockFeeds(tx, ownerIds), edit);
 }
 

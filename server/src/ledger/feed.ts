@@ -20,6 +20,7 @@ export class Feed extends LedgerOverlay {
   readonly closed: boolean;
   /** Photo ids that these changes are the first to name. */
   readonly newPhotoIds = new Set<string>();
+  private readonly writtenKinds = new Map<string, Kind>();
   version: number;
 
   constructor(
@@ -33,6 +34,7 @@ export class Feed extends LedgerOverlay {
   }
 
   override put({ kind, row }: Change): void {
+    this.writtenKinds.set(row.id, kind);
     super.put({ kind, row: { ...row, version: ++this.version } } as Change);
   }
 
@@ -44,16 +46,23 @@ export class Feed extends LedgerOverlay {
 
   /** Puts rows whose ids a client chose, unless one of them, or a photo it names, is another account's. */
   putIfOwn(changes: readonly Change[]): Refusal | undefined {
-    const isForeign = (ownerId: string | undefined) => ownerId !== undefined && ownerId !== this.id;
-    if (changes.some(({ kind, row }) => isForeign(this.stored.ownerOf(kind, row.id)))) {
+    if (changes.some((change) => this.isIdTaken(change))) {
       return { code: 'not_found', message: 'That record was not found.', field: 'id' };
     }
-    const photoIds = changes.flatMap(({ kind, row }) => (kind === 'items' ? photoUrlsOf(row) : [])).map(photoIdOf);
-    if (photoIds.some((id) => isForeign(this.stored.photoOwner(id)))) {
+    const photoIds = changes
+      .flatMap(({ kind, row }) => (kind === 'items' ? photoUrlsOf(row) : []))
+      .map(photoIdOf);
+    if (photoIds.some((id) => (this.stored.photoOwner(id) ?? this.id) !== this.id)) {
       return { code: 'not_found', message: 'That photo was not found. Add it again.', field: 'photoUrl' };
     }
 
     for (const id of photoIds) if (!this.stored.photoOwner(id)) this.newPhotoIds.add(id);
     for (const change of changes) this.put(change);
+  }
+
+  private isIdTaken({ kind, row: { id } }: Change): boolean {
+    const found = this.stored.find(id);
+    if (found) return found.owner_id !== this.id || found.kind !== kind;
+    return (this.writtenKinds.get(id) ?? kind) !== kind;
   }
 }

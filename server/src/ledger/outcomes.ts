@@ -20,7 +20,8 @@ export const keyReused = {
   message: 'That idempotency key was already used for a different change. Send this one with a new key.',
 } satisfies Problem;
 
-export const fingerprintOf = (request: unknown) => hash('sha256', JSON.stringify(request), 'base64').slice(0, 22);
+export const fingerprintOf = (request: unknown) =>
+  hash('sha256', JSON.stringify(request), 'base64').slice(0, 22);
 
 export function keyOf(request: FastifyRequest): string | undefined {
   const { data, error } = idempotencyKey.optional().safeParse(request.headers['idempotency-key']);
@@ -28,7 +29,10 @@ export function keyOf(request: FastifyRequest): string | undefined {
   return data;
 }
 
-export async function loadOutcomes(tx: Db, keys: readonly [userId: string, key: string][]): Promise<StoredOutcome[]> {
+export async function loadOutcomes(
+  tx: Db,
+  keys: readonly [userId: string, key: string][],
+): Promise<StoredOutcome[]> {
   const outcomes: StoredOutcome[] = [];
   for (const chunk of chunksOf(keys)) {
     const wanted = sql.join(chunk.map((pair) => sql`(${sql.join(pair)})`));

@@ -28,7 +28,11 @@ export const claimPhoto = (tx: Db, userId: string, id: string) => claimPhotos(tx
 
 /** Its owner may, and so may the staff of a mall while an item in one of their booths shows it. */
 export async function mayViewPhoto(db: Db, userId: string, id: string): Promise<boolean> {
-  const claim = await db.selectFrom('photo_claims').select('owner_id').where('id', '=', id).executeTakeFirst();
+  const claim = await db
+    .selectFrom('photo_claims')
+    .select('owner_id')
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (!claim) return false;
   if (claim.owner_id === userId) return true;
 

@@ -20,7 +20,9 @@ export async function readBooks<K extends Kind>(
 }
 
 export async function readRows<K extends Kind>(db: Db, userId: string, kind: K): Promise<Rows[K][]> {
-  return parseRows<K>(await liveRecords(db).where('owner_id', '=', userId).where('kind', '=', kind).execute());
+  return parseRows<K>(
+    await liveRecords(db).where('owner_id', '=', userId).where('kind', '=', kind).execute(),
+  );
 }
 
 /** Those of the ids that are the user's live rows, in no particular order. */
@@ -32,9 +34,11 @@ export async function readRowsById<K extends Kind>(
 ): Promise<Rows[K][]> {
   const rows: Rows[K][] = [];
   for (const chunk of chunksOf(ids)) {
-    // The owner is checked afterwards: given it, SQLite would rather scan the whole account.
-    const records = await liveRecords(db).select('owner_id').where('id', 'in', chunk).where('kind', '=', kind).execute();
-    rows.push(...parseRows<K>(records.filter(({ owner_id }) => owner_id === userId)));
+    // Owner and kind are checked afterwards: given them, SQLite would rather scan the whole account.
+    const records = await liveRecords(db).select('owner_id').where('id', 'in', chunk).execute();
+    rows.push(
+      ...parseRows<K>(records.filter((record) => record.owner_id === userId && record.kind === kind)),
+    );
   }
   return rows;
 }

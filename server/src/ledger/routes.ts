@@ -29,17 +29,28 @@ export const ledgerRoutes: Routes = (app, context) => {
 
   addCommandRoutes(app, async (request, command) => {
     const entries = [{ key: keyOf(request), command }];
-    const [outcome] = await submit({ userId: request.userId, now: context.now(), entries });
+    // A find may have been saved long before it is sent, and a SKU that clashes must not cost it.
+    const mode = command.type === 'item.create' ? 'sync' : 'typed';
+    const [outcome] = await submit({ userId: request.userId, now: context.now(), mode, entries });
     return outcome as Outcome;
   });
 
   app.post(
     '/batch',
-    { bodyLimit: limits.batchBytes, schema: { summary: 'Run many commands, each with its own outcome', body: batchBody } },
+    {
+      bodyLimit: limits.batchBytes,
+      schema: { summary: 'Run many commands, each with its own outcome', body: batchBody },
+    },
     async ({ userId, body }): Promise<BatchReply> => {
       const read = body.commands.map(readEntry);
       const entries = read.filter((entry) => 'command' in entry);
-      const ran = await submit({ userId, now: context.now(), mode: 'sync', cursor: parseCursor(body.cursor), entries });
+      const ran = await submit({
+        userId,
+        now: context.now(),
+        mode: 'sync',
+        cursor: parseCursor(body.cursor),
+        entries,
+      });
       let next = 0;
       const outcomes = read.map((entry, index) => {
         const { status, body: answer } = 'command' in entry ? (ran[next++] as Outcome) : entry;

@@ -32,14 +32,18 @@ export function recordsOf(feed: Feed): StoredRecord[] {
 }
 
 /** Ids are checked before this, but another account can still take one between that read and this write. */
-export async function saveFeeds(tx: Db, feeds: readonly Feed[], records: readonly StoredRecord[]): Promise<void> {
+export async function saveFeeds(
+  tx: Db,
+  feeds: readonly Feed[],
+  records: readonly StoredRecord[],
+): Promise<void> {
   for (const chunk of chunksOf(records)) {
     const { numInsertedOrUpdatedRows } = await tx
       .insertInto('records')
       .values(chunk)
       .onConflict((conflict) =>
         conflict
-          .columns(['id', 'kind'])
+          .column('id')
           .doUpdateSet(({ ref }) => ({
             version: ref('excluded.version'),
             deleted: ref('excluded.deleted'),
@@ -47,7 +51,8 @@ export async function saveFeeds(tx: Db, feeds: readonly Feed[], records: readonl
             mall_key: ref('excluded.mall_key'),
             body: ref('excluded.body'),
           }))
-          .whereRef('records.owner_id', '=', 'excluded.owner_id'),
+          .whereRef('records.owner_id', '=', 'excluded.owner_id')
+          .whereRef('records.kind', '=', 'excluded.kind'),
       )
       .executeTakeFirstOrThrow();
     if (Number(numInsertedOrUpdatedRows) !== chunk.length) throw notFound('record');

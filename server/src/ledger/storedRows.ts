@@ -13,7 +13,7 @@ type Found = Pick<StoredRecord, 'owner_id' | 'kind' | 'lookup' | 'body'>;
  * is not loaded yet is answered as absent and noted; `loadMissing` then fetches all of those at once.
  */
 export class StoredRows {
-  private readonly byId = new Map<string, Found[]>();
+  private readonly byId = new Map<string, Found | undefined>();
   private readonly byLookup = new Map<string, SyncedRow[]>();
   private readonly photoOwners = new Map<string, string | undefined>();
   private readonly parsed = new Map<Found, SyncedRow>();
@@ -24,23 +24,27 @@ export class StoredRows {
   ledgerOf(ownerId: string, counts: Partial<Record<Kind, number>>): Ledger {
     return {
       row: <K extends Kind>(kind: K, id: string) => {
-        const found = this.find(kind, id);
-        return found?.owner_id === ownerId ? (this.rowOf(found) as Rows[K]) : undefined;
+        const found = this.find(id);
+        return found?.owner_id === ownerId && found.kind === kind
+          ? (this.rowOf(found) as Rows[K])
+          : undefined;
       },
       rowsAt: <K extends Kind>(kind: K, lookup: string) => this.rowsAt([ownerId, kind, lookup]) as Rows[K][],
       count: (kind) => counts[kind] ?? 0,
     };
   }
 
-  /** Asks ahead for the rows with this id, which saves running the rules once more. */
+  /** Asks ahead for the row with this id, which saves running the rules once more. */
   want(id: string): void {
     if (this.byId.has(id)) return;
-    this.byId.set(id, []);
+    this.byId.set(id, undefined);
     this.missingIds.push(id);
   }
 
-  ownerOf(kind: Kind, id: string): string | undefined {
-    return this.find(kind, id)?.owner_id;
+  /** The row with this id, whoever owns it. */
+  find(id: string): Found | undefined {
+    this.want(id);
+    return this.byId.get(id);
   }
 
   photoOwner(id: string): string | undefined {
@@ -55,11 +59,6 @@ export class StoredRows {
   async loadMissing(tx: Db): Promise<boolean> {
     const found = (await this.loadIds(tx)) + (await this.loadLookups(tx)) + (await this.loadPhotos(tx));
     return found > 0;
-  }
-
-  private find(kind: Kind, id: string): Found | undefined {
-    this.want(id);
-    return this.byId.get(id)?.find((found) => found.kind === kind);
   }
 
   private rowOf(found: Found): SyncedRow {
@@ -86,7 +85,7 @@ export class StoredRows {
         .select(['id', 'owner_id', 'kind', 'lookup', 'body'])
         .where('id', 'in', ids)
         .execute();
-      for (const found of rows) this.byId.get(found.id)?.push(found);
+      for (const found of rows) this.byId.set(found.id, found);
       count += rows.length;
     }
     return count;

@@ -25,10 +25,13 @@ export interface Submission extends Acting {
 
 export interface Outcome {
   status: number;
-  body: { version: number } | Problem;
+  body: { version: number; notice?: string } | Problem;
 }
 
-export const refusedOutcome = (refusal: Refusal): Outcome => ({ status: refusalStatuses[refusal.code], body: refusal });
+export const refusedOutcome = (refusal: Refusal): Outcome => ({
+  status: refusalStatuses[refusal.code],
+  body: refusal,
+});
 
 const restored = () =>
   new ApiError(409, 'restored', 'The server was restored from a backup. Sync first, then send this again.');
@@ -72,9 +75,18 @@ function answer(submission: Submission, feed: Feed, memory: KeyMemory, epoch: st
   return entries.map((entry) =>
     memory.once(feed.id, entry, () => {
       const refusal = feed.run(entry.command, actedAt(context, entry.at));
-      return refusal ? refusedOutcome(refusal) : { status: 200, body: { version: feed.version } };
+      return refusal
+        ? refusedOutcome(refusal)
+        : { status: 200, body: { version: feed.version, notice: noticeOf(feed, entry.command) } };
     }),
   );
+}
+
+function noticeOf(feed: Feed, command: Command): string | undefined {
+  const item = command.type === 'item.create' ? feed.row('items', command.id) : undefined;
+  return item?.replacedSku
+    ? `SKU ${item.replacedSku} is taken in this booth, so the item has SKU ${item.sku}.`
+    : undefined;
 }
 
 class KeyMemory {
@@ -89,11 +101,18 @@ class KeyMemory {
     if (!key) return run();
     const fingerprint = fingerprintOf(command);
     const seen = this.seen.get(userId + key);
-    if (seen?.fingerprint === fingerprint) return { status: seen.status, body: JSON.parse(seen.body) as Outcome['body'] };
+    if (seen?.fingerprint === fingerprint)
+      return { status: seen.status, body: JSON.parse(seen.body) as Outcome['body'] };
     if (seen) return { status: 422, body: keyReused };
 
     const outcome = run();
-    const stored = { user_id: userId, key, fingerprint, status: outcome.status, body: JSON.stringify(outcome.body) };
+    const stored = {
+      user_id: userId,
+      key,
+      fingerprint,
+      status: outcome.status,
+      body: JSON.stringify(outcome.body),
+    };
     this.seen.set(userId + key, stored);
     this.added.push(stored);
     return outcome;

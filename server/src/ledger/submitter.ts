@@ -23,7 +23,8 @@ export function submitter(write: Write): Submit {
   });
 
   return async (submission) => {
-    const answer = (await inGroup(submission)) ?? (await run([submission], 'wait')).get(submission) ?? accountDeleted();
+    const answer =
+      (await inGroup(submission)) ?? (await run([submission], 'wait')).get(submission) ?? accountDeleted();
     if (answer instanceof ApiError) throw answer;
     return answer;
   };

@@ -49,7 +49,7 @@ export async function createLedgerTables(tx: Db, engine: Database['engine']) {
       closed integer not null default 0
     ) ${clustered}`,
     sql`create table records (
-      id ${key} not null,
+      id ${key} primary key,
       kind ${key} not null,
       owner_id ${key} not null,
       version bigint not null,
@@ -58,8 +58,7 @@ export async function createLedgerTables(tx: Db, engine: Database['engine']) {
       mall_id ${key},
       mall_booth_id ${key},
       mall_key ${key},
-      body text not null,
-      primary key (id, kind)
+      body text not null
     )`,
     sql`create index records_by_version on records (owner_id, version)`,
     sql`create index records_by_lookup on records (owner_id, kind, lookup)`,
