@@ -1,10 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { lazyScreen } from '@/app/navigation/lazyScreen';
+import type { TabProps } from '@/app/navigation/routes';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
+import { AddButtons } from '@/features/items/list/AddButtons';
+import { FirstFind } from '@/features/items/list/FirstFind';
+import { ItemList } from '@/features/items/list/ItemList';
+import { ListTools } from '@/features/items/list/ListTools';
+import { SearchAndStatus } from '@/features/items/list/SearchAndStatus';
+import { SelectionBar } from '@/features/items/list/SelectionBar';
+import { ShelfSummary } from '@/features/items/list/ShelfSummary';
+import { UnfinishedFind } from '@/features/items/list/UnfinishedFind';
+import { useListView } from '@/features/items/list/useListView';
+import { useSelection } from '@/features/items/list/useSelection';
+import { useShelf } from '@/features/items/list/useShelf';
+import { useItemsById } from '@/features/items/useItemsById';
+import { whenIdle } from '@/lib/device/idle';
 
-export default function ItemsScreen() {
+const FilterSheet = lazyScreen(() => import('@/features/items/list/FilterSheet'));
+const ItemActions = lazyScreen(() => import('@/features/items/actions/ItemActions'));
+
+// A sheet that fails to load here tries again when it is opened.
+const preloadSheets = () =>
+  whenIdle(() => void Promise.allSettled([FilterSheet.preload(), ItemActions.preload()]));
+
+export default function ItemsScreen({ route }: TabProps<'Items'>) {
+  const navigation = useNavigation();
+  const view = useListView(route.params?.filter);
+  const { shelf, sorted } = useShelf(view.order, view.refinements, view.query, view.status);
+  const selection = useSelection();
+  const [isFiltering, setIsFiltering] = useState(false);
+  const [actingOnIds, setActingOnIds] = useState<string[]>([]);
+  const actingOn = useItemsById(actingOnIds);
+  const { ids } = selection;
+  useEffect(() => preloadSheets(), []);
+
+  if (sorted.length === 0) return <FirstFind />;
+
+  const header = (
+    <>
+      <ListTools
+        refinements={view.refinements}
+        order={view.order}
+        layout={view.layout}
+        onRefine={view.setRefinements}
+        onOrder={view.setOrder}
+        onLayout={view.setLayout}
+        onFilter={() => setIsFiltering(true)}
+      />
+      <ShelfSummary shelf={shelf} onSelect={ids ? undefined : () => selection.select([])} />
+      <UnfinishedFind />
+    </>
+  );
+  const selectionBar = ids && (
+    <SelectionBar
+      ids={ids}
+      shown={shelf.items}
+      onSelect={selection.select}
+      onActions={() => setActingOnIds([...ids])}
+      onStop={selection.stop}
+    />
+  );
+
   return (
-    <Page>
-      <EmptyState icon="albums-outline" title="Items" />
+    <Page layout="fill" footer={selectionBar}>
+      <SearchAndStatus view={view} counts={shelf.counts} />
+      <ItemList
+        items={shelf.items}
+        layout={view.layout}
+        tickedIds={ids}
+        question={`${view.status} ${view.query}`}
+        header={header}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title="No items match"
+            hint="Try fewer words, or another filter."
+            action={{ label: 'Show all items', onPress: () => view.show({}) }}
+          />
+        }
+        onOpen={(itemId) => navigation.navigate('ItemDetail', { itemId })}
+        onMenu={(itemId) => setActingOnIds([itemId])}
+        onToggle={selection.toggle}
+      />
+      {!ids && <AddButtons />}
+      {isFiltering && <FilterSheet items={sorted} view={view} onClose={() => setIsFiltering(false)} />}
+      {actingOn.length > 0 && (
+        <ItemActions items={actingOn} onClose={() => setActingOnIds([])} onDone={selection.stop} />
+      )}
     </Page>
   );
 }

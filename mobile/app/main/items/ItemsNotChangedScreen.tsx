@@ -1,0 +1,47 @@
+import type { SkippedItem } from '@booth/core/inventory/plan';
+import { itemCount } from '@booth/core/inventory/words';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { space } from '@/constants/layout';
+import { ItemLine } from '@/features/items/ItemLine';
+import { useRow } from '@/hooks/useBooks';
+
+export default function ItemsNotChangedScreen({ navigation, route }: ScreenProps<'ItemsNotChanged'>) {
+  const { skipped } = route.params;
+  const open = (itemId: string) => navigation.navigate('ItemDetail', { itemId });
+  return (
+    <Screen title="Not changed" layout="fill" footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <FlashList
+        data={skipped}
+        renderItem={({ item }) => <Skipped {...item} onOpen={open} />}
+        ListHeaderComponent={
+          <Notice tone="amber" message={`${itemCount(skipped.length)} could not be changed.`} />
+        }
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+function Skipped({ itemId, reason, onOpen }: SkippedItem & { onOpen: (itemId: string) => void }) {
+  const item = useRow('items', itemId);
+  return (
+    <Card style={styles.card} onPress={item && (() => onOpen(itemId))}>
+      {item ? (
+        <ItemLine item={item} hint={reason} />
+      ) : (
+        <Notice tone="slate" message="This one has been deleted." />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.gutter },
+  card: { marginTop: space.sm, padding: space.md },
+});

@@ -1,0 +1,51 @@
+import { itemCount } from '@booth/core/inventory/words';
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet } from 'react-native';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/Button';
+import { FactRow } from '@/components/FactRow';
+import { Screen } from '@/components/Screen';
+import { space } from '@/constants/layout';
+import { MarkdownControls } from '@/features/items/markdown/MarkdownControls';
+import { MarkdownLine } from '@/features/items/markdown/MarkdownLine';
+import { useMarkdown } from '@/features/items/markdown/useMarkdown';
+import { useItemsById } from '@/features/items/useItemsById';
+import { useMoneyFormat } from '@/hooks/useCurrency';
+
+export default function MarkdownScreen({ navigation, route }: ScreenProps<'Markdown'>) {
+  const money = useMoneyFormat();
+  const items = useItemsById(route.params.itemIds);
+  const { typed, setTyped, markdown, error, unticked, toggle, preview, isSaving, apply } = useMarkdown(
+    items,
+    navigation.goBack,
+  );
+
+  const footer = (
+    <>
+      <FactRow label="Asking value" value={`${money(preview.beforeCents)} to ${money(preview.afterCents)}`} />
+      <Button
+        label={`Mark down ${itemCount(preview.count)}`}
+        variant="accent"
+        disabled={preview.count === 0}
+        busy={isSaving}
+        onPress={apply}
+      />
+    </>
+  );
+  return (
+    <Screen title="Mark down" subtitle="Nothing changes until you confirm" layout="fill" footer={footer}>
+      <FlashList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <MarkdownLine item={item} markdown={markdown} ticked={!unticked.has(item.id)} onToggle={toggle} />
+        )}
+        ListHeaderComponent={<MarkdownControls value={typed} error={error} onChange={setTyped} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.gutter } });

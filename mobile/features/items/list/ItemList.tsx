@@ -1,0 +1,71 @@
+import type { Item } from '@booth/core/records';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { floatingClearance, maxWidth, space } from '@/constants/layout';
+import { useBoothScope } from '@/hooks/useBoothScope';
+import { usePullToRefresh } from '@/hooks/useSync';
+import { ItemCard, type ItemHandlers } from './ItemCard';
+import type { Layout } from './useListView';
+
+const narrowestColumn = { list: 480, grid: 200 };
+const fewestColumns = { list: 1, grid: 2 };
+
+interface ItemListProps extends ItemHandlers {
+  items: readonly Item[];
+  layout: Layout;
+  tickedIds: ReadonlySet<string> | null;
+  /** The list goes back to its top whenever this changes. */
+  question: string;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+export function ItemList(props: ItemListProps) {
+  const { items, layout, tickedIds, question, header, empty, onOpen, onMenu, onToggle } = props;
+  const list = useRef<FlashListRef<Item>>(null);
+  const pullToRefresh = usePullToRefresh();
+  const { listed } = useBoothScope();
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor(Math.min(width, maxWidth.list) / (narrowestColumn[layout] * fontScale));
+  const columns = Math.max(fewestColumns[layout], fitting);
+  const boothNames = new Map(listed.length > 1 ? listed.map(({ id, name }) => [id, name]) : []);
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question, listed]);
+
+  return (
+    <FlashList
+      key={`${layout}${columns}`}
+      ref={list}
+      data={items}
+      numColumns={columns}
+      renderItem={({ item }) => (
+        <ItemCard
+          item={item}
+          layout={layout}
+          boothName={boothNames.get(item.boothId)}
+          ticked={tickedIds?.has(item.id)}
+          onOpen={onOpen}
+          onMenu={onMenu}
+          onToggle={onToggle}
+        />
+      )}
+      keyExtractor={idOf}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={keepingNoPosition}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...pullToRefresh}
+    />
+  );
+}
+
+const idOf = ({ id }: Item) => id;
+
+// Otherwise a find just added would sit out of sight above the first row.
+const keepingNoPosition = { disabled: true };
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter - space.xs, paddingBottom: floatingClearance },
+});

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAskBooth } from '@/hooks/useAskBooth';
+import { useBoothScope } from '@/hooks/useBoothScope';
+
+/** Returns the function that opens the form for a new find. With a mall booth, the form itself asks where. */
+export function useAddItem(): () => Promise<void> {
+  const navigation = useNavigation();
+  const askBooth = useAskBooth();
+  const { open } = useBoothScope();
+  return async () => {
+    if (open.length === 0 || open.some(({ mallId }) => mallId !== null))
+      return navigation.navigate('ItemForm');
+    const boothId = await askBooth('Add it to which booth?');
+    if (boothId) navigation.navigate('ItemForm', { boothId });
+  };
+}

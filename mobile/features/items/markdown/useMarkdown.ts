@@ -1,0 +1,63 @@
+import { markedDownPrice, planMarkdown, type Markdown } from '@booth/core/inventory/markdown';
+import type { Item } from '@booth/core/records';
+import { unitsLeft } from '@booth/core/stock';
+import { useRef, useState } from 'react';
+import { FieldReader } from '@/lib/forms/fieldReader';
+import { useRunPlan } from '../actions/useRunPlan';
+import { toggled } from '../toggled';
+import type { TypedMarkdown } from './MarkdownControls';
+
+function readMarkdown({ percent: text, wholeAmounts }: TypedMarkdown): Markdown | null {
+  const percent = new FieldReader().percent('percent', text);
+  return percent >= 1 && percent <= 99 ? { percent, wholeAmounts } : null;
+}
+
+/** How many prices would change, and the asking value of those items before and after. */
+function previewOf(items: readonly Item[], markdown: Markdown | null) {
+  const preview = { count: 0, beforeCents: 0, afterCents: 0 };
+  for (const item of items) {
+    const cents = markdown && markedDownPrice(item, markdown);
+    if (typeof cents !== 'number') continue;
+    preview.count += 1;
+    preview.beforeCents += item.priceCents * unitsLeft(item);
+    preview.afterCents += cents * unitsLeft(item);
+  }
+  return preview;
+}
+
+export function useMarkdown(items: readonly Item[], onSaved: () => void) {
+  const runPlan = useRunPlan();
+  const [typed, setTyped] = useState<TypedMarkdown>({ percent: '20', wholeAmounts: false });
+  const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
+  const [isSaving, setIsSaving] = useState(false);
+  // State alone would let a double tap take the percentage off twice.
+  const isApplying = useRef(false);
+
+  const markdown = readMarkdown(typed);
+  const ticked = items.filter(({ id }) => !unticked.has(id));
+
+  async function apply() {
+    if (!markdown || isApplying.current) return;
+    isApplying.current = true;
+    setIsSaving(true);
+    const wasSaved = await runPlan(planMarkdown(ticked, markdown), {
+      done: (what) => `Marked down ${what} by ${markdown.percent}%`,
+      canUndo: true,
+      onSaved,
+    });
+    isApplying.current = wasSaved;
+    setIsSaving(wasSaved);
+  }
+
+  return {
+    typed,
+    setTyped,
+    markdown,
+    error: markdown ? undefined : 'Enter a percentage from 1 to 99.',
+    unticked,
+    toggle: (itemId: string) => setUnticked((ids) => toggled(ids, itemId)),
+    preview: previewOf(ticked, markdown),
+    isSaving,
+    apply,
+  };
+}
