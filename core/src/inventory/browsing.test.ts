@@ -1,0 +1,87 @@
+import { describe, expect, it } from 'vitest';
+import type { Item } from '../records';
+import { testBooks } from '../testing/testBooks';
+import { itemsOfBooths, noRefinements, refineItems, shelfOf, type Refinements } from './filter';
+import { sortItems } from './sort';
+import { suggestTags, tagsInUse, tagsOf } from './tags';
+
+const today = '2026-04-10';
+const titles = (items: readonly Item[]) => items.map(({ title }) => title);
+
+function stockedBooth() {
+  const books = testBooks();
+  const ids = [
+    { title: 'Étagère', priceCents: 9000, costCents: 0, taggedPriceCents: 9000, acquiredOn: '2026-01-09' },
+    { title: 'bowl', priceCents: 1200, quantity: 4, tags: ['Pyrex', 'kitchen'], acquiredOn: '2026-01-10' },
+    { title: 'Frame', priceCents: 0, status: 'offBooth', tags: ['pyrex'] },
+    { title: 'Clock', priceCents: 4000, costCents: 500, acquiredOn: '2025-01-01' },
+    { title: 'Doll', priceCents: 700, costCents: 100, tags: ['Toy kitchen'] },
+  ].map((fields, minute) => books.addItem(fields, { at: `2026-04-10T09:0${minute}:00-07:00` }));
+  books.run(books.saleOf(ids[1]!));
+  books.run(books.saleOf(ids[3]!));
+  books.run({ type: 'item.update', id: ids[4], status: 'removed' });
+  return { books, items: ids.map(books.item) };
+}
+
+describe('the list of items', () => {
+  const { books, items } = stockedBooth();
+  const refined = (refinements: Partial<Refinements>) =>
+    titles(refineItems(items, { ...noRefinements, ...refinements }, today));
+
+  it('counts every status, and values only the units that are left', () => {
+    const shelf = shelfOf(items, 'all');
+    expect(titles(shelf.items)).toEqual(['Étagère', 'bowl', 'Frame', 'Clock']);
+    expect(shelf.askingCents).toBe(9000 + 3 * 1200);
+    expect(shelf.counts).toEqual({ all: 4, available: 2, offBooth: 1, sold: 1, removed: 1 });
+    expect(shelfOf(items, 'removed')).toMatchObject({ items: [{ title: 'Doll' }], askingCents: 0 });
+  });
+
+  it('hides what was removed from a mall booth, and other booths’ items', () => {
+    const booth = books.ledger.row('booths', books.boothId)!;
+    expect(itemsOfBooths(items, [booth])).toHaveLength(5);
+    expect(titles(itemsOfBooths(items, [{ ...booth, mallId: books.newId() }]))).not.toContain('Doll');
+    expect(itemsOfBooths(items, [{ ...booth, id: books.newId() }])).toEqual([]);
+  });
+
+  it('filters by what is still to do, taking a cost of zero as known', () => {
+    expect(refined({ flags: ['needsPrice'] })).toEqual(['Frame']);
+    expect(refined({ flags: ['needsTag'] })).toEqual(['bowl', 'Frame']);
+    expect(refined({ flags: ['costUnknown'] })).toEqual(['bowl', 'Frame']);
+  });
+
+  it('filters by tag in any case, and by a price range that includes its ends', () => {
+    expect(refined({ tag: 'PYREX' })).toEqual(['bowl', 'Frame']);
+    expect(refined({ minCents: 1200, maxCents: 4000 })).toEqual(['bowl', 'Clock']);
+  });
+
+  it('takes 91 days as over 90, and gives a sold item no age', () => {
+    expect(refined({ age: 'over90' })).toEqual(['Étagère']);
+    expect(refined({ age: 'upTo30' })).toEqual(['Frame']);
+  });
+
+  it.each([
+    ['newest', 'Doll Clock Frame bowl Étagère'],
+    ['oldest', 'Clock Étagère bowl Frame Doll'],
+    ['cheapest', 'Frame Doll bowl Clock Étagère'],
+    ['dearest', 'Étagère Clock bowl Doll Frame'],
+    ['title', 'bowl Clock Doll Étagère Frame'],
+  ] as const)('sorts by %s', (order, expected) => {
+    expect(titles(sortItems(items, order)).join(' ')).toBe(expected);
+  });
+
+  it('suggests tags in use: the most used, then the best match, and none already chosen', () => {
+    const suggested = (chosen: string[], typing: string) =>
+      suggestTags(tagsInUse(items), { chosen, typing }).map(({ tag }) => tag);
+    expect(suggested([], '')).toEqual(['Pyrex', 'Toy kitchen', 'kitchen']);
+    expect(suggested([], 'KIT')).toEqual(['kitchen', 'Toy kitchen']);
+    expect(suggested(['pyrex'], 'py')).toEqual([]);
+  });
+
+  it('keeps a tag that was still being typed', () => {
+    expect(tagsOf({ chosen: ['Brass'], typing: ' brass, art deco ,,lamp' })).toEqual([
+      'Brass',
+      'art deco',
+      'lamp',
+    ]);
+  });
+});
