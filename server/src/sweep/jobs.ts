@@ -1,7 +1,8 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../context';
 import { repeat } from './repeat';
+import { sweepPhotos } from './sweepPhotos';
 import { sweepSignIns } from './sweepSignIns';
 
 /** Every process runs every job, so each must be safe to run twice at once. */
