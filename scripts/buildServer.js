@@ -3,13 +3,13 @@ import { join } from 'node:path';
 import { root } from './checkout.js';
 
 /** Bundles the server with core. The package's `dependencies` stay outside the bundle. */
-export async function buildServer() {
+export async function buildServer(outdir = 'dist') {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: root,
     entryPoints: ['server/src/cli.ts'],
-    outdir: 'dist',
+    outdir,
     bundle: true,
     // What the server imports lazily, such as the PDF libraries, stays off its start-up path.
     splitting: true,

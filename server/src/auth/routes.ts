@@ -13,7 +13,7 @@ const codeSchema = z
   .regex(/^\d{6}$/, codeMessage);
 const signedIn = z.object({
   token: z.string(),
-  user: z.object({ id: z.string(), email: z.string(), createdAt: z.string() }),
+  user: z.looseObject({ id: z.string(), email: z.string(), createdAt: z.string() }),
 });
 
 export const authRoutes: Routes = (app, context) => {

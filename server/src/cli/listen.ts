@@ -1,4 +1,3 @@
-import type { AddressInfo } from 'node:net';
 import { buildApp } from '../app';
 import type { Context } from '../context';
 import { OperatorError, type Settings } from '../settings';
@@ -33,6 +32,7 @@ export async function listen(
   const stopJobs = startJobs(context, app.log);
 
   async function stop() {
+    app.log.info('Stopping');
     // A kept-alive connection goes idle once its reply is sent, and would then hold the server open.
     const closingIdle = setInterval(() => app.server.closeIdleConnections(), 50);
     const closingAll = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
@@ -42,8 +42,7 @@ export async function listen(
     await context.db.destroy();
   }
 
-  const shownHost = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host.replace(/.*:.*/, '[$&]');
-  return { app, origin: `http://${shownHost}:${(app.server.address() as AddressInfo).port}`, stop };
+  return { app, origin: app.listeningOrigin, stop };
 }
 
 export function stopOnSignal({ stop }: Listening) {

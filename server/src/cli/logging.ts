@@ -5,9 +5,11 @@ import type { Settings } from '../settings';
 const masked = (text = '') =>
   text.replace(/[\w.+'-]{1,64}@[\w-]{1,63}(\.[\w-]{1,63})+/g, '[address]').replace(/\b\d{6}\b/g, '[code]');
 
+type LoggedError = { type: string; code?: string; message: string; stack: string; cause?: LoggedError };
+
 /** Named fields only: libraries hang queries, rows and envelopes on their errors. */
-function describeError(error: Error) {
-  const cause: object | undefined = error.cause instanceof Error ? describeError(error.cause) : undefined;
+function describeError(error: Error): LoggedError {
+  const cause = error.cause instanceof Error ? describeError(error.cause) : undefined;
   const { code } = error as FastifyError;
   return { type: error.name, code, message: masked(error.message), stack: masked(error.stack), cause };
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { readOrCreateSecretKey } from '../auth/secretKey';
@@ -44,6 +45,12 @@ export async function openContext(settings: Settings): Promise<Context> {
     webFolder: null,
     pushGatewayUrl: settings.pushGatewayUrl,
   };
+}
+
+/** Asks for a photo that is not there, so that a wrong address or key shows at start and not at an upload. */
+export async function checkPhotoStore({ photos }: Context, settings: Settings): Promise<void> {
+  const setting = settings.s3Url ? 'S3_URL' : 'DATA_DIR';
+  await photos.get(randomUUID(), 'thumb').catch(explain(`The photos could not be read. Check ${setting}.`));
 }
 
 /** For a command that does one job on the real data and ends. It may run beside a live server. */

@@ -3,7 +3,7 @@ import { readSettings, type Settings } from '../settings';
 import { builtWebFolder } from './builtWebFolder';
 import type { Command } from './command';
 import { listen, stopOnSignal } from './listen';
-import { openContext, photoFolderOf, sqliteFileOf } from './openContext';
+import { checkPhotoStore, openContext, photoFolderOf, sqliteFileOf } from './openContext';
 
 export const serveCommand: Command = {
   name: 'serve',
@@ -12,7 +12,9 @@ export const serveCommand: Command = {
   async run(args) {
     parseArgs({ args });
     const settings = readSettings(process.env);
-    const server = await listen({ ...(await openContext(settings)), webFolder: builtWebFolder }, settings);
+    const context = await openContext(settings);
+    await checkPhotoStore(context, settings);
+    const server = await listen({ ...context, webFolder: builtWebFolder }, settings);
     stopOnSignal(server);
     console.log([`Booth Vendor Sales is at ${server.origin}/app/`, ...describe(settings)].join('\n  '));
   },

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { photoUrlOf } from '@booth/core/photos';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { accountDeleted, ApiError, notFound } from '../errors';
@@ -41,7 +42,7 @@ export async function storePhoto(
 
   // The account may have been deleted while the files were being written.
   if (!(await findPhoto(context.db, id))) await context.photos.remove(id);
-  return `/photos/${id}`;
+  return photoUrlOf(id);
 }
 
 /** Uploads sent together are counted against the account's limit one at a time. */

@@ -21,7 +21,7 @@ const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const NAMED_BY_CONTENT = /^[^?]*[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 export async function webApp(app: FastifyInstance, { folder }: { folder: string }) {
   await app.register(helmet, {
@@ -31,13 +31,17 @@ export async function webApp(app: FastifyInstance, { folder }: { folder: string 
   });
   await app.register(serveStatic, { root: folder, serve: false, preCompressed: true, cacheControl: false });
 
+  app.addHook('onSend', async ({ url }, reply) => {
+    if (reply.statusCode >= 400) return;
+    const caching = NAMED_BY_CONTENT.test(url) ? 'public, max-age=31536000, immutable' : 'no-cache';
+    reply.header('cache-control', caching).header('vary', 'Accept-Encoding');
+  });
+
   const page = { config: { public: true }, schema: { hide: true }, compress: false as const };
   app.get('/', page, (_request, reply) => reply.redirect('/app/'));
   app.get('/app', page, (_request, reply) => reply.redirect('/app/'));
-  app.get<{ Params: { '*': string } }>('/app/*', page, ({ params }, reply) => {
-    // Any address that is not a file's is one of the app's screens.
-    const file = extname(params['*']) ? params['*'] : 'index.html';
-    const caching = NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
-    return reply.header('cache-control', caching).header('vary', 'Accept-Encoding').sendFile(file);
-  });
+  // Any address that is not a file's is one of the app's screens.
+  app.get<{ Params: { '*': string } }>('/app/*', page, ({ params }, reply) =>
+    reply.sendFile(extname(params['*']) ? params['*'] : 'index.html'),
+  );
 }
