@@ -8,7 +8,9 @@ export async function buildServer(outdir = 'dist') {
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
   await build({
     absWorkingDir: root,
-    entryPoints: ['server/src/cli.ts'],
+    // A worker thread needs a file of its own, which lands beside cli.js.
+    entryPoints: ['server/src/cli.ts', 'server/src/**/*Worker.ts'],
+    entryNames: '[name]',
     outdir,
     bundle: true,
     // What the server imports lazily, such as the PDF libraries, stays off its start-up path.

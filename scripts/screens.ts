@@ -51,14 +51,9 @@ async function shot(name: string, schemes: ('light' | 'dark')[] = ['light', 'dar
   await page.emulateMedia({ colorScheme: 'light' });
 }
 
-/** With no account, the demo's vendor and a year of data. */
-async function openApp(account: Account) {
-  await openSignedIn(page, account);
-}
-
 try {
   const { default: tour } = await import(pathToFileURL(resolve(tourFile)).href);
-  await tour({ page, site, shot, openApp });
+  await tour({ page, site, shot, openApp: (account: Account) => openSignedIn(page, account) });
 } catch (error) {
   console.error(error);
   process.exitCode = 1;

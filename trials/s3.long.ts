@@ -23,6 +23,7 @@ async function startStore() {
     flags.push(`-${name}=${await freePort()}`, `-${name}.grpc=${await freePort()}`);
   }
   flags.push('-s3', `-s3.config=${folder}/s3.json`, `-s3.port=${port}`, `-s3.port.grpc=${await freePort()}`);
+  flags.push('-master.telemetry=false', '-s3.port.iceberg=0');
   const store = launch({ HOME: folder }, [weed, 'server', ...flags]);
 
   const bucket = `http://127.0.0.1:${port}/photos`;
