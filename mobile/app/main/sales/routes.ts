@@ -1,3 +1,4 @@
+import type { DayRange } from '@booth/core/calendar';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 
@@ -6,9 +7,15 @@ export type SalesTabParams = undefined;
 export type SaleRoutes = {
   SaleForm: { saleId?: string; itemId?: string; boothId?: string } | undefined;
   SaleDetail: { saleId: string };
+  Statement: { boothId: string };
+  SalesBehind: { title: string; range: DayRange; boothIds: string[] };
   Celebration: { saleIds: string[] };
 };
 
 export const salesTab = lazyScreen(() => import('./SalesScreen'));
 
-export const saleScreens: Screens<SaleRoutes> = {};
+export const saleScreens: Screens<SaleRoutes> = {
+  SaleForm: lazyScreen(() => import('./SaleFormScreen')),
+  SalesBehind: lazyScreen(() => import('./SalesBehindScreen')),
+  Celebration: lazyScreen(() => import('./CelebrationScreen')),
+};

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Inline } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/layout';
+import { useMoneyFormat } from '@/hooks/useCurrency';
+
+interface LineCardProps {
+  leading: ReactNode;
+  title: string;
+  quantity: number;
+  /** Negative for a return. */
+  amountCents: number;
+  feeNote: string;
+  onPress: () => void;
+  /** Small print and pills beneath the title. */
+  children: ReactNode;
+}
+
+/** One sale in a list, saved or not. */
+export function LineCard({
+  leading,
+  title,
+  quantity,
+  amountCents,
+  feeNote,
+  onPress,
+  children,
+}: LineCardProps) {
+  const money = useMoneyFormat();
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      {leading}
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant="strong" numberOfLines={2} style={styles.words}>
+            {quantity > 1 ? `${quantity} × ${title}` : title}
+          </Text>
+          <Text variant="strong" tone={amountCents < 0 ? 'red' : 'primary'}>
+            {money(amountCents)}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          <Inline gap="xs" style={styles.words}>
+            {children}
+          </Inline>
+          <Text variant="hint" color="muted">
+            {feeNote}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingVertical: 10 },
+  words: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+});

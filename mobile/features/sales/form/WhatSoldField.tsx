@@ -1,0 +1,143 @@
+import { limits } from '@booth/core/limits';
+import type { Item } from '@booth/core/records';
+import { itemsToSell } from '@booth/core/selling/itemsToSell';
+import { foldSku } from '@booth/core/sku';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarcodeScanner } from '@/components/BarcodeScanner';
+import { Field } from '@/components/Field';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { Touchable } from '@/components/Touchable';
+import { useBooks } from '@/hooks/useBooks';
+import { haptics } from '@/lib/device/haptics';
+import type { FieldErrors } from '@/lib/forms/fieldReader';
+import { ItemLine } from './ItemLine';
+import type { SaleEntry } from './saleEntry';
+
+interface WhatSoldFieldProps {
+  entry: SaleEntry;
+  errors: FieldErrors;
+  boothId: string;
+  unitsFree: (item: Item) => number;
+  onChange: (typed: Partial<SaleEntry>) => void;
+  /** Called once the vendor has said what sold, to move on to the price. */
+  onDone?: () => void;
+  /** `browse` offers the newest items before anything is typed. `type` takes the keyboard instead. */
+  start: 'browse' | 'type' | 'wait';
+}
+
+const label = 'What sold';
+const matchesShown = 4;
+
+/** One field for both kinds of sale: it searches the items, and is the sale's title if none is picked. */
+export function WhatSoldField(props: WhatSoldFieldProps) {
+  const { entry, errors, boothId, unitsFree, onChange, onDone, start } = props;
+  const books = useBooks();
+  const [scan, setScan] = useState<{ problem?: string } | null>(null);
+  const picked = books.row('items', entry.itemId);
+  const error = errors.itemId ?? errors.freeTitle;
+
+  if (entry.itemId) {
+    return (
+      <Field label={label} error={error}>
+        <View style={styles.picked}>
+          {picked ? (
+            <ItemLine item={picked} unitsFree={unitsFree(picked)} saleBoothId={boothId} />
+          ) : (
+            <Text color="muted">This item is not on this device.</Text>
+          )}
+          <IconButton
+            icon="close"
+            label="Change item"
+            variant="outline"
+            onPress={() => onChange({ itemId: null })}
+          />
+        </View>
+      </Field>
+    );
+  }
+
+  const booths = books.list('booths').filter(({ mallId }) => mallId === null);
+  const search = (query: string) => itemsToSell(books.list('items'), { boothId, booths, unitsFree }, query);
+  const isTyped = entry.freeTitle.trim() !== '';
+  const matches = isTyped || start === 'browse' ? search(entry.freeTitle) : [];
+
+  function pick(item: Item) {
+    onDone?.();
+    onChange({ itemId: item.id, freeTitle: entry.freeTitle });
+  }
+
+  /** A sold item is found too, so that its tag gets "already sold" and not a sale named after a SKU. */
+  function itemTagged(code: string) {
+    const [best] = search(code);
+    return best && foldSku(best.sku) === foldSku(code) ? best : books.itemWithSku(boothId, code);
+  }
+
+  function finishTyping() {
+    const item = itemTagged(entry.freeTitle);
+    if (item) pick(item);
+    else onDone?.();
+  }
+
+  function readTag(code: string) {
+    const item = itemTagged(code);
+    if (!item)
+      return setScan({ problem: `No item for sale has the SKU “${code.slice(0, limits.skuLength)}”.` });
+    if (unitsFree(item) <= 0) return setScan({ problem: `None of “${item.title}” are left to sell.` });
+    haptics.tap();
+    setScan(null);
+    pick(item);
+  }
+
+  const freeTextHint =
+    matches.length > 0
+      ? 'Tap the item, or go on to save it as typed.'
+      : 'Not in your items, so it is saved as typed.';
+  return (
+    <Stack gap="sm">
+      <TextField
+        label={label}
+        placeholder="Title, SKU or anything"
+        value={entry.freeTitle}
+        onChangeText={(freeTitle) => onChange({ freeTitle })}
+        onSubmitEditing={finishTyping}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        enterKeyHint="next"
+        autoComplete="off"
+        autoFocus={start === 'type'}
+        maxLength={limits.titleLength}
+        error={error}
+        hint={isTyped ? freeTextHint : undefined}
+        boxStyle={styles.box}
+        trailing={<IconButton icon="barcode-outline" label="Scan a tag" onPress={() => setScan({})} />}
+      />
+      {matches.slice(0, matchesShown).map((item) => (
+        <Touchable key={item.id} onPress={() => pick(item)}>
+          <ItemLine item={item} unitsFree={unitsFree(item)} saleBoothId={boothId} />
+        </Touchable>
+      ))}
+      {matches.length > matchesShown && (
+        <Text variant="hint" color="muted">
+          {`${(matches.length - matchesShown).toLocaleString()} more. Type a word or the SKU to narrow them.`}
+        </Text>
+      )}
+      {scan && (
+        <Sheet title="Scan a tag" onClose={() => setScan(null)}>
+          <BarcodeScanner onScan={readTag} />
+          {scan.problem && <Notice tone="red" message={scan.problem} />}
+        </Sheet>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  picked: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  box: { paddingRight: 2 },
+});

@@ -1,0 +1,55 @@
+import type { Item, Sale } from '@booth/core/records';
+import { unitsLeft } from '@booth/core/stock';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { showToast } from '@/components/Toast';
+import { useRow } from '@/hooks/useBooks';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useToday } from '@/hooks/useToday';
+import { editSale, recordSale } from './saleCommands';
+import { blankEntry, entryOf, noRates, readEntry } from './saleEntry';
+
+export interface SaleStart {
+  /** The sale being edited. */
+  sale?: Sale;
+  itemId?: string;
+  /** Empty when the vendor has yet to choose. */
+  boothId: string;
+}
+
+export function useSaleForm({ sale, itemId, boothId }: SaleStart) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const firstRates = useRow('booths', boothId) ?? noRates;
+  const form = useDraftForm(`sale/${sale?.id ?? itemId ?? boothId}`, {
+    ...(sale ? entryOf(sale, firstRates) : { ...blankEntry(today), itemId: itemId ?? null }),
+    boothId,
+  });
+  const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
+  const item = useRow('items', form.values.itemId);
+  const booth = useRow('booths', form.values.boothId);
+
+  async function save() {
+    const saved = await form.submit((read) => {
+      const figures = {
+        ...readEntry(read, form.values, item, booth ?? noRates),
+        boothId: form.values.boothId,
+      };
+      return sale ? editSale(sale, figures, new Date()) : recordSale({ ...figures, id: form.id }, new Date());
+    });
+    if (!saved) return;
+    allowLeaving();
+    if (sale) {
+      navigation.goBack();
+      showToast({ message: 'Sale updated' });
+    } else {
+      navigation.dispatch(StackActions.replace('Celebration', { saleIds: [form.id] }));
+    }
+  }
+
+  /** The units that the sale being edited holds are its own to use again. */
+  const unitsFree = (candidate: Item) =>
+    unitsLeft(candidate) + (sale?.itemId === candidate.id && !sale.returnedOn ? sale.quantity : 0);
+
+  return { form, item, booth, today, unitsFree, save };
+}

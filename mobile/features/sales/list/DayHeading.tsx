@@ -1,0 +1,45 @@
+import { daysBetween, type Day } from '@booth/core/calendar';
+import { formatDay } from '@booth/core/localTime';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/layout';
+import { useMoneyFormat } from '@/hooks/useCurrency';
+import { useToday } from '@/hooks/useToday';
+
+const recentDays = ['Today', 'Yesterday'];
+const weekdays = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+export function DayHeading({ day, salesCents }: { day: Day; salesCents: number }) {
+  const money = useMoneyFormat();
+  const name = recentDays[daysBetween(day, useToday())] ?? weekdays[new Date(day).getUTCDay()];
+  const title = `${name}, ${formatDay(day)}`;
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-level={2}
+      aria-label={`${title}: ${money(salesCents)}`}
+      style={styles.heading}
+    >
+      <Text variant="label" color="secondary" style={styles.day}>
+        {title}
+      </Text>
+      <Text variant="strong" color={salesCents < 0 ? 'danger' : 'secondary'}>
+        {money(salesCents)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.md,
+    paddingBottom: 6,
+    paddingLeft: space.xs,
+    paddingRight: space.md,
+  },
+  day: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import type { SaleLine } from '@booth/core/selling/saleLines';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { floatingClearance, space } from '@/constants/layout';
+import { usePullToRefresh } from '@/hooks/useSync';
+import { DayHeading } from './DayHeading';
+import { SaleRow } from './SaleRow';
+import type { SalesList } from './useSalesList';
+
+interface SaleListProps {
+  list: SalesList;
+  namesBooths: boolean;
+  header: ReactElement | null;
+  empty: ReactElement;
+}
+
+const keyOf = (line: SaleLine) => line.key;
+const typeOf = (line: SaleLine) => (line.kind === 'day' ? 'day' : 'sale');
+// Otherwise a sale that arrives at the top is inserted above the visible rows.
+const newRowsShow = { disabled: true };
+
+export function SaleList({ list: { lines, dayTotals }, namesBooths, header, empty }: SaleListProps) {
+  const refresh = usePullToRefresh();
+  return (
+    <FlashList
+      {...refresh}
+      data={lines}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item: line }) =>
+        line.kind === 'day' ? (
+          <DayHeading day={line.day} salesCents={dayTotals.get(line.day)?.salesCents ?? 0} />
+        ) : (
+          <SaleRow sale={line.sale} kind={line.kind} namesBooth={namesBooths} />
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={newRowsShow}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: floatingClearance },
+});

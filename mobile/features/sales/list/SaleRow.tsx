@@ -1,0 +1,58 @@
+import type { Sale } from '@booth/core/records';
+import { saleTitle } from '@booth/core/reports/rows';
+import type { SaleEvent } from '@booth/core/selling/saleLines';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Pill } from '@/components/Pill';
+import { SyncMark } from '@/components/SyncMark';
+import { Text } from '@/components/Text';
+import { space } from '@/constants/layout';
+import { useRow } from '@/hooks/useBooks';
+import { useMoneyFormat } from '@/hooks/useCurrency';
+import { useSyncState } from '@/hooks/useSync';
+import { LineCard } from '../LineCard';
+import { SaleThumb } from '../SaleThumb';
+import { feeNote, sourceNames } from '../saleWords';
+
+interface SaleRowProps {
+  sale: Sale;
+  kind: SaleEvent['kind'];
+  namesBooth: boolean;
+}
+
+export function SaleRow({ sale, kind, namesBooth }: SaleRowProps) {
+  const navigation = useNavigation();
+  const money = useMoneyFormat();
+  const item = useRow('items', sale.itemId);
+  const booth = useRow('booths', namesBooth ? sale.boothId : null);
+  const syncState = useSyncState(sale.id);
+  const isReturn = kind === 'return';
+  const returnNote = `${feeNote(sale.feeCents, money)} ${sale.feeRefunded ? 'back' : 'kept'}`;
+  return (
+    <View style={styles.spaced}>
+      <LineCard
+        leading={<SaleThumb item={item} isReturn={isReturn} />}
+        title={saleTitle(sale, { get: () => item })}
+        quantity={sale.quantity}
+        amountCents={isReturn ? -sale.priceCents : sale.priceCents}
+        feeNote={isReturn && sale.feeCents > 0 ? returnNote : feeNote(sale.feeCents, money)}
+        onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
+      >
+        {isReturn ? (
+          <Pill label="Return" tone="red" />
+        ) : (
+          <Pill label={sourceNames[sale.source]} tone={sale.source === 'mall' ? 'blue' : 'purple'} />
+        )}
+        {!isReturn && sale.returnedOn !== null && <Pill label="Returned" tone="slate" />}
+        <SyncMark state={syncState} />
+        {booth && (
+          <Text variant="hint" color="muted" numberOfLines={1} style={styles.booth}>
+            {booth.name}
+          </Text>
+        )}
+      </LineCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { paddingBottom: space.sm }, booth: { flexShrink: 1 } });

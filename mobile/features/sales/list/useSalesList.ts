@@ -1,0 +1,35 @@
+import type { DayRange } from '@booth/core/calendar';
+import type { Booth, Sale } from '@booth/core/records';
+import { inBooths } from '@booth/core/reports/rows';
+import { periodTotals, totalsBy } from '@booth/core/reports/totals';
+import { saleLines, searchSales } from '@booth/core/selling/saleLines';
+import { useMemo } from 'react';
+import { useWhileShown } from './useWhileShown';
+
+export type SalesList = ReturnType<typeof useSalesList>;
+
+/** A sale that the server refused is listed, so that it can be fixed, but is in no total. */
+export function useSalesList(booths: readonly Pick<Booth, 'id'>[], range: DayRange, query = '') {
+  const books = useWhileShown(({ sync }) => sync.books);
+  const countedBooks = useWhileShown(({ sync }) => sync.countedBooks);
+  const { from, to } = range;
+
+  return useMemo(() => {
+    const days = { from, to };
+    const itemsById = { get: (id: string) => books.row('items', id) };
+    const matching = (sales: readonly Sale[]) =>
+      searchSales(sales.filter(inBooths(booths)), itemsById, query);
+    const matches = matching(books.list('sales'));
+    const counted = {
+      sales: countedBooks === books ? matches : matching(countedBooks.list('sales')),
+      itemsById,
+    };
+    return {
+      /** On any day. */
+      matches,
+      lines: saleLines(matches, days),
+      totals: periodTotals(counted, days),
+      dayTotals: totalsBy(counted, days, (_sale, day) => day),
+    };
+  }, [books, countedBooks, booths, from, to, query]);
+}
