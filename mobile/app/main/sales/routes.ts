@@ -16,6 +16,8 @@ export const salesTab = lazyScreen(() => import('./SalesScreen'));
 
 export const saleScreens: Screens<SaleRoutes> = {
   SaleForm: lazyScreen(() => import('./SaleFormScreen')),
+  SaleDetail: lazyScreen(() => import('./SaleDetailScreen')),
+  Statement: lazyScreen(() => import('./StatementScreen')),
   SalesBehind: lazyScreen(() => import('./SalesBehindScreen')),
   Celebration: lazyScreen(() => import('./CelebrationScreen')),
 };

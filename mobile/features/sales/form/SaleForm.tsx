@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useBoothScope } from '@/hooks/useBoothScope';
+import { useRefusalOf } from '@/hooks/useSync';
 import { AmountFields } from './AmountFields';
 import { ProfitPreview } from './ProfitPreview';
 import { noRates } from './saleEntry';
@@ -17,6 +18,7 @@ export function SaleForm(start: SaleStart) {
   const { form, item, booth, today, unitsFree, save } = useSaleForm(start);
   const { values, errors, change } = form;
   const booths = useBoothScope().open.filter(({ mallId }) => mallId === null);
+  const refusal = useRefusalOf(start.sale?.id);
   const rates = booth ?? noRates;
   const fields = { entry: values, errors, unitsFree, onChange: change };
 

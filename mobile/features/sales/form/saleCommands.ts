@@ -4,7 +4,7 @@ import type { CommandOf } from '@booth/core/schemas/commands';
 import { changedFields } from '@/lib/forms/changedFields';
 import type { SaleFigures } from './saleEntry';
 
-type PlacedSale = SaleFigures & Pick<Sale, 'id' | 'boothId'>;
+export type PlacedSale = SaleFigures & Pick<Sale, 'id' | 'boothId'>;
 
 export const recordSale = ({ soldOn, ...fields }: PlacedSale, now: Date): CommandOf<'sale.create'> => ({
   type: 'sale.create',

@@ -1,0 +1,93 @@
+import { parseAmount } from '@booth/core/money';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { DayField } from '@/components/DayField';
+import { IconButton } from '@/components/IconButton';
+import { MoneyField } from '@/components/MoneyField';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { countOf } from '@/features/money/countOf';
+import { EnteredLine } from '@/features/sales/statement/EnteredLine';
+import { LineEditor } from '@/features/sales/statement/LineEditor';
+import { StatementFooter } from '@/features/sales/statement/StatementFooter';
+import { useStatement } from '@/features/sales/statement/useStatement';
+import { useConfirm } from '@/hooks/useConfirm';
+import type { ScreenProps } from '../../navigation/routes';
+
+export default function StatementScreen({ route }: ScreenProps<'Statement'>) {
+  const statement = useStatement(route.params.boothId);
+  const { lines, entry, errors, correctedIndex } = statement;
+  const confirm = useConfirm();
+  const scrollRef = useRef<ScrollView>(null);
+  const printed = parseAmount(statement.printedTotal);
+
+  const needsEditor = correctedIndex >= 0 || errors.soldAt !== undefined;
+  useEffect(() => {
+    if (needsEditor) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [needsEditor, correctedIndex]);
+
+  async function discard() {
+    const isSure = await confirm({
+      title: 'Discard this statement?',
+      message: `Its ${countOf(lines.length, 'line')} will not be saved.`,
+      confirmLabel: 'Discard',
+      tone: 'red',
+    });
+    if (isSure) statement.forget();
+  }
+
+  return (
+    <Screen
+      title="Enter a statement"
+      subtitle={statement.booth?.name}
+      scrollRef={scrollRef}
+      actions={
+        lines.length > 0 && (
+          <IconButton icon="trash-outline" label="Discard statement" variant="onNavy" onPress={discard} />
+        )
+      }
+      footer={<StatementFooter statement={statement} />}
+    >
+      <Card>
+        <Columns>
+          <DayField
+            label="Date"
+            value={entry.sold}
+            max={statement.today}
+            onChange={(sold) => statement.change({ sold })}
+            error={errors.soldAt}
+          />
+          <MoneyField
+            label="Statement total"
+            placeholder="Optional"
+            value={statement.printedTotal}
+            onChangeText={statement.setPrintedTotal}
+            error={printed.ok ? undefined : printed.message}
+          />
+        </Columns>
+      </Card>
+      <LineEditor statement={statement} />
+      <Text variant="hint" color="muted" align="center">
+        {lines.length === 0
+          ? 'The date stays until you change it. You can leave and come back: your lines are kept on this device until you save.'
+          : 'Kept on this device until you save. Tap a line to correct it.'}
+      </Text>
+      <Stack gap="sm">
+        {lines
+          .map((line, index) => (
+            <EnteredLine
+              key={line.id}
+              line={line}
+              number={index + 1}
+              isOpen={index === correctedIndex}
+              onOpen={statement.correct}
+            />
+          ))
+          .reverse()}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import type { Refusal } from '@booth/core/commands/refusal';
+import type { Item } from '@booth/core/records';
+import { unitsLeft } from '@booth/core/stock';
+import { useState } from 'react';
+import { useBooks } from '@/hooks/useBooks';
+import { useToday } from '@/hooks/useToday';
+import { haptics } from '@/lib/device/haptics';
+import { newId } from '@/lib/device/newId';
+import { FieldReader, type FieldErrors } from '@/lib/forms/fieldReader';
+import type { PlacedSale } from '../form/saleCommands';
+import { blankEntry, entryOf, noRates, readEntry, type SaleEntry } from '../form/saleEntry';
+import { checkLine } from './checkLine';
+import { useStatementDraft } from './useStatementDraft';
+
+export type Statement = ReturnType<typeof useStatement>;
+
+type Problem = Pick<Refusal, 'field' | 'message'>;
+
+const lineFields = ['itemId', 'freeTitle', 'priceCents', 'feeCents', 'costCents', 'quantity', 'soldAt'];
+
+const errorsOf = ({ field = 'form', message }: Problem): FieldErrors => ({
+  [lineFields.includes(field) ? field : 'form']: message,
+});
+
+/** The statement's lines, and the one editor that adds the next or corrects an earlier one. */
+export function useStatement(boothId: string) {
+  const books = useBooks();
+  const today = useToday();
+  const draft = useStatementDraft(boothId, today);
+  const [errors, setErrors] = useState<FieldErrors>({});
+  const { lines, correction } = draft;
+  const entry = correction?.entry ?? draft.entry;
+  const booth = books.row('booths', boothId);
+  const rates = booth ?? noRates;
+  const item = books.row('items', entry.itemId);
+  const others = lines.filter(({ id }) => id !== correction?.lineId);
+
+  function change(typed: Partial<SaleEntry>) {
+    setErrors({});
+    const changed = { ...entry, ...typed };
+    draft.update(correction ? { correction: { ...correction, entry: changed } } : { entry: changed });
+  }
+
+  /** Returns the lines as they now stand, or null if the editor's line is at fault. */
+  function commit(): PlacedSale[] | null {
+    const read = new FieldReader();
+    const line = { ...readEntry(read, entry, item, rates), id: correction?.lineId ?? newId(), boothId };
+    const refusal = Object.keys(read.errors).length > 0 ? null : checkLine(books, others, line, new Date());
+    const found = refusal ? errorsOf(refusal) : read.errors;
+    setErrors(found);
+    if (Object.keys(found).length > 0) return null;
+
+    haptics.tap();
+    const next = correction ? lines.map((old) => (old.id === line.id ? line : old)) : [...lines, line];
+    draft.update(
+      correction ? { lines: next, correction: null } : { lines: next, entry: blankEntry(entry.sold) },
+    );
+    return next;
+  }
+
+  function correct(line: PlacedSale, problem?: Problem) {
+    setErrors(problem ? errorsOf(problem) : {});
+    draft.update({ correction: { lineId: line.id, entry: entryOf(line, rates) } });
+  }
+
+  function closeCorrection(remaining: PlacedSale[]) {
+    setErrors({});
+    draft.update({ lines: remaining, correction: null });
+  }
+
+  const unitsFree = (candidate: Item) =>
+    others.reduce(
+      (left, line) => (line.itemId === candidate.id ? left - line.quantity : left),
+      unitsLeft(candidate),
+    );
+
+  return {
+    boothId,
+    booth,
+    rates,
+    today,
+    lines,
+    printedTotal: draft.printedTotal,
+    entry,
+    item,
+    errors,
+    /** The place of the line being corrected, or -1 while adding. */
+    correctedIndex: lines.findIndex(({ id }) => id === correction?.lineId),
+    isTypingNextLine: Boolean(draft.entry.itemId || draft.entry.freeTitle.trim() || draft.entry.price),
+    unitsFree,
+    change,
+    commit,
+    correct,
+    cancelCorrection: () => closeCorrection(lines),
+    removeCorrected: () => closeCorrection(others),
+    setPrintedTotal: (printedTotal: string) => draft.update({ printedTotal }),
+    forget() {
+      setErrors({});
+      draft.forget();
+    },
+  };
+}
