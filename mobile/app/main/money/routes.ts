@@ -12,7 +12,6 @@ export type MoneyRoutes = {
   WhatSells: undefined;
   YearSummary: undefined;
   SalesBehind: { title: string; range: DayRange; boothIds: string[] };
-  Markdown: { itemIds: string[] };
 };
 
 export const moneyTab = lazyScreen(() => import('./MoneyScreen'));
