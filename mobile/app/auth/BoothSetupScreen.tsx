@@ -17,8 +17,8 @@ export default function BoothSetupScreen() {
     return (
       <WelcomeFrame title="Name your booth" hint="You can rename it, or add more, at any time.">
         <Card>
-          <BoothNameFields form={form} onSubmit={form.submit} />
-          <Button label="Create booth" busy={form.saving} onPress={form.submit} />
+          <BoothNameFields form={form} onSubmit={form.save} />
+          <Button label="Create booth" busy={form.isSaving} onPress={form.save} />
         </Card>
         <Button label="Back" variant="plain" onPress={() => setNaming(false)} />
       </WelcomeFrame>

@@ -6,7 +6,7 @@ export function BoothNameFields({ form, onSubmit }: { form: BoothForm; onSubmit:
   const keyboard = { autoCapitalize: 'words', enterKeyHint: 'done', onSubmitEditing: onSubmit } as const;
   return (
     <>
-      {form.problem && <Notice tone="red" message={form.problem} />}
+      {form.errors.form && <Notice tone="red" message={form.errors.form} />}
       <TextField label="Booth name" placeholder="Booth 12" {...keyboard} {...form.field('name')} />
       <TextField
         label="Location (optional)"

@@ -33,11 +33,12 @@ export function FailedChange({ entry, problem }: { entry: OutboxEntry; problem: 
   const repair = useRepair();
   const [discarding, setDiscarding] = useState(false);
   const form = formFor(command, books);
+  const itemIsGone = problem.code === 'already_sold' || problem.code === 'not_found';
   return (
     <Card>
       <Row {...describeChange(command, books)} tone="red" trailing={<SyncMark state="failed" />} />
       <Text tone="red">{problem.message}</Text>
-      {command.type === 'sale.create' && command.itemId && (
+      {command.type === 'sale.create' && command.itemId && itemIsGone && (
         <Button
           label="Keep as a sale without the item"
           size="small"

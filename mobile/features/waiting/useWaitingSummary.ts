@@ -1,4 +1,5 @@
 import type { IconName } from '@/components/Icon';
+import { useRows } from '@/hooks/useBooks';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectWaitingCounts } from '@/lib/store/waiting';
 import { linkTrouble } from './linkTrouble';
@@ -17,6 +18,7 @@ export function useWaitingSummary(): WaitingSummary {
   const { pending, failed } = useAppSelector(selectWaitingCounts);
   const trouble = useAppSelector(({ sync }) => linkTrouble[sync.link]);
   const unreadable = useAppSelector(({ sync }) => sync.hasUnreadableChanges);
+  const newSkus = useRows('items').some((item) => item.replacedSku);
   const count = pending + failed;
 
   if (failed > 0 || unreadable) {
@@ -27,6 +29,8 @@ export function useWaitingSummary(): WaitingSummary {
     const words = pending > 0 ? `${trouble.title}, ${changes(pending)} waiting` : trouble.title;
     return { words, icon: 'cloud-offline-outline', count, needsNotice: true };
   }
+  if (newSkus)
+    return { words: 'An item was given a new SKU', icon: 'barcode-outline', count, needsNotice: true };
   return pending > 0
     ? { words: `Sending ${changes(pending)}`, icon: 'cloud-upload-outline', count, needsNotice: false }
     : { words: 'Everything is synced', icon: 'cloud-done-outline', count, needsNotice: false };

@@ -16,13 +16,12 @@ import type { ScreenProps } from '../../navigation/routes';
 export default function BoothFormScreen({ navigation, route }: ScreenProps<'BoothForm'>) {
   const booth = useRow('booths', route.params?.boothId);
   const form = useBoothForm(booth);
-  const allowLeaving = useLeaveGuard(form.isChanged);
+  const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
   const selectBooth = useSelectBooth();
 
   async function save() {
-    const boothId = await form.submit();
-    if (!boothId) return;
-    if (!booth) void selectBooth(boothId);
+    if (!(await form.save())) return;
+    if (!booth) void selectBooth(form.id);
     showToast({ message: booth ? 'Booth saved' : 'Booth added' });
     allowLeaving();
     navigation.goBack();
@@ -31,7 +30,7 @@ export default function BoothFormScreen({ navigation, route }: ScreenProps<'Boot
   return (
     <Screen
       title={booth ? 'Edit booth' : 'Add a booth'}
-      footer={<Button label="Save" busy={form.saving} onPress={save} />}
+      footer={<Button label="Save" busy={form.isSaving} onPress={save} />}
     >
       <SectionCard title="Booth" tone="accent">
         <BoothNameFields form={form} onSubmit={save} />

@@ -5,6 +5,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { FailedChange } from '@/features/waiting/FailedChange';
 import { linkTrouble } from '@/features/waiting/linkTrouble';
+import { ReplacedSku } from '@/features/waiting/ReplacedSku';
 import { useWaitingSummary } from '@/features/waiting/useWaitingSummary';
 import { PendingChange, PhotoChange } from '@/features/waiting/WaitingCards';
 import { useAppSelector } from '@/hooks/useStore';
@@ -14,7 +15,7 @@ import { heldEntries, isPending, rowNeverCreated } from '@/lib/sync/entry';
 const cardsPerStep = 30;
 
 export default function WaitingScreen() {
-  const { outbox, photos, link, hasUnreadableChanges } = useAppSelector(({ sync }) => sync);
+  const { books, outbox, photos, link, hasUnreadableChanges } = useAppSelector(({ sync }) => sync);
   const { words } = useWaitingSummary();
   const { refreshing, onRefresh } = usePullToRefresh();
   const [shown, setShown] = useState(cardsPerStep);
@@ -29,6 +30,9 @@ export default function WaitingScreen() {
         []
       ),
     ),
+    ...books
+      .list('items')
+      .flatMap((item) => (item.replacedSku ? <ReplacedSku key={item.id} item={item} /> : [])),
     ...photos.map((photo) => <PhotoChange key={photo.id} photo={photo} />),
     ...outbox
       .filter(isPending)
