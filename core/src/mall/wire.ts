@@ -1,0 +1,76 @@
+/** What the mall console and the pairing screen receive. Nothing here holds a vendor's cost or source. */
+import type { Day, Instant } from '../calendar';
+import type { Booth, Item, Notification, Sale } from '../records';
+import type { Mall, Membership, Payout, Rent, Role, WorkCredit, Workday } from './records';
+
+export interface PairingReply {
+  mall: Mall;
+  booths: Booth[];
+  version: number;
+}
+
+export interface Member {
+  userId: string;
+  /** Null once the account is deleted. */
+  email: string | null;
+  role: Role;
+  status: Membership['status'];
+}
+
+export type MallBooth = Pick<Booth, 'id' | 'name' | 'label' | 'archived' | 'vendorUserId'>;
+
+export interface MallOverview {
+  mall: Mall;
+  role: Role;
+  /** In the mall's time zone. */
+  today: Day;
+  booths: MallBooth[];
+  members: Member[];
+}
+
+export interface MallItem extends Pick<
+  Item,
+  'id' | 'boothId' | 'sku' | 'title' | 'priceCents' | 'photoUrl' | 'status'
+> {
+  boothName: string;
+  unitsLeft: number;
+  /** The whole SKU matches, and not only its start. These come first. */
+  exact: boolean;
+}
+
+export interface MallSale extends Pick<
+  Sale,
+  'id' | 'boothId' | 'itemId' | 'priceCents' | 'feeCents' | 'quantity' | 'soldAt' | 'soldOn' | 'recordedBy'
+> {
+  title: string;
+  sku: string | null;
+}
+
+export interface PairingCode {
+  code: string;
+  boothIds: string[];
+  expiresAt: Instant;
+}
+
+/** One booth's money, newest first. */
+export interface BoothAccount {
+  payouts: Payout[];
+  rents: Rent[];
+  workCredits: WorkCredit[];
+  creditBalanceCents: number;
+  /** What the mall sold for the booth in each month, to work out a payout from. */
+  months: { month: string; count: number; salesCents: number; feeCents: number }[];
+}
+
+export interface ScheduleReply {
+  /** Whether any of the caller's malls has scheduling on. */
+  enabled: boolean;
+  workdays: Workday[];
+  workCredits: WorkCredit[];
+  creditBalanceCents: number;
+}
+
+export interface NotificationsReply {
+  notifications: Notification[];
+  unreadCount: number;
+}
