@@ -1,22 +1,22 @@
 import { limits } from '@booth/core/limits';
 import type { Item } from '@booth/core/records';
 import { itemsToSell } from '@booth/core/selling/itemsToSell';
-import { foldSku } from '@booth/core/sku';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BarcodeScanner } from '@/components/BarcodeScanner';
 import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { Touchable } from '@/components/Touchable';
+import { itemsWithSku } from '@/features/items/itemsWithSku';
 import { useBooks } from '@/hooks/useBooks';
 import { haptics } from '@/lib/device/haptics';
 import type { FieldErrors } from '@/lib/forms/fieldReader';
-import { ItemLine } from './ItemLine';
+import { ItemOnOffer } from './ItemOnOffer';
 import type { SaleEntry } from './saleEntry';
 
 interface WhatSoldFieldProps {
@@ -43,29 +43,30 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
   const error = errors.itemId ?? errors.freeTitle;
 
   if (entry.itemId) {
+    const unpick = (
+      <IconButton
+        icon="close"
+        label="Change item"
+        variant="outline"
+        onPress={() => onChange({ itemId: null })}
+      />
+    );
     return (
       <Field label={label} error={error}>
-        <View style={styles.picked}>
-          {picked ? (
-            <ItemLine item={picked} unitsFree={unitsFree(picked)} saleBoothId={boothId} />
-          ) : (
-            <Text color="muted">This item is not on this device.</Text>
-          )}
-          <IconButton
-            icon="close"
-            label="Change item"
-            variant="outline"
-            onPress={() => onChange({ itemId: null })}
-          />
-        </View>
+        {picked ? (
+          <ItemOnOffer item={picked} unitsFree={unitsFree(picked)} saleBoothId={boothId} trailing={unpick} />
+        ) : (
+          <Row title="This item is not on this device" trailing={unpick} />
+        )}
       </Field>
     );
   }
 
   const booths = books.list('booths').filter(({ mallId }) => mallId === null);
-  const search = (query: string) => itemsToSell(books.list('items'), { boothId, booths, unitsFree }, query);
+  const shelf = { boothId, booths, unitsFree };
   const isTyped = entry.freeTitle.trim() !== '';
-  const matches = isTyped || start === 'browse' ? search(entry.freeTitle) : [];
+  const matches =
+    isTyped || start === 'browse' ? itemsToSell(books.list('items'), shelf, entry.freeTitle) : [];
 
   function pick(item: Item) {
     onDone?.();
@@ -74,8 +75,8 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
 
   /** A sold item is found too, so that its tag gets "already sold" and not a sale named after a SKU. */
   function itemTagged(code: string) {
-    const [best] = search(code);
-    return best && foldSku(best.sku) === foldSku(code) ? best : books.itemWithSku(boothId, code);
+    const tagged = itemsWithSku(books, booths, code);
+    return tagged.find((item) => item.boothId === boothId) ?? tagged[0];
   }
 
   function finishTyping() {
@@ -118,9 +119,13 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
         trailing={<IconButton icon="barcode-outline" label="Scan a tag" onPress={() => setScan({})} />}
       />
       {matches.slice(0, matchesShown).map((item) => (
-        <Touchable key={item.id} onPress={() => pick(item)}>
-          <ItemLine item={item} unitsFree={unitsFree(item)} saleBoothId={boothId} />
-        </Touchable>
+        <ItemOnOffer
+          key={item.id}
+          item={item}
+          unitsFree={unitsFree(item)}
+          saleBoothId={boothId}
+          onPress={() => pick(item)}
+        />
       ))}
       {matches.length > matchesShown && (
         <Text variant="hint" color="muted">
@@ -138,6 +143,5 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  picked: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   box: { paddingRight: 2 },
 });
