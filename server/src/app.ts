@@ -12,11 +12,23 @@ import type { App, Context, Routes } from './context';
 import { handleError, notFound } from './errors';
 import { feedRoutes } from './feed/routes';
 import { ledgerRoutes } from './ledger/routes';
+import { moneyRoutes } from './money/routes';
 import { photoRoutes } from './photos/routes';
+import { recoveryRoutes } from './recovery/routes';
+import { tagRoutes } from './tags/routes';
 import { webRoutes } from './web/routes';
 
 /** In order: the web and sign-in areas add hooks that apply to all the others. */
-const AREAS: Routes[] = [webRoutes, authRoutes, photoRoutes, ledgerRoutes, feedRoutes];
+const AREAS: Routes[] = [
+  webRoutes,
+  authRoutes,
+  photoRoutes,
+  ledgerRoutes,
+  feedRoutes,
+  moneyRoutes,
+  recoveryRoutes,
+  tagRoutes,
+];
 
 export async function buildApp(context: Context, options: FastifyServerOptions = {}): Promise<App> {
   const app = Fastify(options).withTypeProvider<ZodTypeProvider>();

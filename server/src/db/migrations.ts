@@ -2,6 +2,7 @@ import { createUserTables } from '../account/tables';
 import { createSignInTables } from '../auth/tables';
 import { createLedgerTables } from '../ledger/tables';
 import { createPhotoTables } from '../photos/tables';
+import { createRecoveryTables } from '../recovery/tables';
 import { createMetaTable } from './epoch';
 import type { Database, Db } from './tables';
 
@@ -13,6 +14,7 @@ const FIRST_RELEASE: Step[] = [
   createLedgerTables,
   createSignInTables,
   createPhotoTables,
+  createRecoveryTables,
 ];
 
 /** Append only: a released migration never changes. */
