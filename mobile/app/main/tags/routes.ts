@@ -1,3 +1,4 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 
 export type TagRoutes = {
@@ -5,4 +6,4 @@ export type TagRoutes = {
   PrintTags: { itemIds: string[] };
 };
 
-export const tagScreens: Screens<TagRoutes> = {};
+export const tagScreens: Screens<TagRoutes> = { PrintTags: lazyScreen(() => import('./PrintTagsScreen')) };

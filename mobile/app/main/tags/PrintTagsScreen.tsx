@@ -1,0 +1,96 @@
+import { itemCount } from '@booth/core/inventory/words';
+import { pagesNeeded } from '@booth/core/tags/placement';
+import { planTags, tagLimits, tooManyTags } from '@booth/core/tags/plan';
+import { labelsPerPage, TAG_STOCKS } from '@booth/core/tags/stocks';
+import { useState } from 'react';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { SectionCard } from '@/components/SectionCard';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { useItemsById } from '@/features/items/useItemsById';
+import { AlignmentSection } from '@/features/tags/AlignmentSection';
+import { describeRun } from '@/features/tags/describeRun';
+import { ItemsNotice } from '@/features/tags/ItemsNotice';
+import { LabelsSection } from '@/features/tags/LabelsSection';
+import { StartingLabelPicker } from '@/features/tags/StartingLabelPicker';
+import { TagsReadySheet } from '@/features/tags/TagsReadySheet';
+import { usePdfRequest } from '@/features/tags/usePdfRequest';
+import { usePrinterSetup } from '@/features/tags/usePrinterSetup';
+import { useHttp } from '@/hooks/useHttp';
+import { useSyncNow } from '@/hooks/useSync';
+import { unreachable } from '@/services/http';
+import { makeTags } from '@/services/tags';
+
+export default function PrintTagsScreen({ route, navigation }: ScreenProps<'PrintTags'>) {
+  const items = useItemsById(route.params.itemIds);
+  const http = useHttp();
+  const syncNow = useSyncNow();
+  const setup = usePrinterSetup();
+  const [onePerUnit, setOnePerUnit] = useState(true);
+  const { firstLabel, offset } = setup;
+  const stock = TAG_STOCKS[setup.stock];
+  const { tagged, tagCount, unpriced, outOfStock } = planTags(items, onePerUnit);
+  const isTooMany = tagCount > tagLimits.tagsAtOnce;
+
+  const tags = usePdfRequest(async () => {
+    // The server draws the tags, so it must first have the prices that are waiting on this phone.
+    if ((await syncNow()) !== 'online') return unreachable;
+    const itemIds = tagged.map(({ item }) => item.id);
+    return makeTags(http, { stock: setup.stock, firstLabel, offset, onePerUnit, itemIds });
+  });
+
+  const problem = isTooMany ? tooManyTags : tags.problem;
+  const footer = (
+    <>
+      {problem && <Notice tone="red" message={problem} />}
+      <Button
+        label={
+          tagCount === 0
+            ? 'No tags to make'
+            : `Make ${describeRun(stock, tagCount, pagesNeeded(stock, tagCount, firstLabel))}`
+        }
+        icon="barcode-outline"
+        disabled={tagCount === 0 || isTooMany}
+        busy={tags.isBusy}
+        onPress={tags.request}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Print tags" subtitle={itemCount(items.length)} footer={footer}>
+      <ItemsNotice title="No price yet, so no tag" advice="Add a price first." items={unpriced} />
+      <ItemsNotice title="Sold or removed, so no tag" advice="Only stock gets tags." items={outOfStock} />
+      {planTags(items, true).tagCount > tagged.length && (
+        <Card>
+          <SwitchRow
+            label="One tag per unit"
+            hint="Turn off for one tag per item"
+            value={onePerUnit}
+            onChange={setOnePerUnit}
+          />
+        </Card>
+      )}
+      <LabelsSection setup={setup} />
+      {labelsPerPage(stock) > 1 && (
+        <SectionCard title="Where to start" tone="accent">
+          <Text color="secondary">Part-used sheet? Tap the first label still on it.</Text>
+          <StartingLabelPicker
+            stock={stock}
+            firstLabel={firstLabel}
+            tagCount={tagCount}
+            onChange={(label) => setup.change({ firstLabel: label })}
+          />
+        </SectionCard>
+      )}
+      <AlignmentSection setup={setup} />
+      {tags.pdf && (
+        <TagsReadySheet tags={tags.pdf} setup={setup} onClose={tags.putAway} onDone={navigation.goBack} />
+      )}
+    </Screen>
+  );
+}
