@@ -1,7 +1,7 @@
 /** What the mall console and the pairing screen receive. Nothing here holds a vendor's cost or source. */
 import type { Day, Instant } from '../calendar';
-import type { Booth, Item, Notification, Sale } from '../records';
-import type { Mall, Membership, Payout, Rent, Role, WorkCredit, Workday } from './records';
+import type { Booth, Item, Sale } from '../records';
+import type { Mall, Membership, Notification, Payout, Rent, Role, WorkCredit, Workday } from './records';
 
 export interface PairingReply {
   mall: Mall;
