@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { plainAmount } from '../money';
 
 /** Text is guarded. Numbers and amounts stay numbers, negative ones too. Null is an empty cell. */
-export type CsvCell = string | number | { cents: number | null } | null;
+export type CsvCell = string | number | { cents: number | null } | { list: string[] } | null;
 
 // Apostrophes already in front are guarded as well, so that `unguardText` gives back exactly what was typed.
 const formulaStart = /^'*[=+\-@\t\r]/;
@@ -15,6 +15,8 @@ function cellText(cell: CsvCell): string {
   if (cell === null) return '';
   if (typeof cell === 'number') return String(cell);
   if (typeof cell === 'string') return formulaStart.test(cell) ? `'${cell}` : cell;
+  // A tag may itself hold a comma, so a list is CSV too.
+  if ('list' in cell) return cellText(Papa.unparse([cell.list], { delimiter: ', ' }));
   return cell.cents === null ? '' : plainAmount(cell.cents);
 }
 

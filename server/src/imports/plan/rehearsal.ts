@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { applyAndWrite } from '@booth/core/commands/apply';
+import type { Refusal } from '@booth/core/commands/refusal';
+import type { CommandContext } from '@booth/core/commands/run';
+import { changeOf, skuLookup } from '@booth/core/ledger/ledger';
+import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
+import type { Item, RowsByKind } from '@booth/core/records';
+import type { Command } from '@booth/core/schemas/commands';
+import { parseCommand } from '@booth/core/schemas/parseCommand';
+import { isInStock, unitsLeft } from '@booth/core/stock';
+import { ApiError } from '../../errors';
+import { quoted } from '../cells/text';
+import { LeftOut, type ItemFields, type Line, type SaleFields } from '../rows/line';
+
+export type Books = Pick<RowsByKind, 'booths' | 'items' | 'sales'>;
+
+const fieldNames: Record<string, string> = {
+  priceCents: 'Price',
+  costCents: 'Cost',
+  quantity: 'Quantity',
+  originalPriceCents: 'Price before markdown',
+};
+
+/** The rules word their refusals for a form, where the field is plain to see. */
+function reasonFor({ field = '', message }: Refusal): string {
+  if (field === 'soldAt' || field === 'acquiredOn') return 'Its date is in the future.';
+  return fieldNames[field] ? `${fieldNames[field]}: ${message}` : message;
+}
+
+/** Runs an import's commands on a copy of the books, so that the ordinary rules decide what can be saved. */
+export class Rehearsal {
+  readonly ledger = new MemoryLedger();
+  readonly commands: Command[] = [];
+
+  constructor(
+    books: Books,
+    private readonly boothId: string,
+    private readonly context: CommandContext,
+  ) {
+    for (const kind of ['booths', 'items', 'sales'] as const) {
+      for (const row of books[kind]) this.ledger.put(changeOf(kind, row));
+    }
+  }
+
+  addItem(line: Line, fields: ItemFields): string {
+    const [holder] = line.sku ? this.ledger.rowsAt('items', skuLookup(this.boothId, line.sku)) : [];
+    if (holder)
+      line.changes.push(`${quoted(holder.title)} already has SKU ${holder.sku}, so this gets a new one.`);
+    const { title, sale } = line;
+    const sku = holder ? null : line.sku;
+    const acquiredOn = fields.acquiredOn ?? sale?.soldOn;
+    return this.run({
+      type: 'item.create',
+      id: randomUUID(),
+      boothId: this.boothId,
+      title,
+      sku,
+      ...fields,
+      acquiredOn,
+    });
+  }
+
+  /** Takes back the item just added, whose sale was refused. */
+  dropItem(id: string): void {
+    applyAndWrite(this.ledger, { type: 'item.delete', id }, this.context);
+    this.commands.pop();
+  }
+
+  /** `feeCents` left out asks for the booth's usual fee. */
+  addSale(
+    line: Line,
+    { soldOn, ...fields }: SaleFields,
+    wantedId: string | undefined,
+    feeCents?: number,
+  ): string {
+    const item = wantedId ? this.sellable(line, wantedId, fields.quantity) : undefined;
+    return this.run({
+      type: 'sale.create',
+      id: randomUUID(),
+      boothId: this.boothId,
+      itemId: item?.id,
+      freeTitle: item ? null : line.title,
+      soldAt: `${soldOn}T12:00:00Z`,
+      ...fields,
+      feeCents,
+    });
+  }
+
+  /** The money was taken even if the books show none left, so the sale is kept without its item. */
+  private sellable(line: Line, id: string, quantity: number): Item | undefined {
+    const item = this.ledger.row('items', id);
+    if (!item || (isInStock(item) && unitsLeft(item) >= quantity)) return item;
+    line.changes.push(`Too few of ${quoted(item.title)} are in stock, so this is a sale without the item.`);
+    return undefined;
+  }
+
+  private run(command: Command): string {
+    const parsed = parseCommand(command);
+    const result = parsed.ok ? applyAndWrite(this.ledger, parsed.command, this.context) : parsed;
+    if (!result.ok) {
+      const { code, message } = result.refusal;
+      throw code === 'over_limit' ? new ApiError(422, code, message) : new LeftOut(reasonFor(result.refusal));
+    }
+    if (parsed.ok) this.commands.push(parsed.command);
+    return command.id;
+  }
+}

@@ -1,0 +1,47 @@
+import { extname } from 'node:path';
+import { Piscina } from 'piscina';
+import { ApiError } from '../errors';
+import { howToSave } from './file/table';
+import type { ReadOutcome } from './importWorker';
+import type { ReadRequest } from './readFile';
+import type { ReadFile } from './rows/line';
+
+const readersAtOnce = 2;
+const longestReadMs = 60_000;
+
+/** Reads files in other threads, so that a large or broken one never holds up the server. */
+export class ReaderPool {
+  private readonly pool: Piscina<ReadRequest, ReadOutcome>;
+
+  constructor() {
+    // The bundle has the worker beside it as .js. From source it is .ts, and needs the loader.
+    const extension = extname(import.meta.url);
+    this.pool = new Piscina({
+      filename: new URL(`./importWorker${extension}`, import.meta.url).href,
+      execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+      minThreads: 0,
+      maxThreads: readersAtOnce,
+      idleTimeout: 60_000,
+      resourceLimits: { maxOldGenerationSizeMb: 512 },
+    });
+  }
+
+  async read(request: ReadRequest): Promise<ReadFile> {
+    const outcome = await this.pool
+      .run(request, { signal: AbortSignal.timeout(longestReadMs) })
+      .catch((error: NodeJS.ErrnoException) => {
+        if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+        throw new ApiError(
+          422,
+          'over_limit',
+          `This file is too large to read. Keep just the table you need. ${howToSave}`,
+        );
+      });
+    if ('refusal' in outcome) throw new ApiError(422, outcome.refusal.code, outcome.refusal.message, 'file');
+    return outcome.file;
+  }
+
+  close(): Promise<void> {
+    return this.pool.destroy();
+  }
+}
