@@ -27,7 +27,7 @@ export function ExpenseCard({ expense, amountCents, when, boothName }: ExpenseCa
       <Row
         {...expenseLooks[expense.kind]}
         title={expenseKindNames[expense.kind]}
-        hint={[expense.note, when, boothName].filter(Boolean).join(' · ')}
+        hint={[when, expense.note, boothName].filter(Boolean).join('\n')}
         trailing={
           <Stack gap="xs" style={styles.end}>
             <Amount cents={amountCents} />

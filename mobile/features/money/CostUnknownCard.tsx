@@ -20,7 +20,7 @@ export function CostUnknownCard({ count, range, booths }: CostUnknownCardProps) 
         icon="help-circle-outline"
         tone="amber"
         title={`${countOf(count, 'sale')}: cost unknown`}
-        hint="Fill in what you paid to see your true profit."
+        hint="Fill in what you paid"
         onPress={() => navigation.navigate('MissingCosts', { range, boothIds: booths.map(({ id }) => id) })}
       />
     </Card>

@@ -30,7 +30,9 @@ export function MissingCostCard({ missing, typed, error, onType }: MissingCostCa
           {title}
         </Text>
         <Text variant="hint" color="muted">
-          {saleCount > 1 ? `Sold ${saleCount} times, last` : 'Sold'} for {money(latestSale.priceCents)} on{' '}
+          {saleCount > 1 ? `Sold ${saleCount} times` : `Sold for ${money(latestSale.priceCents)}`}
+        </Text>
+        <Text variant="hint" color="muted">
           {formatDay(latestSale.soldOn)}
         </Text>
       </View>

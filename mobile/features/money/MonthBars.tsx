@@ -1,6 +1,6 @@
 import type { Month } from '@booth/core/calendar';
 import { formatMonth, monthName } from '@booth/core/localTime';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -18,14 +18,13 @@ interface Bar {
 const plotHeight = 140;
 const scaleLabelHeight = 22;
 const shortestBar = 3;
-/** From this window width, three letters of a month fit under its bar. */
-const roomForNames = 380;
 
 export function MonthBars({ bars, onOpenMonth }: { bars: Bar[]; onOpenMonth: (month: Month) => void }) {
   const { colors } = useTheme();
   const money = useMoneyFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const letters = width / fontScale >= roomForNames ? 3 : 1;
+  // There is room to name every other month, and the first chosen one is among them.
+  const firstChosen = bars.findIndex(({ isChosen }) => isChosen);
+  const isNamed = (index: number) => (index - firstChosen) % 2 === 0;
 
   const highest = Math.max(0, ...bars.map(({ cents }) => cents));
   const lowest = Math.min(0, ...bars.map(({ cents }) => cents));
@@ -35,7 +34,13 @@ export function MonthBars({ bars, onOpenMonth }: { bars: Bar[]; onOpenMonth: (mo
   const bottomY = axisY + heightOf(lowest);
   const height = bottomY + (lowest < 0 ? scaleLabelHeight : space.xs);
   const percentAt = (columns: number) => `${(100 * columns) / bars.length}%`;
-  const guide = { x1: '0', x2: '100%', stroke: colors.border, strokeDasharray: '4 4' };
+  const guide = {
+    x1: '0',
+    x2: '100%',
+    stroke: colors.fieldBorder,
+    strokeOpacity: 0.5,
+    strokeDasharray: '4 4',
+  };
   const scaleLabel = {
     variant: 'badge',
     color: 'muted',
@@ -74,20 +79,15 @@ export function MonthBars({ bars, onOpenMonth }: { bars: Bar[]; onOpenMonth: (mo
         </Text>
       )}
       <View style={styles.columns}>
-        {bars.map(({ month, cents, isChosen }) => (
+        {bars.map(({ month, cents, isChosen }, index) => (
           <Touchable
             key={month}
             aria-label={`${formatMonth(month)}, ${money(cents)}`}
             onPress={() => onOpenMonth(month)}
             style={[styles.column, { paddingTop: height }]}
           >
-            <Text
-              {...scaleLabel}
-              color={isChosen ? 'accent' : 'muted'}
-              numberOfLines={1}
-              ellipsizeMode="clip"
-            >
-              {monthName(month).slice(0, letters)}
+            <Text {...scaleLabel} color={isChosen ? 'accent' : 'muted'} align="center" style={styles.month}>
+              {isNamed(index) && monthName(month).slice(0, 3)}
             </Text>
           </Touchable>
         ))}
@@ -99,5 +99,6 @@ export function MonthBars({ bars, onOpenMonth }: { bars: Bar[]; onOpenMonth: (mo
 const styles = StyleSheet.create({
   scaleLabel: { position: 'absolute', top: 0, left: 0 },
   columns: { flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center' },
+  column: { flex: 1 },
+  month: { marginHorizontal: -space.sm, pointerEvents: 'none' },
 });

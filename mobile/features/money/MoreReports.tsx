@@ -11,7 +11,7 @@ export function MoreReports() {
         icon="ribbon-outline"
         tone="purple"
         title="What sells, what sits"
-        hint="Best sales and tags, and stock by age"
+        hint="Best sellers and stock by age"
         onPress={() => navigation.navigate('WhatSells')}
       />
       <Divider />

@@ -42,13 +42,15 @@ export function TotalTiles({ report, onOpenSales, onOpenExpenses }: TotalLinks &
           icon="pricetags-outline"
           tone="blue"
           label="Cost of goods"
+          hint="Known costs"
           figure={money(report.costCents)}
           onPress={() => onOpenSales('Cost of goods')}
         />
         <Tile
           icon="receipt-outline"
           tone="accent"
-          label="Rent and expenses"
+          label="Expenses"
+          hint="Rent and the rest"
           figure={money(report.expensesCents)}
           onPress={onOpenExpenses}
         />

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
+import { Heading } from '@/components/Heading';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { SectionCard } from '@/components/SectionCard';
@@ -31,18 +32,19 @@ export function WhatSits({ booths }: { booths: readonly Booth[] }) {
   const { cents, unknownUnits } = all.cost;
   return (
     <>
+      <Heading>Stock on hand</Heading>
       <Columns>
         <Tile
           icon="pricetags-outline"
           tone="green"
-          label="Stock at asking price"
+          label="Asking price"
           figure={money(all.askingCents)}
           hint={countOf(all.units, 'piece')}
         />
         <Tile
           icon="wallet-outline"
           tone="blue"
-          label="Stock at cost"
+          label="At cost"
           figure={money(cents)}
           hint={unknownUnits > 0 ? `${countOf(unknownUnits, 'piece')}: cost unknown` : 'Every cost is known'}
         />

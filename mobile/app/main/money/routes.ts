@@ -11,7 +11,6 @@ export type MoneyRoutes = {
   MissingCosts: { range: DayRange; boothIds: string[] };
   WhatSells: undefined;
   YearSummary: undefined;
-  SalesBehind: { title: string; range: DayRange; boothIds: string[] };
 };
 
 export const moneyTab = lazyScreen(() => import('./MoneyScreen'));
