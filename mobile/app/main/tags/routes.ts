@@ -6,4 +6,7 @@ export type TagRoutes = {
   PrintTags: { itemIds: string[] };
 };
 
-export const tagScreens: Screens<TagRoutes> = { PrintTags: lazyScreen(() => import('./PrintTagsScreen')) };
+export const tagScreens: Screens<TagRoutes> = {
+  QuickAdd: lazyScreen(() => import('./QuickAddScreen')),
+  PrintTags: lazyScreen(() => import('./PrintTagsScreen')),
+};
