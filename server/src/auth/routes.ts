@@ -1,3 +1,4 @@
+import type { SignInReply } from '@booth/core/wire';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { clientOf } from './clientOf';
@@ -11,10 +12,6 @@ const codeSchema = z
   .string(codeMessage)
   .trim()
   .regex(/^\d{6}$/, codeMessage);
-const signedIn = z.object({
-  token: z.string(),
-  user: z.looseObject({ id: z.string(), email: z.string(), createdAt: z.string() }),
-});
 
 export const authRoutes: Routes = (app, context) => {
   const checkSession = sessionCheck(context);
@@ -41,13 +38,12 @@ export const authRoutes: Routes = (app, context) => {
     {
       ...open,
       schema: {
-        summary: 'Exchange the code for a token, opening an account if there is none',
+        summary: 'Exchange the code for `{ token, user }`, opening an account if there is none',
         security: [],
         body: z.object({ email: emailSchema, code: codeSchema }),
-        response: { 200: signedIn },
       },
     },
-    ({ body }) => verifyCode(context, body.email, body.code),
+    ({ body }): Promise<SignInReply> => verifyCode(context, body.email, body.code),
   );
 
   app.post('/auth/sign-out', { schema: { summary: "End this device's token" } }, async (request, reply) => {

@@ -36,7 +36,7 @@ test('a file named by its content is sent compressed and kept for good, and a mi
   });
   const missing = await get(`/app/old-${script}`);
   expect([missing.statusCode, missing.headers['cache-control']]).toEqual([404, 'no-store']);
-  for (const url of ['/app/..%2f..%2fsecret.key', '/app/%00.js', `/app/${'long/'.repeat(900)}.js`]) {
+  for (const url of ['/app/..%2f..%2fsecret.key', '/app/%00.js', `/app/${'long/'.repeat(900)}a.js`]) {
     expect([400, 403, 404]).toContain((await get(url)).statusCode);
   }
 });
