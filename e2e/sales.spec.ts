@@ -1,0 +1,215 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { expectAccessible } from './support/accessibility';
+import { goOffline, goOnline } from './support/browser';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const dayHeading = (page: Page, name: string) => page.getByRole('heading', { name });
+
+async function sell(page: Page, title: RegExp) {
+  await button(page, 'Record sale').click();
+  await button(page, title).click();
+  await button(page, 'Save sale').click();
+  await button(page, 'Done').waitFor();
+}
+
+test('Check 3, Self-recorded sale: the celebration opens and the item becomes Sold', async ({
+  page,
+  vendor,
+  openApp,
+}) => {
+  await vendor.addItem({ title: 'Quilt' });
+  const lampId = await vendor.addItem({ title: 'Brass table lamp', priceCents: 2500, costCents: 1000 });
+  await openApp();
+
+  await button(page, 'Record sale').click();
+  await field(page, 'What sold').fill('lamp brass');
+  await button(page, /^Brass table lamp/).click();
+  await expect(field(page, 'Sale price')).toHaveValue('25.00');
+  await field(page, 'Fee').fill('2.50');
+  await expect(page.getByText('$12.50')).toBeVisible();
+  await button(page, 'Save sale').dblclick();
+
+  await expect(page.getByText('Your first sale')).toBeVisible();
+  await expect(page.getByTestId('confetti')).toBeAttached();
+  const firstCheer = await page.getByRole('heading', { level: 1 }).innerText();
+  await expect(page.getByTestId('sold-card')).toContainText(
+    /Brass table lamp\$25\.00Booth 12 · Mar 15, 2026$/,
+  );
+  await expect(page.getByTestId('sold-card')).not.toContainText(/10\.00|2\.50/);
+  const download = page.waitForEvent('download');
+  await button(page, 'Share card').click();
+  const picture = sharp(await (await download).path());
+  expect((await picture.metadata()).format).toBe('png');
+  expect((await picture.stats()).entropy, 'The card is not blank').toBeGreaterThan(1);
+
+  await button(page, 'Done').click();
+  await expect(button(page, /^Brass table lamp \$25\.00 Self Fee \$2\.50$/)).toBeVisible();
+  expect(await vendor.rows('sales')).toMatchObject([{ itemId: lampId, priceCents: 2500, feeCents: 250 }]);
+  expect((await vendor.rows('items')).find(({ id }) => id === lampId)?.status).toBe('sold');
+
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await sell(page, /^Quilt/);
+  await expect(page.getByRole('heading', { level: 1 })).not.toHaveText(firstCheer);
+  await expect(page.getByTestId('confetti')).toHaveCount(0);
+  await expect(page.getByText('Your first sale')).toHaveCount(0);
+});
+
+test('a refused sale says why at the field and loses nothing; then it is returned, linked and deleted', async ({
+  page,
+  vendor,
+  openApp,
+}) => {
+  await vendor.patch(`/booths/${vendor.boothId}`, { commissionPct: 10, cardFeePct: 3 });
+  const itemId = await vendor.addItem({ title: 'Jadeite mug', priceCents: 665, costCents: 100, quantity: 3 });
+  await openApp();
+  async function expectRefusal(message: string | RegExp) {
+    await button(page, 'Save sale').click();
+    await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
+  }
+
+  await button(page, 'Record sale').click();
+  await button(page, /^Jadeite mug/).click();
+  await field(page, 'Quantity').fill('4');
+  await expectRefusal('Only 3 of “Jadeite mug” left.');
+  await button(page, 'One fewer').click();
+  await page.getByRole('switch', { name: 'Paid by card' }).click();
+  await expect(field(page, 'Sale price')).toHaveValue('19.95');
+  await expect(field(page, 'Fee')).toHaveValue('2.60');
+
+  await button(page, 'Change item').click();
+  await field(page, 'What sold').fill('Green cups');
+  await field(page, 'Sale price').fill('-5');
+  await expectRefusal('An amount cannot be negative.');
+  await expect(field(page, 'Sale price')).toHaveValue('-5');
+  await field(page, 'Sale price').fill('20');
+  await field(page, 'Fee').fill('21');
+  await expectRefusal('The fee cannot be more than the price.');
+  await button(page, /^Use the usual fee/).click();
+  await page.getByLabel('Date', { exact: true }).fill('2026-03-16');
+  await expectRefusal('Choose today or an earlier day.');
+  await expectAccessible(page);
+  await page.getByLabel('Date', { exact: true }).fill('2026-03-10');
+  await button(page, 'Save sale').click();
+  await button(page, 'Done').click();
+
+  await button(page, /^3 × Green cups \$20\.00/).click();
+  await button(page, /^Link to an item/).click();
+  await field(page, 'What sold').fill('jade');
+  await button(page, /^Jadeite mug/).click();
+  await button(page, 'Save sale').click();
+  await expect(page.getByText('$14.40')).toBeVisible();
+
+  await button(page, /^Record a return/).click();
+  await button(page, 'Save return').click();
+  await expect(page.getByText('Returned on Mar 15, 2026. The fee did not come back.')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(dayHeading(page, 'Today, Mar 15, 2026: −$20.00')).toBeVisible();
+  await expect(dayHeading(page, 'Tue, Mar 10, 2026: $20.00')).toBeVisible();
+  await page.getByRole('searchbox', { name: 'Search sales' }).fill('teapot');
+  await expect(page.getByText('No sales match')).toBeVisible();
+  await page.getByRole('searchbox', { name: 'Search sales' }).fill('JADEITE');
+
+  await button(page, /^3 × Jadeite mug −\$20\.00 Return/).click();
+  await button(page, /^Take the return back/).click();
+  await expect.poll(() => vendor.rows('items')).toMatchObject([{ id: itemId, status: 'sold' }]);
+  await button(page, /^Delete sale/).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Clear search').click();
+  await expect(page.getByText('No sales yet')).toBeVisible();
+  await expect.poll(() => vendor.rows('items')).toMatchObject([{ id: itemId, status: 'available' }]);
+});
+
+test('a statement is typed without leaving the keyboard, survives a restart and is celebrated once', async ({
+  page,
+  vendor,
+  openApp,
+}) => {
+  await vendor.patch(`/booths/${vendor.boothId}`, { commissionPct: 10 });
+  const lampId = await vendor.addItem({ title: 'Brass table lamp', sku: '007', priceCents: 2500 });
+  await openApp();
+  async function type(...answers: string[]) {
+    for (const answer of answers) {
+      await page.keyboard.insertText(answer);
+      await page.keyboard.press('Enter');
+    }
+  }
+
+  await button(page, 'Enter a statement').click();
+  await page.getByLabel('Date', { exact: true }).fill('2026-03-07');
+  await field(page, 'Statement total').fill('41');
+  await field(page, 'What sold').fill('007');
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Sale price')).toHaveValue('25.00');
+  await page.keyboard.press('Enter');
+  await type('Postcard', '2', 'Postcard', '2', 'Tin sign', '21');
+  await expect(field(page, 'What sold')).toBeFocused();
+  await expect(page.getByRole('status').filter({ hasText: '$50.00 of $41.00' })).toContainText('$9.00 over');
+
+  await type('007', '');
+  await expect(
+    page.getByRole('alert').filter({ hasText: '“Brass table lamp” is already sold.' }),
+  ).toBeVisible();
+  await button(page, 'Change item').click();
+  await field(page, 'What sold').clear();
+  await button(page, /^4 Tin sign/).click();
+  await field(page, 'Sale price').fill('12');
+  await button(page, 'Update line').click();
+  await expectAccessible(page);
+
+  await vendor.addSale({ itemId: lampId, priceCents: 100 });
+  await page.reload();
+  await expect(button(page, /^Brass table lamp \$1\.00/)).toBeVisible();
+  await button(page, 'Enter a statement').click();
+  await expect(page.getByText('Matches', { exact: true })).toBeVisible();
+  await button(page, 'Save 4 sales').click();
+  await expect(page.getByRole('heading', { name: 'Line 1' })).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: 'already sold' })).toBeVisible();
+  await button(page, 'Change item').click();
+  await field(page, 'What sold').fill('Other lamp');
+  await button(page, 'Update line').click();
+  await button(page, 'Save 4 sales').click();
+
+  await expect(page.getByTestId('sold-card')).toContainText('4 sales$41.00');
+  await button(page, 'Done').click();
+  await expect(dayHeading(page, 'Sat, Mar 7, 2026: $41.00')).toBeVisible();
+  const fees = async () => (await vendor.rows('sales')).map(({ feeCents }) => feeCents);
+  await expect.poll(fees).toEqual([10, 250, 20, 20, 120]);
+});
+
+test('two phones sell the last unit offline, and the later sale is kept without the item', async ({
+  page,
+  vendor,
+  openApp,
+  openDevice,
+}) => {
+  const itemId = await vendor.addItem({ title: 'Oak mirror', priceCents: 6000, costCents: 2000 });
+  await openApp();
+  const other = await openDevice(vendor);
+  for (const phone of [page, other]) {
+    await button(phone, 'Record sale').waitFor();
+    await goOffline(phone);
+    await sell(phone, /^Oak mirror/);
+    await button(phone, 'Done').click();
+    await expect(button(phone, /^Oak mirror.*Pending/)).toBeVisible();
+  }
+
+  await goOnline(page);
+  await expect(button(page, /^Oak mirror \$60\.00 Self No fee/)).toBeVisible();
+  await goOnline(other);
+  await button(other, /^Oak mirror.*Failed/).click();
+  await expect(other.getByText('“Oak mirror” is already sold.')).toBeVisible();
+  await button(other, 'Keep as a sale without the item').click();
+
+  await expect
+    .poll(() => vendor.rows('sales'))
+    .toMatchObject([
+      { itemId, priceCents: 6000 },
+      { itemId: null, freeTitle: 'Oak mirror', priceCents: 6000, costCents: 2000 },
+    ]);
+  await button(other, 'Back').click();
+  await expect(dayHeading(other, 'Today, Mar 15, 2026: $120.00')).toBeVisible();
+});
