@@ -1,3 +1,4 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 
 export type ImportRoutes = {
@@ -5,4 +6,7 @@ export type ImportRoutes = {
   Export: undefined;
 };
 
-export const importScreens: Screens<ImportRoutes> = {};
+export const importScreens: Screens<ImportRoutes> = {
+  Import: lazyScreen(() => import('./ImportScreen')),
+  Export: lazyScreen(() => import('./ExportScreen')),
+};
