@@ -145,7 +145,10 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await page.keyboard.press('Enter');
   await expect(field(page, 'Sale price')).toHaveValue('25.00');
   await page.keyboard.press('Enter');
-  await type('Postcard', '2', 'Postcard', '2', 'Tin sign', '21');
+  await type('Postcard', '2', 'Postcard', '2');
+  await button(page, 'Next day').click();
+  await field(page, 'What sold').focus();
+  await type('Tin sign', '21');
   await expect(field(page, 'What sold')).toBeFocused();
   await expect(page.getByRole('status').filter({ hasText: '$50.00 of $41.00' })).toContainText('$9.00 over');
 
@@ -175,7 +178,8 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
 
   await expect(page.getByTestId('sold-card')).toContainText('4 sales$41.00');
   await button(page, 'Done').click();
-  await expect(dayHeading(page, 'Sat, Mar 7, 2026: $41.00')).toBeVisible();
+  await expect(dayHeading(page, 'Sun, Mar 8, 2026: $12.00')).toBeVisible();
+  await expect(dayHeading(page, 'Sat, Mar 7, 2026: $29.00')).toBeVisible();
   const fees = async () => (await vendor.rows('sales')).map(({ feeCents }) => feeCents);
   await expect.poll(fees).toEqual([10, 250, 20, 20, 120]);
 });

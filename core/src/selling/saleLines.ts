@@ -1,14 +1,16 @@
 /** The Sales list: days newest first, each followed by that day's returns and sales. */
 import { isWithin, type Day, type DayRange } from '../calendar';
+import { plainAmount } from '../money';
 import type { Sale } from '../records';
 import { groupAt, type ItemsById } from '../reports/rows';
 import { foldText, hasEveryWord, searchTextOf, searchWords } from '../search';
-import { plainAmount } from '../money';
 
 export interface SaleEvent {
   kind: 'sale' | 'return';
   key: string;
   sale: Sale;
+  /** When it was sold, as a number, because `soldAt` is written in many offsets. */
+  soldMs: number;
 }
 
 export type SaleLine = SaleEvent | { kind: 'day'; key: string; day: Day };
@@ -16,17 +18,15 @@ export type SaleLine = SaleEvent | { kind: 'day'; key: string; day: Day };
 // Sales entered for an earlier day all fall at noon, so the order of entry settles a tie.
 function latestFirst(a: SaleEvent, b: SaleEvent): number {
   if (a.kind !== b.kind) return a.kind === 'return' ? -1 : 1;
-  return (
-    Date.parse(b.sale.soldAt) - Date.parse(a.sale.soldAt) ||
-    Date.parse(b.sale.createdAt) - Date.parse(a.sale.createdAt)
-  );
+  if (a.soldMs !== b.soldMs) return b.soldMs - a.soldMs;
+  return Number(a.sale.createdAt < b.sale.createdAt) - Number(a.sale.createdAt > b.sale.createdAt);
 }
 
 export function saleLines(sales: readonly Sale[], range: DayRange): SaleLine[] {
   const days = new Map<Day, SaleEvent[]>();
   function add(kind: SaleEvent['kind'], day: Day | null, sale: Sale) {
     if (day === null || !isWithin(day, range)) return;
-    groupAt(days, day, () => []).push({ kind, key: kind + sale.id, sale });
+    groupAt(days, day, () => []).push({ kind, key: kind + sale.id, sale, soldMs: Date.parse(sale.soldAt) });
   }
   for (const sale of sales) {
     add('sale', sale.soldOn, sale);

@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   picture: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    aspectRatio: 1.15,
+    height: 250,
     overflow: 'hidden',
     borderRadius: radius.button,
   },
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     flexWrap: 'nowrap',
     alignItems: 'center',
     justifyContent: 'center',
-    aspectRatio: 1.6,
+    height: 170,
     backgroundColor: tones.accent.ground,
   },
   photo: { flexGrow: 1, width: '50%', height: '100%', borderRadius: 0 },

@@ -5,7 +5,7 @@ import { useBoothScope } from '@/hooks/useBoothScope';
 import type { ScreenProps } from '../../navigation/routes';
 
 export default function SaleFormScreen({ route }: ScreenProps<'SaleForm'>) {
-  const { saleId, itemId, boothId } = route.params ?? {};
+  const { saleId, isLinking, itemId, boothId } = route.params ?? {};
   const sale = useRow('sales', saleId);
   const item = useRow('items', itemId);
   const { selected } = useBoothScope();
@@ -13,6 +13,7 @@ export default function SaleFormScreen({ route }: ScreenProps<'SaleForm'>) {
   return (
     <SaleForm
       sale={sale}
+      isLinking={isLinking}
       itemId={itemId}
       boothId={sale?.boothId ?? boothId ?? item?.boothId ?? selected?.id ?? ''}
     />

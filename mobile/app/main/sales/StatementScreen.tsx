@@ -1,6 +1,6 @@
 import { parseAmount } from '@booth/core/money';
 import { useEffect, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { DayField } from '@/components/DayField';
@@ -9,6 +9,7 @@ import { MoneyField } from '@/components/MoneyField';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { space } from '@/constants/layout';
 import { countOf } from '@/features/money/countOf';
 import { EnteredLine } from '@/features/sales/statement/EnteredLine';
 import { LineEditor } from '@/features/sales/statement/LineEditor';
@@ -24,10 +25,13 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>) {
   const scrollRef = useRef<ScrollView>(null);
   const printed = parseAmount(statement.printedTotal);
 
-  const needsEditor = correctedIndex >= 0 || errors.soldAt !== undefined;
+  // At the top of the screen, the editor's matches and messages stay clear of the keyboard.
+  const editorTop = useRef(0);
+  const isEditorInUse = correctedIndex >= 0 || statement.isTypingNextLine;
   useEffect(() => {
-    if (needsEditor) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [needsEditor, correctedIndex]);
+    if (!isEditorInUse && Object.keys(errors).length === 0) return;
+    scrollRef.current?.scrollTo({ y: errors.soldAt ? 0 : editorTop.current - space.sm, animated: false });
+  }, [isEditorInUse, correctedIndex, errors]);
 
   async function discard() {
     const isSure = await confirm({
@@ -69,11 +73,13 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>) {
           />
         </Columns>
       </Card>
-      <LineEditor statement={statement} />
+      <View onLayout={({ nativeEvent }) => (editorTop.current = nativeEvent.layout.y)}>
+        <LineEditor statement={statement} />
+      </View>
       <Text variant="hint" color="muted" align="center">
         {lines.length === 0
-          ? 'The date stays until you change it. You can leave and come back: your lines are kept on this device until you save.'
-          : 'Kept on this device until you save. Tap a line to correct it.'}
+          ? 'The date stays until you change it. Your lines are kept if you leave before saving.'
+          : 'Not saved yet. Tap a line to correct it.'}
       </Text>
       <Stack gap="sm">
         {lines
@@ -83,7 +89,7 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>) {
               line={line}
               number={index + 1}
               isOpen={index === correctedIndex}
-              onOpen={statement.correct}
+              onOpen={statement.open}
             />
           ))
           .reverse()}

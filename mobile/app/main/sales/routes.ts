@@ -5,7 +5,7 @@ import type { Screens } from '../../navigation/routes';
 export type SalesTabParams = undefined;
 
 export type SaleRoutes = {
-  SaleForm: { saleId?: string; itemId?: string; boothId?: string } | undefined;
+  SaleForm: { saleId?: string; isLinking?: boolean; itemId?: string; boothId?: string } | undefined;
   SaleDetail: { saleId: string };
   Statement: { boothId: string };
   SalesBehind: { title: string; range: DayRange; boothIds: string[] };

@@ -5,10 +5,10 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/Toast';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useToday } from '@/hooks/useToday';
+import { announce } from '@/lib/device/announce';
 
 export function ReturnSheet({ sale, onClose }: { sale: Sale; onClose: () => void }) {
   const money = useMoneyFormat();
@@ -21,7 +21,7 @@ export function ReturnSheet({ sale, onClose }: { sale: Sale; onClose: () => void
   async function save() {
     if (!(await form.submit(() => ({ type: 'sale.update', id: sale.id, ...values })))) return;
     onClose();
-    showToast({ message: 'Return recorded' });
+    announce('Return recorded');
   }
 
   function cancel() {

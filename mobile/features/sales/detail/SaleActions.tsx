@@ -17,9 +17,9 @@ export function SaleActions({ sale }: { sale: Sale }) {
   const [isReturning, setIsReturning] = useState(false);
   const { id } = sale;
 
-  async function run(command: Command, done: string) {
+  async function run(command: Command) {
     const result = await save(command);
-    showToast(result.ok ? { message: done } : { message: result.refusal.message, tone: 'red' });
+    if (!result.ok) showToast({ message: result.refusal.message, tone: 'red' });
     return result.ok;
   }
 
@@ -32,7 +32,9 @@ export function SaleActions({ sale }: { sale: Sale }) {
       icon: 'trash-outline',
       tone: 'red',
     });
-    if (isSure && (await run({ type: 'sale.delete', id }, 'Sale deleted'))) navigation.goBack();
+    if (!isSure || !(await run({ type: 'sale.delete', id }))) return;
+    navigation.goBack();
+    showToast({ message: 'Sale deleted' });
   }
 
   return (
@@ -43,7 +45,7 @@ export function SaleActions({ sale }: { sale: Sale }) {
           tone="purple"
           title="Link to an item"
           hint="Takes it out of stock and uses its cost"
-          onPress={() => navigation.navigate('SaleForm', { saleId: id })}
+          onPress={() => navigation.navigate('SaleForm', { saleId: id, isLinking: true })}
         />
       )}
       {sale.returnedOn ? (
@@ -52,7 +54,7 @@ export function SaleActions({ sale }: { sale: Sale }) {
           tone="amber"
           title="Take the return back"
           hint="The sale counts again"
-          onPress={() => run({ type: 'sale.update', id, returnedOn: null }, 'The sale counts again')}
+          onPress={() => run({ type: 'sale.update', id, returnedOn: null })}
         />
       ) : (
         <Row

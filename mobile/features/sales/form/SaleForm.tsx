@@ -21,6 +21,7 @@ export function SaleForm(start: SaleStart) {
   const refusal = useRefusalOf(start.sale?.id);
   const rates = booth ?? noRates;
   const fields = { entry: values, errors, unitsFree, onChange: change };
+  const title = start.isLinking ? 'Link to an item' : start.sale ? 'Edit sale' : 'Record sale';
 
   const footer = (
     <>
@@ -36,7 +37,11 @@ export function SaleForm(start: SaleStart) {
   );
 
   return (
-    <Screen title={start.sale ? 'Edit sale' : 'Record sale'} subtitle={booth?.name} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={(start.isLinking && start.sale?.freeTitle) || booth?.name}
+      footer={footer}
+    >
       {refusal && <Notice tone="red" title="This sale was not accepted" message={refusal} />}
       {form.wasRestored && (
         <Notice

@@ -1,28 +1,31 @@
 import type { Item, Sale } from '@booth/core/records';
 import { unitsLeft } from '@booth/core/stock';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { showToast } from '@/components/Toast';
 import { useRow } from '@/hooks/useBooks';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useToday } from '@/hooks/useToday';
+import { announce } from '@/lib/device/announce';
 import { editSale, recordSale } from './saleCommands';
 import { blankEntry, entryOf, noRates, readEntry } from './saleEntry';
 
 export interface SaleStart {
   /** The sale being edited. */
   sale?: Sale;
+  /** The edit is to give a free-text sale its item, so the search starts empty. */
+  isLinking?: boolean;
   itemId?: string;
   /** Empty when the vendor has yet to choose. */
   boothId: string;
 }
 
-export function useSaleForm({ sale, itemId, boothId }: SaleStart) {
+export function useSaleForm({ sale, isLinking, itemId, boothId }: SaleStart) {
   const navigation = useNavigation();
   const today = useToday();
   const firstRates = useRow('booths', boothId) ?? noRates;
   const form = useDraftForm(`sale/${sale?.id ?? itemId ?? boothId}`, {
     ...(sale ? entryOf(sale, firstRates) : { ...blankEntry(today), itemId: itemId ?? null }),
+    ...(isLinking && { freeTitle: '' }),
     boothId,
   });
   const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
@@ -41,7 +44,7 @@ export function useSaleForm({ sale, itemId, boothId }: SaleStart) {
     allowLeaving();
     if (sale) {
       navigation.goBack();
-      showToast({ message: 'Sale updated' });
+      announce('Sale updated');
     } else {
       navigation.dispatch(StackActions.replace('Celebration', { saleIds: [form.id] }));
     }

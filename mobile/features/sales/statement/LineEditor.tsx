@@ -5,6 +5,7 @@ import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
 import { AmountFields } from '../form/AmountFields';
 import { WhatSoldField } from '../form/WhatSoldField';
+import { DayNudger } from './DayNudger';
 import type { Statement } from './useStatement';
 
 export function LineEditor({ statement }: { statement: Statement }) {
@@ -13,14 +14,11 @@ export function LineEditor({ statement }: { statement: Statement }) {
   const [linesAtOpening] = useState(lines.length);
   const isCorrecting = correctedIndex >= 0;
   const fields = { entry, errors, unitsFree, onChange: change };
-  const remove = (
-    <Button label="Remove line" variant="plainDanger" size="small" onPress={statement.removeCorrected} />
-  );
   return (
     <SectionCard
       title={`Line ${(isCorrecting ? correctedIndex : lines.length) + 1}`}
       tone={isCorrecting ? 'amber' : 'accent'}
-      action={isCorrecting && remove}
+      action={<DayNudger day={entry.sold} max={statement.today} onChange={(sold) => change({ sold })} />}
     >
       {errors.form && <Notice tone="red" message={errors.form} />}
       <WhatSoldField
@@ -32,6 +30,15 @@ export function LineEditor({ statement }: { statement: Statement }) {
         onDone={() => priceRef.current?.focus()}
       />
       <AmountFields {...fields} item={item} rates={rates} priceRef={priceRef} onEnter={statement.commit} />
+      {isCorrecting && (
+        <Button
+          label="Remove line"
+          icon="trash-outline"
+          variant="plainDanger"
+          size="small"
+          onPress={statement.removeCorrected}
+        />
+      )}
     </SectionCard>
   );
 }

@@ -16,6 +16,8 @@ export type Statement = ReturnType<typeof useStatement>;
 
 type Problem = Pick<Refusal, 'field' | 'message'>;
 
+const noErrors: FieldErrors = {};
+
 const lineFields = ['itemId', 'freeTitle', 'priceCents', 'feeCents', 'costCents', 'quantity', 'soldAt'];
 
 const errorsOf = ({ field = 'form', message }: Problem): FieldErrors => ({
@@ -27,8 +29,8 @@ export function useStatement(boothId: string) {
   const books = useBooks();
   const today = useToday();
   const draft = useStatementDraft(boothId, today);
-  const [errors, setErrors] = useState<FieldErrors>({});
-  const { lines, correction } = draft;
+  const [errors, setErrors] = useState(noErrors);
+  const { lines, correction, update } = draft;
   const entry = correction?.entry ?? draft.entry;
   const booth = books.row('booths', boothId);
   const rates = booth ?? noRates;
@@ -36,9 +38,9 @@ export function useStatement(boothId: string) {
   const others = lines.filter(({ id }) => id !== correction?.lineId);
 
   function change(typed: Partial<SaleEntry>) {
-    setErrors({});
+    setErrors(noErrors);
     const changed = { ...entry, ...typed };
-    draft.update(correction ? { correction: { ...correction, entry: changed } } : { entry: changed });
+    update(correction ? { correction: { ...correction, entry: changed } } : { entry: changed });
   }
 
   /** Returns the lines as they now stand, or null if the editor's line is at fault. */
@@ -47,25 +49,29 @@ export function useStatement(boothId: string) {
     const line = { ...readEntry(read, entry, item, rates), id: correction?.lineId ?? newId(), boothId };
     const refusal = Object.keys(read.errors).length > 0 ? null : checkLine(books, others, line, new Date());
     const found = refusal ? errorsOf(refusal) : read.errors;
-    setErrors(found);
-    if (Object.keys(found).length > 0) return null;
+    const isAtFault = Object.keys(found).length > 0;
+    setErrors(isAtFault ? found : noErrors);
+    if (isAtFault) return null;
 
     haptics.tap();
     const next = correction ? lines.map((old) => (old.id === line.id ? line : old)) : [...lines, line];
-    draft.update(
-      correction ? { lines: next, correction: null } : { lines: next, entry: blankEntry(entry.sold) },
-    );
+    update(correction ? { lines: next, correction: null } : { lines: next, entry: blankEntry(entry.sold) });
     return next;
   }
 
   function correct(line: PlacedSale, problem?: Problem) {
-    setErrors(problem ? errorsOf(problem) : {});
-    draft.update({ correction: { lineId: line.id, entry: entryOf(line, rates) } });
+    setErrors(problem ? errorsOf(problem) : noErrors);
+    update({ correction: { lineId: line.id, entry: entryOf(line, rates) } });
+  }
+
+  /** What was changed in the open line is kept, or its fault shown, before another opens. */
+  function moveCorrection(line: PlacedSale) {
+    if (line.id !== correction?.lineId && commit()) correct(line);
   }
 
   function closeCorrection(remaining: PlacedSale[]) {
-    setErrors({});
-    draft.update({ lines: remaining, correction: null });
+    setErrors(noErrors);
+    update({ lines: remaining, correction: null });
   }
 
   const unitsFree = (candidate: Item) =>
@@ -91,11 +97,12 @@ export function useStatement(boothId: string) {
     change,
     commit,
     correct,
+    open: correction ? moveCorrection : correct,
     cancelCorrection: () => closeCorrection(lines),
     removeCorrected: () => closeCorrection(others),
-    setPrintedTotal: (printedTotal: string) => draft.update({ printedTotal }),
+    setPrintedTotal: (printedTotal: string) => update({ printedTotal }),
     forget() {
-      setErrors({});
+      setErrors(noErrors);
       draft.forget();
     },
   };
