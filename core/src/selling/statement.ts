@@ -17,6 +17,13 @@ export function statementTotals(lines: readonly Pick<Sale, 'priceCents' | 'feeCe
   return { salesCents, afterFeesCents: lines.reduce((left, line) => left - line.feeCents, salesCents) };
 }
 
+/** How many of each item the lines sell, by item id. */
+export function unitsTaken(lines: readonly Pick<Sale, 'itemId' | 'quantity'>[]): Map<string | null, number> {
+  const units = new Map<string | null, number>();
+  for (const { itemId, quantity } of lines) units.set(itemId, (units.get(itemId) ?? 0) + quantity);
+  return units;
+}
+
 export type Standing = { is: 'equal' | 'equalAfterFees' } | { is: 'short' | 'over'; byCents: number };
 
 /** Some statements print their total before fees and some after, so either one is a match. */

@@ -1,6 +1,6 @@
 import type { SaleLine } from '@booth/core/selling/saleLines';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { floatingClearance, space } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/useSync';
@@ -20,10 +20,18 @@ const typeOf = (line: SaleLine) => (line.kind === 'day' ? 'day' : 'sale');
 // Otherwise a sale that arrives at the top is inserted above the visible rows.
 const newRowsShow = { disabled: true };
 
-export function SaleList({ list: { lines, dayTotals }, namesBooths, header, empty }: SaleListProps) {
+export function SaleList({
+  list: { question, lines, dayTotals },
+  namesBooths,
+  header,
+  empty,
+}: SaleListProps) {
   const refresh = usePullToRefresh();
+  const listRef = useRef<FlashListRef<SaleLine>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [question]);
   return (
     <FlashList
+      ref={listRef}
       {...refresh}
       data={lines}
       keyExtractor={keyOf}

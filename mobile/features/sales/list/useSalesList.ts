@@ -25,6 +25,8 @@ export function useSalesList(booths: readonly Pick<Booth, 'id'>[], range: DayRan
       itemsById,
     };
     return {
+      /** Changes when another booth, period or search is asked for, and not when a sale arrives. */
+      question: [...booths.map(({ id }) => id), from, to, query].join(),
       /** On any day. */
       matches,
       lines: saleLines(matches, days),

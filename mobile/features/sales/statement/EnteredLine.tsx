@@ -1,4 +1,5 @@
 import { formatDay } from '@booth/core/localTime';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
@@ -15,7 +16,8 @@ interface EnteredLineProps {
   onOpen: (line: PlacedSale) => void;
 }
 
-export function EnteredLine({ line, number, isOpen, onOpen }: EnteredLineProps) {
+/** Memoised, because the whole statement renders again at every key. */
+export const EnteredLine = memo(function EnteredLine({ line, number, isOpen, onOpen }: EnteredLineProps) {
   const money = useMoneyFormat();
   const item = useRow('items', line.itemId);
   return (
@@ -37,6 +39,6 @@ export function EnteredLine({ line, number, isOpen, onOpen }: EnteredLineProps) 
       {isOpen && <Pill label="Open above" tone="amber" />}
     </LineCard>
   );
-}
+});
 
 const styles = StyleSheet.create({ number: { minWidth: 24 } });

@@ -1,5 +1,6 @@
 import type { Refusal } from '@booth/core/commands/refusal';
 import type { Item } from '@booth/core/records';
+import { unitsTaken } from '@booth/core/selling/statement';
 import { unitsLeft } from '@booth/core/stock';
 import { useState } from 'react';
 import { useBooks } from '@/hooks/useBooks';
@@ -74,11 +75,8 @@ export function useStatement(boothId: string) {
     update({ lines: remaining, correction: null });
   }
 
-  const unitsFree = (candidate: Item) =>
-    others.reduce(
-      (left, line) => (line.itemId === candidate.id ? left - line.quantity : left),
-      unitsLeft(candidate),
-    );
+  const taken = unitsTaken(others);
+  const unitsFree = (candidate: Item) => unitsLeft(candidate) - (taken.get(candidate.id) ?? 0);
 
   return {
     boothId,
