@@ -16,8 +16,9 @@ export const save =
 
 export const syncNow =
   (): AppThunk<Promise<Link>> =>
-  async (_dispatch, _getState, { open }) =>
-    open ? open.schedule.syncNow() : 'signedOut';
+  async (_dispatch, getState, { open }) =>
+    // Books that await a decision on re-uploading belong to another account, and must not sync into this one.
+    open && getState().session.phase === 'signedIn' ? open.schedule.syncNow() : 'signedOut';
 
 const repair =
   (work: (engine: SyncEngine) => Promise<void>): AppThunk<Promise<void>> =>

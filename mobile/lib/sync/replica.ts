@@ -50,7 +50,12 @@ export class Replica {
     try {
       await this.outbox.rewrite(change);
     } finally {
-      if (this.outbox.entries !== before) this.refresh();
+      const after = this.outbox.entries;
+      const showsTheSame = (entry: OutboxEntry, index: number) =>
+        entry.command === after[index]?.command && hasFailed(entry) === hasFailed(after[index]);
+      // An acknowledgement changes no row, and a long outbox gets one for every batch.
+      if (!before.every(showsTheSame)) this.refresh();
+      else if (after !== before) this.onChange();
     }
   }
 

@@ -1,0 +1,226 @@
+import { localInstant } from '@booth/core/localTime';
+import { photoUrlOf } from '@booth/core/photos';
+import type { Command } from '@booth/core/schemas/commands';
+import { randomUUID as newId } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { plainPicture } from '../../../server/src/photos/testing/pictures';
+import type { Deliver } from './testing/network';
+import { Phone, type PhoneSetup } from './testing/phone';
+import { startWorld } from './testing/world';
+
+const email = 'vendor@example.com';
+const lost = () => Promise.reject(new TypeError('Network request failed'));
+
+async function twoPhones(photoFiles?: PhoneSetup['photoFiles']) {
+  const world = await startWorld('sqlite');
+  const boothId = newId();
+  await (await world.signIn(email)).post('/booths', { id: boothId, name: 'Booth 14' });
+  /** Stands between the first phone and the server. */
+  const line: { interfere?: (request: Request, deliver: Deliver) => Promise<Response> } = {};
+  const common = { signIn: () => world.signIn(email), now: () => world.clock.now };
+  const deliver: Deliver = (request) => line.interfere?.(request, world.deliver) ?? world.deliver(request);
+  const phone = await new Phone({ ...common, name: 'first', deliver, photoFiles }).restart();
+  const other = await new Phone({ ...common, name: 'second', deliver: world.deliver }).restart();
+  await Promise.all([phone.sync(), other.sync()]);
+
+  const item = (fields = {}): Command => ({
+    type: 'item.create',
+    id: newId(),
+    boothId,
+    title: 'Lamp',
+    priceCents: 2500,
+    ...fields,
+  });
+  const sale = (itemId: string | null, fields = {}): Command => ({
+    type: 'sale.create',
+    id: newId(),
+    boothId,
+    itemId,
+    freeTitle: itemId ? null : 'Postcard',
+    priceCents: 2500,
+    soldAt: localInstant(world.clock.now),
+    ...fields,
+  });
+  const dropReplies = () => (line.interfere = (request, send) => send(request).then(lost));
+  const mend = () => (line.interfere = undefined);
+  return {
+    world,
+    boothId,
+    phone,
+    other,
+    line,
+    item,
+    sale,
+    dropReplies,
+    mend,
+    stored: () => world.rowsOf(email),
+  };
+}
+
+const states = (phone: Phone) => phone.outbox.map(({ delivery }) => delivery.state);
+
+it('stores each sale once when a reply is lost', async () => {
+  const { phone, sale, dropReplies, mend, stored } = await twoPhones();
+  await phone.save(sale(null));
+  dropReplies();
+  await phone.sync();
+  await phone.save(sale(null));
+  mend();
+  await phone.sync();
+  expect([(await stored()).sales.length, phone.books.list('sales').length, states(phone)]).toEqual([
+    2,
+    2,
+    [],
+  ]);
+});
+
+it("does not let a late retry undo another phone's price", async () => {
+  const { phone, other, item, dropReplies, mend } = await twoPhones();
+  const { id } = (await phone.save(item()))[0]!.command;
+  await phone.sync();
+  await phone.save({ type: 'item.update', id, priceCents: 1000 });
+  dropReplies();
+  await phone.sync();
+  await other.sync();
+  await other.save({ type: 'item.update', id, priceCents: 1200 });
+  await other.sync();
+  mend();
+  await phone.sync();
+  expect(phone.books.row('items', id)?.priceCents).toBe(1200);
+});
+
+it('does not bring a deleted sale back', async () => {
+  const { phone, item, sale } = await twoPhones();
+  const lamp = item();
+  const sold = sale(lamp.id);
+  await phone.save(lamp, sold);
+  await phone.sync();
+  await phone.save({ type: 'sale.delete', id: sold.id });
+  await phone.sync();
+  expect([phone.books.list('sales'), phone.books.row('items', lamp.id)?.status]).toEqual([[], 'available']);
+});
+
+it('saves at once and stays pending behind a login page or a hung request', async () => {
+  const { phone, line, item } = await twoPhones();
+  line.interfere = async () =>
+    new Response('<html>', { status: 403, headers: { 'content-type': 'text/html' } });
+  await phone.save(item());
+  for (let attempt = 0; attempt < 5; attempt++) expect(await phone.sync()).toBe('offline');
+  line.interfere = () => new Promise(() => {});
+  void phone.sync();
+  await phone.save(item());
+  expect(states(phone)).toEqual(['pending', 'pending']);
+});
+
+it('parks an entry that the server keeps failing on, sends the rest, and delivers it later', async () => {
+  const { phone, line, item, mend, stored } = await twoPhones();
+  const cursed = item({ title: 'Cursed' });
+  await phone.save(item(), cursed, item(), { type: 'item.update', id: cursed.id, priceCents: 1 });
+  line.interfere = async (request, send) =>
+    (await request.clone().text()).includes('Cursed')
+      ? Response.json({ code: 'internal', message: 'Failed' }, { status: 500 })
+      : send(request);
+  for (let attempt = 0; attempt < 3; attempt++) await phone.sync();
+  expect([(await stored()).items.length, states(phone)]).toEqual([2, ['pending', 'pending']]);
+  mend();
+  await phone.sync();
+  expect((await stored()).items.find(({ id }) => id === cursed.id)?.priceCents).toBe(1);
+});
+
+it('keeps the later sale of a last unit, uncounted, until it is kept without the item', async () => {
+  const { phone, other, item, sale, stored } = await twoPhones();
+  const lamp = item({ costCents: 1000 });
+  await phone.save(lamp);
+  for (const each of [phone, other]) await each.sync();
+  for (const each of [other, phone]) await each.save(sale(lamp.id));
+  for (const each of [other, phone]) await each.sync();
+
+  const { books, countedBooks, outbox } = phone.engine.snapshot;
+  expect(outbox[0]?.delivery).toMatchObject({
+    state: 'failed',
+    problem: { message: '“Lamp” is already sold.' },
+  });
+  expect([books.list('sales').length, countedBooks.list('sales').length]).toEqual([2, 1]);
+  await phone.engine.keepSaleWithoutItem(outbox[0]!.key);
+  await phone.sync();
+  expect((await stored()).sales.at(-1)).toMatchObject({ itemId: null, freeTitle: 'Lamp', costCents: 1000 });
+});
+
+it('holds back what names a failed create, and sends it once the create is fixed', async () => {
+  const { phone, other, boothId, item, sale, stored } = await twoPhones();
+  const annex = newId();
+  await other.save({ type: 'booth.update', id: boothId, archived: true });
+  await other.sync();
+  const lamp = item();
+  await phone.save(
+    { type: 'booth.create', id: annex, name: 'Annex' },
+    lamp,
+    sale(lamp.id, { boothId: annex }),
+  );
+  await phone.sync();
+  expect(states(phone)).toEqual(['failed', 'pending']);
+
+  await phone.save({ type: 'item.update', id: lamp.id, boothId: annex });
+  await phone.sync();
+  expect([(await stored()).items, states(phone)]).toMatchObject([[{ boothId: annex, status: 'sold' }], []]);
+});
+
+it('uploads a photo once, after two failures, and keeps the file until then', async () => {
+  const photoId = newId();
+  const files = new Map([[photoId, new Blob([new Uint8Array(await plainPicture().jpeg().toBuffer())])]]);
+  const { world, phone, line, item, stored } = await twoPhones({
+    waitingIds: async () => [...files.keys()],
+    uploadPart: async (id) => files.get(id as typeof photoId) ?? null,
+    release: async (id) => void files.delete(id as typeof photoId),
+  });
+  const failures = [lost, (request: Request) => world.deliver(request).then(lost)];
+  line.interfere = (request, send) =>
+    ((request.url.endsWith('/photos') && failures.shift()) || send)(request);
+  await phone.save(item({ photoUrl: photoUrlOf(photoId) }));
+  await phone.sync();
+
+  const waitingAfterEachTry = [];
+  for (let attempt = 0; attempt < 3; attempt++) {
+    await phone.engine.uploadPhotos();
+    waitingAfterEachTry.push(phone.engine.snapshot.photos.length);
+  }
+  expect([waitingAfterEachTry, files.size, (await stored()).items.length]).toEqual([[1, 1, 0], 0, 1]);
+  expect(await world.context.db.selectFrom('photos').select('id').execute()).toEqual([{ id: photoId }]);
+});
+
+it('opens 10,000 items after a restart, and pulls again when one key is unreadable', async () => {
+  const { phone, item, dropReplies, mend } = await twoPhones();
+  await phone.save(...Array.from({ length: 10_000 }, () => item()));
+  await phone.sync();
+  const before = new Map(phone.disk.values);
+  await phone.save(item());
+  await phone.sync();
+  const rewritten = [...phone.disk.values].filter(([key, value]) => before.get(key) !== value);
+  expect(rewritten.map(([key]) => key.replace(/\d+/, 'N')).sort()).toEqual([
+    'cache/bookmark',
+    'cache/rows/N',
+  ]);
+  expect((await phone.restart()).books.list('items')).toHaveLength(10_001);
+
+  dropReplies();
+  await phone.save(item({ title: 'Waiting' }));
+  phone.disk.values.set('cache/rows/7', '');
+  await phone.restart();
+  expect([states(phone), phone.books.list('items').at(-1)?.title]).toEqual([['pending'], 'Waiting']);
+  mend();
+  await phone.sync();
+  expect([phone.books.list('items').length, states(phone)]).toEqual([10_002, []]);
+});
+
+it('stores a bulk action whole or not at all', async () => {
+  const { phone, item } = await twoPhones();
+  for (const writes of [0, 1, 2]) {
+    phone.disk.writesUntilFull = writes;
+    const result = await phone.engine.save(Array.from({ length: 120 }, () => item()));
+    expect(result).toMatchObject({
+      ok: false,
+      refusal: { message: expect.stringContaining('Free some space') },
+    });
+    expect([phone.outbox.length, (await phone.restart()).outbox.length]).toEqual([0, 0]);
+  }
+});
