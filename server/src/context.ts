@@ -20,6 +20,8 @@ export interface Context extends Database {
   demo: boolean;
   webFolder: string | null;
   pushGatewayUrl: string | null;
+  /** Needed for pushes to iPhones once the app is published under an id of its own. */
+  iosBundleId?: string;
 }
 
 export type App = FastifyInstance<

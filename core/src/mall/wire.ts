@@ -1,6 +1,7 @@
 /** What the mall console and the pairing screen receive. Nothing here holds a vendor's cost or source. */
 import type { Day, Instant } from '../calendar';
 import type { Booth, Item, Sale } from '../records';
+import type { MallSummary } from '../reports/mallSummaries';
 import type { Mall, Membership, Notification, Payout, Rent, Role, WorkCredit, Workday } from './records';
 
 export interface PairingReply {
@@ -9,12 +10,11 @@ export interface PairingReply {
   version: number;
 }
 
-export interface Member {
-  userId: string;
+export type MemberStanding = Pick<Membership, 'userId' | 'role' | 'status'>;
+
+export interface Member extends MemberStanding {
   /** Null once the account is deleted. */
   email: string | null;
-  role: Role;
-  status: Membership['status'];
 }
 
 export type MallBooth = Pick<Booth, 'id' | 'name' | 'label' | 'archived' | 'vendorUserId'>;
@@ -58,8 +58,7 @@ export interface BoothAccount {
   rents: Rent[];
   workCredits: WorkCredit[];
   creditBalanceCents: number;
-  /** What the mall sold for the booth in each month, to work out a payout from. */
-  months: { month: string; count: number; salesCents: number; feeCents: number }[];
+  months: MallSummary[];
 }
 
 export interface ScheduleReply {

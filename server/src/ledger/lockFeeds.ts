@@ -2,8 +2,10 @@ import type { Db } from '../db/tables';
 import { rowLock } from '../db/rowLock';
 import type { FeedHead } from './feed';
 
-export async function createFeed(tx: Db, id: string): Promise<void> {
-  await tx.insertInto('feeds').values({ id }).execute();
+/** False if there already is one with this id. */
+export async function createFeed(tx: Db, id: string): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await tx.insertInto('feeds').values({ id }).onConflict((conflict) => conflict.doNothing()).executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { utcInstant } from '@booth/core/calendar';
 import type { Ledger } from '@booth/core/ledger/ledger';
 import type { Change } from '@booth/core/records';
 import { foldSku } from '@booth/core/sku';
@@ -21,7 +22,7 @@ function mallKeyOf({ kind, row }: Change): string | null {
     case 'items':
       return isInStock(row) ? foldSku(row.sku) : null;
     case 'sales':
-      return row.soldOn;
+      return `${row.soldOn} ${utcInstant(row.soldAt)}`;
     case 'rents':
       return row.status === 'due' ? row.dueDate : null;
     case 'workdays':

@@ -1,0 +1,61 @@
+import type { Membership } from '@booth/core/mall/records';
+import { worksAtMall } from '@booth/core/mall/roles';
+import type { Command, CommandOf } from '@booth/core/schemas/commands';
+import type { Db } from '../db/tables';
+import { refusalError } from '../errors';
+import type { Feed } from '../ledger/feed';
+import { readRows } from '../ledger/read';
+import { commandContext } from '../ledger/run';
+import { withdraw, type News } from '../notifications/notify';
+import type { Desk } from './desk';
+import { feedIdOf, readMallRow, readMembership } from './mallRows';
+import { mallDay } from './mallTime';
+
+export type TillCommand = CommandOf<'sale.create' | 'sale.delete'>;
+
+export const isTillCommand = (command: Command): command is TillCommand =>
+  command.type === 'sale.create' || command.type === 'sale.delete';
+
+/** The mall whose sale this is, if the caller works there. Otherwise they act as a vendor. */
+export async function mallServedBy(db: Db, userId: string, command: TillCommand): Promise<string | undefined> {
+  const record = await db
+    .selectFrom('records')
+    .select('mall_id')
+    .where('id', '=', command.type === 'sale.create' ? command.boothId : command.id)
+    .executeTakeFirst();
+  const membership = record?.mall_id && (await readMembership(db, record.mall_id, userId));
+  return membership && worksAtMall(membership) ? membership.mallId : undefined;
+}
+
+export async function runAtTill(desk: Desk, { userId, role }: Pick<Membership, 'userId' | 'role'>, command: TillCommand) {
+  const { tx, mall, now } = desk;
+  const isNew = command.type === 'sale.create';
+  const { boothId } = isNew ? command : await readMallRow(tx, mall.id, 'sales', command.id);
+  const booth = await readMallRow(tx, mall.id, 'booths', boothId);
+  const told = isNew ? [] : await readRows(tx, feedIdOf(booth), 'notifications');
+
+  const { version } = await desk.edit(feedIdOf(booth), (feed) => {
+    // Else a refusal would name an item from the vendor's other booths.
+    const item = isNew && command.itemId ? feed.row('items', command.itemId) : undefined;
+    if (item && item.boothId !== booth.id) {
+      throw refusalError({ code: 'not_found', message: `That item is not in ${booth.name}.`, field: 'itemId' });
+    }
+    const refusal = feed.run(command, {
+      ...commandContext({ userId, now }),
+      mall: { role: role === 'manager' ? role : 'staff', feePct: mall.defaultFeePct, dayOf: (instant) => mallDay(mall, instant) },
+    });
+    if (refusal) throw refusalError(refusal);
+    return isNew ? saleNews(feed, command, mall.name) : withdraw(feed, told, command.id, desk.at);
+  });
+  return { version };
+}
+
+function saleNews(feed: Feed, sale: CommandOf<'sale.create'>, mallName: string): News {
+  const title = sale.itemId ? feed.row('items', sale.itemId)?.title : sale.freeTitle;
+  return {
+    type: 'sale',
+    refId: sale.id,
+    title: 'You made a sale',
+    message: (money) => `${title} sold for ${money(sale.priceCents)} at ${mallName}.`,
+  };
+}
