@@ -7,12 +7,15 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import type { App, Context, Routes } from './context';
 import { handleError, notFound } from './errors';
 import { feedRoutes } from './feed/routes';
 import { ledgerRoutes } from './ledger/routes';
+import { mallRoutes } from './malls/routes';
 import { moneyRoutes } from './money/routes';
+import { notificationRoutes } from './notifications/routes';
 import { photoRoutes } from './photos/routes';
 import { recoveryRoutes } from './recovery/routes';
 import { tagRoutes } from './tags/routes';
@@ -25,6 +28,9 @@ const AREAS: Routes[] = [
   photoRoutes,
   ledgerRoutes,
   feedRoutes,
+  accountRoutes,
+  mallRoutes,
+  notificationRoutes,
   moneyRoutes,
   recoveryRoutes,
   tagRoutes,

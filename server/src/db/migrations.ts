@@ -1,8 +1,10 @@
 import { createUserTables } from '../account/tables';
 import { createSignInTables } from '../auth/tables';
 import { createLedgerTables } from '../ledger/tables';
+import { createMallTables } from '../malls/tables';
 import { createPhotoTables } from '../photos/tables';
 import { createRecoveryTables } from '../recovery/tables';
+import { createReminderTables } from '../reminders/tables';
 import { createMetaTable } from './epoch';
 import type { Database, Db } from './tables';
 
@@ -15,6 +17,8 @@ const FIRST_RELEASE: Step[] = [
   createSignInTables,
   createPhotoTables,
   createRecoveryTables,
+  createMallTables,
+  createReminderTables,
 ];
 
 /** Append only: a released migration never changes. */

@@ -17,4 +17,9 @@ it('fills the demo with a year of books, even on the first of a month', async ()
   expect(new Set(sales.map(({ soldOn }) => soldOn.slice(0, 7))).size).toBe(13);
   expect(sales.some(({ returnedOn }) => returnedOn)).toBe(true);
   expect((await vendor.get(items[0]?.photoUrl ?? '')).headers['content-type']).toBe('image/jpeg');
+
+  const connected = await pull(await signIn('connected@example.com'));
+  for (const kind of ['sales', 'payouts', 'rents', 'workdays', 'workCredits'] as const) {
+    expect(connected[kind].length, kind).toBeGreaterThan(1);
+  }
 });

@@ -4,7 +4,11 @@ import type { FeedHead } from './feed';
 
 /** False if there already is one with this id. */
 export async function createFeed(tx: Db, id: string): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await tx.insertInto('feeds').values({ id }).onConflict((conflict) => conflict.doNothing()).executeTakeFirstOrThrow();
+  const { numInsertedOrUpdatedRows } = await tx
+    .insertInto('feeds')
+    .values({ id })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
   return Boolean(numInsertedOrUpdatedRows);
 }
 

@@ -5,6 +5,8 @@ import type { BatchOutcome, BatchReply } from '@booth/core/wire';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { cursorText, parseCursor } from '../feed/cursor';
+import { atDesk } from '../malls/atDesk';
+import { isTillCommand, mallServedBy, runAtTill } from '../malls/till';
 import { addCommandRoutes } from './commandRoutes';
 import { idempotencyKey, keyOf } from './outcomes';
 import { refusedOutcome, type Entry, type Outcome } from './submissions';
@@ -28,6 +30,14 @@ export const ledgerRoutes: Routes = (app, context) => {
   const submit = submitter(context.write);
 
   addCommandRoutes(app, async (request, command) => {
+    const mallId = isTillCommand(command) && (await mallServedBy(context.db, request.userId, command));
+    if (mallId) {
+      const body = await atDesk(context, request, { mallId, role: 'staff' }, (desk, caller) =>
+        runAtTill(desk, caller, command),
+      );
+      return { status: 200, body };
+    }
+
     const entries = [{ key: keyOf(request), command }];
     // A find may have been saved long before it is sent, and a SKU that clashes must not cost it.
     const mode = command.type === 'item.create' ? 'sync' : 'typed';

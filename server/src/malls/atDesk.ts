@@ -18,6 +18,8 @@ export async function atDesk<Reply extends object>(
     return change(desk, await requireRole(tx, mallId, request.userId, role));
   });
   // Not waited for: a slow or failing gateway must not hold up the till.
-  push(context, desk?.notifications ?? []).catch((error: unknown) => request.log.warn(error, 'A push was not sent.'));
+  push(context, desk?.notifications ?? []).catch((error: unknown) =>
+    request.log.warn(error, 'A push was not sent.'),
+  );
   return reply;
 }

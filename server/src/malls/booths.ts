@@ -9,9 +9,18 @@ import { notAllowed, type Desk } from './desk';
 import { feedIdOf, readMallRow } from './mallRows';
 import { voidCodesFor } from './pairingCodes';
 
-export const mallBoothOf = ({ id, name, label, archived, vendorUserId }: Booth): MallBooth => ({ id, name, label, archived, vendorUserId });
+export const mallBoothOf = ({ id, name, label, archived, vendorUserId }: Booth): MallBooth => ({
+  id,
+  name,
+  label,
+  archived,
+  vendorUserId,
+});
 
-export async function addBooth(desk: Desk, { id, name, label }: z.infer<typeof newBoothSchema>): Promise<MallBooth> {
+export async function addBooth(
+  desk: Desk,
+  { id, name, label }: z.infer<typeof newBoothSchema>,
+): Promise<MallBooth> {
   if (!(await createFeed(desk.tx, id))) {
     throw refusalError({ code: 'already_exists', message: 'That booth is already saved.', field: 'id' });
   }
@@ -28,7 +37,11 @@ export async function addBooth(desk: Desk, { id, name, label }: z.infer<typeof n
   return mallBoothOf(await desk.save(id, 'booths', booth));
 }
 
-export async function changeBooth(desk: Desk, id: string, change: z.infer<typeof boothChangeSchema>): Promise<MallBooth> {
+export async function changeBooth(
+  desk: Desk,
+  id: string,
+  change: z.infer<typeof boothChangeSchema>,
+): Promise<MallBooth> {
   const booth = patched(await readMallRow(desk.tx, desk.mall.id, 'booths', id), change);
   if (booth.archived) await voidCodesFor(desk, [booth]);
   await desk.edit(feedIdOf(booth), (feed) => {

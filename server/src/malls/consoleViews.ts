@@ -63,7 +63,11 @@ export async function itemsBySku(db: Db, mallId: string, typed: string): Promise
   });
 }
 
-export async function salesIn(db: Db, mallId: string, { from, to }: DayRange): Promise<{ sales: MallSale[]; more: boolean }> {
+export async function salesIn(
+  db: Db,
+  mallId: string,
+  { from, to }: DayRange,
+): Promise<{ sales: MallSale[]; more: boolean }> {
   const records = await mallRecords(db, mallId, 'sales')
     .select(({ selectFrom }) =>
       selectFrom('records as item').select('item.body').whereRef('item.id', '=', 'records.lookup').as('item'),
@@ -75,7 +79,8 @@ export async function salesIn(db: Db, mallId: string, { from, to }: DayRange): P
     .execute();
 
   const sales = records.slice(0, MOST_SALES).map((record): MallSale => {
-    const { id, boothId, itemId, priceCents, feeCents, quantity, soldAt, soldOn, recordedBy, freeTitle } = JSON.parse(record.body) as Sale;
+    const { id, boothId, itemId, priceCents, feeCents, quantity, soldAt, soldOn, recordedBy, freeTitle } =
+      JSON.parse(record.body) as Sale;
     const item = record.item ? (JSON.parse(record.item) as Item) : undefined;
     const shown = { id, boothId, itemId, priceCents, feeCents, quantity, soldAt, soldOn, recordedBy };
     return { ...shown, title: item?.title ?? freeTitle ?? '', sku: item?.sku ?? null };

@@ -30,18 +30,28 @@ function checked<Schema extends z.ZodType>(schema: Schema, input: unknown): z.ou
 
 type Operator = Pick<Context, 'write' | 'now'>;
 
-export async function createMall({ write, now }: Operator, input: z.input<typeof newMallSchema>): Promise<Mall> {
+export async function createMall(
+  { write, now }: Operator,
+  input: z.input<typeof newMallSchema>,
+): Promise<Mall> {
   const { managerEmail, ...settings } = checked(newMallSchema, input);
   const mall: Mall = { id: randomUUID(), ...settings, scheduleEnabled: false, workCreditsEnabled: false };
   await write(async (tx) => {
-    await tx.insertInto('malls').values({ id: mall.id, body: JSON.stringify(mall) }).execute();
+    await tx
+      .insertInto('malls')
+      .values({ id: mall.id, body: JSON.stringify(mall) })
+      .execute();
     await appoint(await Desk.open(tx, mall.id, now()), { email: managerEmail, role: 'manager' });
   });
   return mall;
 }
 
 /** For a mall whose last manager has deleted their account or lost their mailbox. */
-export async function appointManager({ write, now }: Operator, mallNameOrId: string, email: string): Promise<Mall> {
+export async function appointManager(
+  { write, now }: Operator,
+  mallNameOrId: string,
+  email: string,
+): Promise<Mall> {
   const manager = checked(newStaffSchema, { email, role: 'manager' });
   return write(async (tx) => {
     const malls = await readMalls(tx);

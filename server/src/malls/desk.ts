@@ -66,4 +66,5 @@ export async function requireRole(db: Db, mallId: string, userId: string, needed
   return membership;
 }
 
-export const notAllowed = (message: string, field?: string) => refusalError({ code: 'not_allowed', message, field });
+export const notAllowed = (message: string, field?: string) =>
+  refusalError({ code: 'not_allowed', message, field });

@@ -8,24 +8,46 @@ import { parseRows } from '../ledger/read';
 
 const parseMall = ({ body }: { body: string }) => JSON.parse(body) as Mall;
 
-export const readMalls = async (db: Db) => (await db.selectFrom('malls').select('body').execute()).map(parseMall);
+export const readMalls = async (db: Db) =>
+  (await db.selectFrom('malls').select('body').execute()).map(parseMall);
 
 /** Every write by or about a mall holds this lock, taken before it reads who owns what. */
 export async function lockMall(tx: Db, id: string): Promise<Mall> {
-  const mall = await tx.selectFrom('malls').select('body').where('id', '=', id).modifyEnd(rowLock(tx)).executeTakeFirst();
+  const mall = await tx
+    .selectFrom('malls')
+    .select('body')
+    .where('id', '=', id)
+    .modifyEnd(rowLock(tx))
+    .executeTakeFirst();
   if (!mall) throw notFound('mall');
   return parseMall(mall);
 }
 
 export const mallRecords = (db: Db, mallId: string, kind: Kind) =>
-  db.selectFrom('records').select('body').where('mall_id', '=', mallId).where('kind', '=', kind).where('deleted', '=', 0);
+  db
+    .selectFrom('records')
+    .select('body')
+    .where('mall_id', '=', mallId)
+    .where('kind', '=', kind)
+    .where('deleted', '=', 0);
 
 export const readMallRows = async <K extends Kind>(db: Db, mallId: string, kind: K) =>
   parseRows<K>(await mallRecords(db, mallId, kind).execute());
 
-const nouns = { booths: 'booth', sales: 'sale', payouts: 'payout', rents: 'rent', workdays: 'workday' } as const;
+const nouns = {
+  booths: 'booth',
+  sales: 'sale',
+  payouts: 'payout',
+  rents: 'rent',
+  workdays: 'workday',
+} as const;
 
-export async function readMallRow<K extends keyof typeof nouns>(db: Db, mallId: string, kind: K, id: string): Promise<Rows[K]> {
+export async function readMallRow<K extends keyof typeof nouns>(
+  db: Db,
+  mallId: string,
+  kind: K,
+  id: string,
+): Promise<Rows[K]> {
   const [row] = parseRows<K>(await mallRecords(db, mallId, kind).where('id', '=', id).execute());
   if (!row) throw notFound(nouns[kind]);
   return row;
@@ -46,7 +68,11 @@ export async function readBoothRows<K extends Kind>(db: Db, booth: Booth, kind: 
   return parseRows<K>(records);
 }
 
-export async function readMembership(db: Db, mallId: string, userId: string): Promise<Membership | undefined> {
+export async function readMembership(
+  db: Db,
+  mallId: string,
+  userId: string,
+): Promise<Membership | undefined> {
   const records = await db
     .selectFrom('records')
     .select('body')

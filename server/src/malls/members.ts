@@ -11,11 +11,28 @@ import { notAllowed, type Desk } from './desk';
 import { readMallRows, readMembership } from './mallRows';
 import { voidCodesFor } from './pairingCodes';
 
-export const standingOf = ({ userId, role, status }: Membership): MemberStanding => ({ userId, role, status });
+export const standingOf = ({ userId, role, status }: Membership): MemberStanding => ({
+  userId,
+  role,
+  status,
+});
 
-export function activeMembership(desk: Desk, userId: string, role: Role, earlier: Membership | undefined): Membership {
+export function activeMembership(
+  desk: Desk,
+  userId: string,
+  role: Role,
+  earlier: Membership | undefined,
+): Membership {
   const { mall, at } = desk;
-  return { ...(earlier ?? newRow(randomUUID(), at)), updatedAt: at, userId, mallId: mall.id, role, status: 'active', mall };
+  return {
+    ...(earlier ?? newRow(randomUUID(), at)),
+    updatedAt: at,
+    userId,
+    mallId: mall.id,
+    role,
+    status: 'active',
+    mall,
+  };
 }
 
 async function requireOtherManager({ tx, mall }: Desk, leaving: Membership | undefined): Promise<void> {
@@ -27,7 +44,10 @@ async function requireOtherManager({ tx, mall }: Desk, leaving: Membership | und
 }
 
 /** Someone with no account yet finds the role waiting when they first sign in. */
-export async function appoint(desk: Desk, { email, role }: { email: string; role: Role }): Promise<MemberStanding> {
+export async function appoint(
+  desk: Desk,
+  { email, role }: { email: string; role: Role },
+): Promise<MemberStanding> {
   const { id } = await findOrCreateUser(desk.tx, email, desk.now);
   const earlier = await readMembership(desk.tx, desk.mall.id, id);
   if (role !== 'manager') await requireOtherManager(desk, earlier);
@@ -44,17 +64,29 @@ export async function revoke(desk: Desk, userId: string): Promise<MemberStanding
   if (!membership) throw notFound('member');
   await requireOtherManager(desk, membership);
   const booths = await readMallRows(desk.tx, desk.mall.id, 'booths');
-  await voidCodesFor(desk, booths.filter(({ vendorUserId }) => vendorUserId === userId));
+  await voidCodesFor(
+    desk,
+    booths.filter(({ vendorUserId }) => vendorUserId === userId),
+  );
   return standingOf(await desk.save(userId, 'memberships', { ...membership, status: 'revoked' }));
 }
 
 /** A mall's settings reach each member's phone on their membership. */
 export async function changeSettings({ tx, mall: before, at }: Desk, change: Partial<Mall>): Promise<Mall> {
   const mall = patched(before, change);
-  await tx.updateTable('malls').set({ body: JSON.stringify(mall) }).where('id', '=', mall.id).execute();
+  await tx
+    .updateTable('malls')
+    .set({ body: JSON.stringify(mall) })
+    .where('id', '=', mall.id)
+    .execute();
   const members = await readMallRows(tx, mall.id, 'memberships');
-  await editFeeds(tx, members.map(({ userId }) => userId), (feedOf) => {
-    for (const member of members) feedOf(member.userId).put({ kind: 'memberships', row: { ...member, mall, updatedAt: at } });
-  });
+  await editFeeds(
+    tx,
+    members.map(({ userId }) => userId),
+    (feedOf) => {
+      for (const member of members)
+        feedOf(member.userId).put({ kind: 'memberships', row: { ...member, mall, updatedAt: at } });
+    },
+  );
   return mall;
 }

@@ -11,7 +11,8 @@ const VALID_DAYS = 7;
 /** A code is read aloud or copied from paper, so nothing in it looks like anything else. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-const newCode = () => Array.from({ length: PAIRING_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+const newCode = () =>
+  Array.from({ length: PAIRING_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
 export const boothIdsOf = ({ booth_ids }: { booth_ids: string }) => JSON.parse(booth_ids) as string[];
 
@@ -23,7 +24,8 @@ export async function issueCode({ tx, mall, now }: Desk, chosenIds: readonly str
   const booths: Booth[] = [];
   for (const id of boothIds) booths.push(await readMallRow(tx, mall.id, 'booths', id));
   const archived = booths.find((booth) => booth.archived);
-  if (archived) throw notAllowed(`${archived.name} is archived. Add a new booth for a new vendor.`, 'boothIds');
+  if (archived)
+    throw notAllowed(`${archived.name} is archived. Add a new booth for a new vendor.`, 'boothIds');
   if (new Set(booths.flatMap(({ vendorUserId }) => vendorUserId ?? [])).size > 1) {
     throw notAllowed('These booths belong to different vendors. Make a code for each.', 'boothIds');
   }

@@ -12,42 +12,66 @@ import { feedIdOf, readBoothRows, readMallRow } from './mallRows';
 const titles = { due: 'Rent due', overdue: 'Rent overdue', paid: 'Rent paid' };
 
 function requireCredits({ mall }: Desk): void {
-  if (!mall.workCreditsEnabled) throw notAllowed('Work credits are off. Turn them on in the mall’s settings first.');
+  if (!mall.workCreditsEnabled)
+    throw notAllowed('Work credits are off. Turn them on in the mall’s settings first.');
 }
 
 function saveRent(desk: Desk, booth: Booth, rent: Rent, paid = rent.status === 'paid'): Promise<Rent> {
   const status = paid ? 'paid' : rent.dueDate < desk.today ? 'overdue' : 'due';
   const owedCents = rent.amountCents - rent.creditsAppliedCents;
   const when = paid ? '' : `, due ${formatDay(rent.dueDate)}`;
-  return desk.save(feedIdOf(booth), 'rents', { ...rent, status }, {
-    type: 'rent',
-    refId: rent.id,
-    title: titles[status],
-    message: (money) => `${money(owedCents)} for ${booth.name}, ${formatMonth(rent.periodMonth)}${when}.`,
-  });
+  return desk.save(
+    feedIdOf(booth),
+    'rents',
+    { ...rent, status },
+    {
+      type: 'rent',
+      refId: rent.id,
+      title: titles[status],
+      message: (money) => `${money(owedCents)} for ${booth.name}, ${formatMonth(rent.periodMonth)}${when}.`,
+    },
+  );
 }
 
 export async function setRent(desk: Desk, input: z.infer<typeof rentSchema>): Promise<Rent> {
   const booth = await readMallRow(desk.tx, desk.mall.id, 'booths', input.boothId);
-  const earlier = (await readBoothRows(desk.tx, booth, 'rents')).find(({ periodMonth }) => periodMonth === input.periodMonth);
+  const earlier = (await readBoothRows(desk.tx, booth, 'rents')).find(
+    ({ periodMonth }) => periodMonth === input.periodMonth,
+  );
   if (earlier?.amountCents === input.amountCents && earlier.dueDate === input.dueDate) return earlier;
 
-  const rent: Rent = { ...newRow(randomUUID(), desk.at), creditsAppliedCents: 0, status: 'due', ...earlier, ...input };
+  const rent: Rent = {
+    ...newRow(randomUUID(), desk.at),
+    creditsAppliedCents: 0,
+    status: 'due',
+    ...earlier,
+    ...input,
+  };
   if (rent.creditsAppliedCents > rent.amountCents) {
-    throw notAllowed('The rent cannot be less than the credits applied to it. Take those off first.', 'amountCents');
+    throw notAllowed(
+      'The rent cannot be less than the credits applied to it. Take those off first.',
+      'amountCents',
+    );
   }
   return saveRent(desk, booth, rent);
 }
 
 /** With no change given, it only brings the status up to today. */
-export async function changeRent(desk: Desk, id: string, change: z.infer<typeof rentChangeSchema>): Promise<Rent> {
+export async function changeRent(
+  desk: Desk,
+  id: string,
+  change: z.infer<typeof rentChangeSchema>,
+): Promise<Rent> {
   const rent = await readMallRow(desk.tx, desk.mall.id, 'rents', id);
   const booth = await readMallRow(desk.tx, desk.mall.id, 'booths', rent.boothId);
   const { creditsAppliedCents = rent.creditsAppliedCents, paid } = change;
 
   if (creditsAppliedCents > rent.creditsAppliedCents) {
     requireCredits(desk);
-    const balance = creditBalance(await readBoothRows(desk.tx, booth, 'workCredits'), await readBoothRows(desk.tx, booth, 'rents'));
+    const balance = creditBalance(
+      await readBoothRows(desk.tx, booth, 'workCredits'),
+      await readBoothRows(desk.tx, booth, 'rents'),
+    );
     const most = Math.min(rent.amountCents, rent.creditsAppliedCents + balance);
     if (creditsAppliedCents > most) {
       const reason = most === rent.amountCents ? 'the whole rent' : 'all of this booth’s credit';
@@ -61,7 +85,8 @@ export async function grantCredit(desk: Desk, input: z.infer<typeof newCreditSch
   requireCredits(desk);
   const booth = await readMallRow(desk.tx, desk.mall.id, 'booths', input.boothId);
   const workday = input.workdayId && (await readMallRow(desk.tx, desk.mall.id, 'workdays', input.workdayId));
-  if (workday && workday.userId !== booth.vendorUserId) throw notAllowed('That workday is someone else’s.', 'workdayId');
+  if (workday && workday.userId !== booth.vendorUserId)
+    throw notAllowed('That workday is someone else’s.', 'workdayId');
 
   const credit: WorkCredit = { ...newRow(input.id, desk.at), ...input, workdayId: input.workdayId ?? null };
   return desk.save(feedIdOf(booth), 'workCredits', credit, {

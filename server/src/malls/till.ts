@@ -17,7 +17,11 @@ export const isTillCommand = (command: Command): command is TillCommand =>
   command.type === 'sale.create' || command.type === 'sale.delete';
 
 /** The mall whose sale this is, if the caller works there. Otherwise they act as a vendor. */
-export async function mallServedBy(db: Db, userId: string, command: TillCommand): Promise<string | undefined> {
+export async function mallServedBy(
+  db: Db,
+  userId: string,
+  command: TillCommand,
+): Promise<string | undefined> {
   const record = await db
     .selectFrom('records')
     .select('mall_id')
@@ -27,7 +31,11 @@ export async function mallServedBy(db: Db, userId: string, command: TillCommand)
   return membership && worksAtMall(membership) ? membership.mallId : undefined;
 }
 
-export async function runAtTill(desk: Desk, { userId, role }: Pick<Membership, 'userId' | 'role'>, command: TillCommand) {
+export async function runAtTill(
+  desk: Desk,
+  { userId, role }: Pick<Membership, 'userId' | 'role'>,
+  command: TillCommand,
+) {
   const { tx, mall, now } = desk;
   const isNew = command.type === 'sale.create';
   const { boothId } = isNew ? command : await readMallRow(tx, mall.id, 'sales', command.id);
@@ -38,11 +46,19 @@ export async function runAtTill(desk: Desk, { userId, role }: Pick<Membership, '
     // Else a refusal would name an item from the vendor's other booths.
     const item = isNew && command.itemId ? feed.row('items', command.itemId) : undefined;
     if (item && item.boothId !== booth.id) {
-      throw refusalError({ code: 'not_found', message: `That item is not in ${booth.name}.`, field: 'itemId' });
+      throw refusalError({
+        code: 'not_found',
+        message: `That item is not in ${booth.name}.`,
+        field: 'itemId',
+      });
     }
     const refusal = feed.run(command, {
       ...commandContext({ userId, now }),
-      mall: { role: role === 'manager' ? role : 'staff', feePct: mall.defaultFeePct, dayOf: (instant) => mallDay(mall, instant) },
+      mall: {
+        role: role === 'manager' ? role : 'staff',
+        feePct: mall.defaultFeePct,
+        dayOf: (instant) => mallDay(mall, instant),
+      },
     });
     if (refusal) throw refusalError(refusal);
     return isNew ? saleNews(feed, command, mall.name) : withdraw(feed, told, command.id, desk.at);

@@ -11,13 +11,20 @@ import { notAllowed, type Desk } from './desk';
 import { mallRecords, readMallRow, readMembership } from './mallRows';
 
 export async function readWorkdays(db: Db, mallId: string, { from, to }: DayRange): Promise<Workday[]> {
-  const inRange = mallRecords(db, mallId, 'workdays').where('mall_key', '>=', from).where('mall_key', '<=', to);
+  const inRange = mallRecords(db, mallId, 'workdays')
+    .where('mall_key', '>=', from)
+    .where('mall_key', '<=', to);
   return parseRows<'workdays'>(await inRange.orderBy('mall_key').orderBy('id').execute());
 }
 
 function saveWorkday(desk: Desk, workday: Workday, title: string): Promise<Workday> {
   const message = () => `${formatDay(workday.date)} at ${desk.mall.name}: ${workday.shift}`;
-  return desk.save(workday.userId, 'workdays', workday, { type: 'schedule', refId: workday.id, title, message });
+  return desk.save(workday.userId, 'workdays', workday, {
+    type: 'schedule',
+    refId: workday.id,
+    title,
+    message,
+  });
 }
 
 function requireSchedule({ mall }: Desk): void {
@@ -31,7 +38,11 @@ export async function addWorkday(desk: Desk, input: z.infer<typeof newWorkdaySch
   return saveWorkday(desk, { ...newRow(input.id, desk.at), ...input, mallId: desk.mall.id }, 'New workday');
 }
 
-export async function changeWorkday(desk: Desk, id: string, change: z.infer<typeof workdayChangeSchema>): Promise<Workday> {
+export async function changeWorkday(
+  desk: Desk,
+  id: string,
+  change: z.infer<typeof workdayChangeSchema>,
+): Promise<Workday> {
   const workday = await readMallRow(desk.tx, desk.mall.id, 'workdays', id);
   requireSchedule(desk);
   return saveWorkday(desk, patched(workday, change), 'Workday changed');

@@ -31,7 +31,12 @@ export function notify(feed: Feed, mallId: string, news: News, at: Instant): Not
 }
 
 /** Takes back what was said about a record that turned out to be a mistake. */
-export function withdraw(feed: Feed, notifications: readonly Notification[], refId: string, at: Instant): void {
+export function withdraw(
+  feed: Feed,
+  notifications: readonly Notification[],
+  refId: string,
+  at: Instant,
+): void {
   for (const { id } of notifications.filter((notification) => notification.refId === refId)) {
     const row = feed.row('notifications', id);
     if (row) feed.put({ kind: 'notifications', row: { ...row, updatedAt: at, deletedAt: at } });

@@ -33,7 +33,9 @@ async function pushesOf(context: Context, { id, userId, type, refId, title, mess
     notif_id: `${id}.${index}`,
     tokens: [push_token],
     // On Android a topic would broadcast to every phone.
-    ...(push_platform === 'ios' ? { platform: 1, topic: context.iosBundleId ?? DEFAULT_IOS_BUNDLE_ID } : { platform: 2 }),
+    ...(push_platform === 'ios'
+      ? { platform: 1, topic: context.iosBundleId ?? DEFAULT_IOS_BUNDLE_ID }
+      : { platform: 2 }),
     title,
     message,
     data: { notificationId: id, type, refId },
@@ -42,7 +44,9 @@ async function pushesOf(context: Context, { id, userId, type, refId, title, mess
 
 export async function push(context: Context, notifications: readonly Notification[]): Promise<void> {
   if (!context.pushGatewayUrl) return;
-  const pushes = (await Promise.all(notifications.map((notification) => pushesOf(context, notification)))).flat();
+  const pushes = (
+    await Promise.all(notifications.map((notification) => pushesOf(context, notification)))
+  ).flat();
 
   for (const chunk of chunksOf(pushes, MOST_IN_A_REQUEST)) {
     const reply = await fetch(`${context.pushGatewayUrl.replace(/\/$/, '')}/api/push`, {
@@ -55,12 +59,18 @@ export async function push(context: Context, notifications: readonly Notificatio
 
     const failures = gatewayReply.parse(await reply.json()).logs ?? [];
     const dead = chunk
-      .filter(({ notif_id }) => failures.some((log) => log.notif_id === notif_id && DEAD_TOKEN.test(log.error ?? '')))
+      .filter(({ notif_id }) =>
+        failures.some((log) => log.notif_id === notif_id && DEAD_TOKEN.test(log.error ?? '')),
+      )
       .flatMap(({ tokens }) => tokens);
     if (dead.length > 0) await context.write((tx) => forgetPushTokens(tx, dead));
   }
 }
 
 export async function forgetPushTokens(tx: Db, tokens: readonly (string | null)[]): Promise<void> {
-  await tx.updateTable('sessions').set({ push_token: null, push_platform: null }).where('push_token', 'in', tokens).execute();
+  await tx
+    .updateTable('sessions')
+    .set({ push_token: null, push_platform: null })
+    .where('push_token', 'in', tokens)
+    .execute();
 }

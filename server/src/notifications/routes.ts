@@ -11,7 +11,10 @@ export const notificationRoutes: Routes = (app, { db }) => {
     async ({ userId }): Promise<NotificationsReply> => {
       const all = await readRows(db, userId, 'notifications');
       all.sort((a, b) => b.createdAt.localeCompare(a.createdAt) || b.version - a.version);
-      return { notifications: all.slice(0, MOST_LISTED), unreadCount: all.filter(({ readAt }) => !readAt).length };
+      return {
+        notifications: all.slice(0, MOST_LISTED),
+        unreadCount: all.filter(({ readAt }) => !readAt).length,
+      };
     },
   );
 };
