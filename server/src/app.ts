@@ -11,7 +11,9 @@ import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import type { App, Context, Routes } from './context';
 import { handleError, notFound } from './errors';
+import { exportRoutes } from './exports/routes';
 import { feedRoutes } from './feed/routes';
+import { importRoutes } from './imports/routes';
 import { ledgerRoutes } from './ledger/routes';
 import { mallRoutes } from './malls/routes';
 import { moneyRoutes } from './money/routes';
@@ -34,6 +36,8 @@ const AREAS: Routes[] = [
   moneyRoutes,
   recoveryRoutes,
   tagRoutes,
+  exportRoutes,
+  importRoutes,
 ];
 
 export async function buildApp(context: Context, options: FastifyServerOptions = {}): Promise<App> {

@@ -1,5 +1,6 @@
 import { createUserTables } from '../account/tables';
 import { createSignInTables } from '../auth/tables';
+import { createImportTables } from '../imports/tables';
 import { createLedgerTables } from '../ledger/tables';
 import { createMallTables } from '../malls/tables';
 import { createPhotoTables } from '../photos/tables';
@@ -19,6 +20,7 @@ const FIRST_RELEASE: Step[] = [
   createRecoveryTables,
   createMallTables,
   createReminderTables,
+  createImportTables,
 ];
 
 /** Append only: a released migration never changes. */
