@@ -1,6 +1,7 @@
 import { endSessionsOfDeletedAccount } from '../auth/sessions';
 import type { Db } from '../db/tables';
 import { ApiError } from '../errors';
+import { deleteImportsOf } from '../imports/tables';
 import { lockFeeds } from '../ledger/lockFeeds';
 import { readRows } from '../ledger/read';
 import { leaveMalls } from '../malls/leaveMalls';
@@ -27,5 +28,6 @@ export async function deleteAccount(tx: Db, userId: string, now: Date): Promise<
   await tx.deleteFrom('photo_claims').where('owner_id', '=', userId).execute();
   await tx.deleteFrom('recovered_rows').where('owner_id', '=', userId).execute();
   await tx.deleteFrom('outcomes').where('user_id', '=', userId).execute();
+  await deleteImportsOf(tx, userId);
   await leaveMalls(tx, userId, at);
 }
