@@ -31,7 +31,7 @@ export function FindsSoFar({ prices, onPrintTags }: { prices: RunPrices; onPrint
     >
       <Text variant="hint" color="muted">
         {unpriced > 0
-          ? `${unpriced} to price, now or at home. This list stays until you finish.`
+          ? `${unpriced} to price. This list stays until you finish.`
           : `All priced, asking ${money(askingCents)} in all.`}
       </Text>
       {newestFirst.map((find, index) => (

@@ -73,7 +73,7 @@ export function NextFindCard({ find, titleRef, onNext }: NextFindCardProps) {
           <TextField
             ref={titleRef}
             label="Title"
-            placeholder="Brass lamp"
+            placeholder="A few words"
             value={values.title}
             error={titleError}
             onChangeText={(title) => change({ title })}

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
+import { EmptyState } from '@/components/EmptyState';
 import type { InputHandle } from '@/components/InputBox';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
@@ -85,7 +86,15 @@ export function RunInProgress({ run, change, onFinished }: RunInProgressProps) {
       <NextFindCard find={nextFind} titleRef={titleRef} onNext={addFind} />
       <RunSummary run={run} boothName={boothName} change={change} />
       <LotCard form={lot} />
-      {finds.length > 0 && <FindsSoFar prices={prices} onPrintTags={printTags} />}
+      {finds.length > 0 ? (
+        <FindsSoFar prices={prices} onPrintTags={printTags} />
+      ) : (
+        <EmptyState
+          icon="flash-outline"
+          title="Photo, a few words, next"
+          hint="Finds go in as Off booth. They are listed here, to price now or at home."
+        />
+      )}
     </Screen>
   );
 }

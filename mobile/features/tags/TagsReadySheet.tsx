@@ -15,6 +15,7 @@ import type { PrinterSetup } from './usePrinterSetup';
 
 interface TagsReadySheetProps {
   tags: TagsReply;
+  /** As it was when the tags were made, so that printing twice moves the starting label once. */
   setup: PrinterSetup;
   onClose: () => void;
   onDone: () => void;
@@ -24,13 +25,12 @@ export function TagsReadySheet({ tags, setup, onClose, onDone }: TagsReadySheetP
   const { printed, tagCount, pageCount, pdfBase64 } = tags;
   const stock = TAG_STOCKS[setup.stock];
   const save = useSave();
-  const [startedAt] = useState(setup.firstLabel);
   const [marking, setMarking] = useState<{ problem?: string }>();
   const withoutBarcode = useItemsById(printed.flatMap((tag) => (tag.hasBarcode ? [] : tag.itemId)));
   const withLettersMissing = useItemsById(printed.flatMap((tag) => (tag.hasAllLetters ? [] : tag.itemId)));
 
   async function markAsTagged() {
-    setup.change({ firstLabel: nextFreeLabel(stock, tagCount, startedAt) });
+    setup.change({ firstLabel: nextFreeLabel(stock, tagCount, setup.firstLabel) });
     // The price on the paper, so that an item repriced in the meantime still needs a tag.
     const result = await save(
       printed.map(({ itemId, priceCents }) => ({

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { Failure, Reply } from '@/services/http';
 
 function explain(failure: Failure): string {
-  if (failure.kind === 'unreachable') {
+  if (failure.code === 'unreachable') {
     return 'Tags need a connection. Your items are safe on this phone, so try again when you have a signal.';
   }
   return failure.status === 404

@@ -18,30 +18,23 @@ import { ItemsNotice } from '@/features/tags/ItemsNotice';
 import { LabelsSection } from '@/features/tags/LabelsSection';
 import { StartingLabelPicker } from '@/features/tags/StartingLabelPicker';
 import { TagsReadySheet } from '@/features/tags/TagsReadySheet';
-import { usePdfRequest } from '@/features/tags/usePdfRequest';
 import { usePrinterSetup } from '@/features/tags/usePrinterSetup';
-import { useHttp } from '@/hooks/useHttp';
-import { useSyncNow } from '@/hooks/useSync';
-import { unreachable } from '@/services/http';
-import { makeTags } from '@/services/tags';
+import { useTagsRequest } from '@/features/tags/useTagsRequest';
 
 export default function PrintTagsScreen({ route, navigation }: ScreenProps<'PrintTags'>) {
   const items = useItemsById(route.params.itemIds);
-  const http = useHttp();
-  const syncNow = useSyncNow();
   const setup = usePrinterSetup();
   const [onePerUnit, setOnePerUnit] = useState(true);
-  const { firstLabel, offset } = setup;
+  const { firstLabel } = setup;
   const stock = TAG_STOCKS[setup.stock];
   const { tagged, tagCount, unpriced, outOfStock } = planTags(items, onePerUnit);
   const isTooMany = tagCount > tagLimits.tagsAtOnce;
 
-  const tags = usePdfRequest(async () => {
-    // The server draws the tags, so it must first have the prices that are waiting on this phone.
-    if ((await syncNow()) !== 'online') return unreachable;
-    const itemIds = tagged.map(({ item }) => item.id);
-    return makeTags(http, { stock: setup.stock, firstLabel, offset, onePerUnit, itemIds });
-  });
+  const tags = useTagsRequest(
+    setup,
+    tagged.map(({ item }) => item.id),
+    onePerUnit,
+  );
 
   const problem = isTooMany ? tooManyTags : tags.problem;
   const footer = (
@@ -78,7 +71,7 @@ export default function PrintTagsScreen({ route, navigation }: ScreenProps<'Prin
       <LabelsSection setup={setup} />
       {labelsPerPage(stock) > 1 && (
         <SectionCard title="Where to start" tone="accent">
-          <Text color="secondary">Part-used sheet? Tap the first label still on it.</Text>
+          <Text color="secondary">Part-used sheet? Tap its first free label.</Text>
           <StartingLabelPicker
             stock={stock}
             firstLabel={firstLabel}
@@ -88,9 +81,7 @@ export default function PrintTagsScreen({ route, navigation }: ScreenProps<'Prin
         </SectionCard>
       )}
       <AlignmentSection setup={setup} />
-      {tags.pdf && (
-        <TagsReadySheet tags={tags.pdf} setup={setup} onClose={tags.putAway} onDone={navigation.goBack} />
-      )}
+      {tags.pdf && <TagsReadySheet {...tags.pdf} onClose={tags.putAway} onDone={navigation.goBack} />}
     </Screen>
   );
 }
