@@ -1,0 +1,141 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { plainPicture } from '../server/src/photos/testing/pictures';
+import { readPages } from '../server/src/tags/testing/printedPages';
+import { expectAccessible } from './support/accessibility';
+import { goOffline, goOnline, openTab } from './support/browser';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+async function openQuickAdd(page: Page) {
+  await openTab(page, 'Items');
+  await button(page, 'Quick add').click();
+}
+
+async function actOn(page: Page, titles: string[], action: string) {
+  await button(page, 'Select').click();
+  for (const title of titles) await page.getByRole('checkbox', { name: title }).click();
+  await button(page, 'Actions').click();
+  await button(page, action).click();
+}
+
+test('a lot bought with no signal is priced, tagged and put out in two booths', async ({
+  page,
+  vendor,
+  openApp,
+  openDevice,
+}) => {
+  test.slow();
+  const annexId = await vendor.addBooth({ name: 'Annex' });
+  await vendor.addItem({ title: 'Oak mirror', priceCents: 8000, acquiredOn: '2025-06-01' });
+  await openApp();
+  await openQuickAdd(page);
+  await goOffline(page);
+
+  await test.step('at the estate sale', async () => {
+    await button(page, 'Start adding').click();
+    await expect(page.getByText('Choose a booth.')).toBeVisible();
+    await page.getByRole('radio', { name: 'Booth 12' }).click();
+    await field(page, 'Source').fill('Elm Street');
+    await field(page, 'Tags').fill('kitchen');
+    await button(page, 'Start adding').click();
+
+    const camera = page.waitForEvent('filechooser');
+    await button(page, 'Take photo').click();
+    await (
+      await camera
+    ).setFiles({ name: 'lamp.jpg', mimeType: 'image/jpeg', buffer: await plainPicture().jpeg().toBuffer() });
+    await expect(field(page, 'Title')).toBeFocused();
+    await page.keyboard.type('Brass lamp');
+    await button(page, 'Next find').click();
+    await expect(field(page, 'Title')).toHaveValue('');
+    await field(page, 'Title').fill('Pyrex bowl');
+    await page.keyboard.press('Enter');
+    await expect(field(page, 'Title')).toHaveValue('');
+    await field(page, 'Title').fill('Étagère');
+    await page.getByRole('switch', { name: 'Bought as a lot' }).click();
+    await field(page, 'Total paid').fill('100');
+    await button(page, 'Split $100.00 over 2 finds').click();
+    await expect(page.getByText('Cost $50.00')).toHaveCount(2);
+  });
+
+  await test.step('the app is killed, and carries on where it was', async () => {
+    await page.goto('/app/');
+    await openQuickAdd(page);
+    await expect(field(page, 'Title')).toHaveValue('Étagère');
+    await button(page, 'Next find').click();
+    await button(page, 'Split $100.00 over 3 finds').click();
+    await expect(page.getByText(/^Cost /)).toHaveText(['Cost $33.33', 'Cost $33.33', 'Cost $33.34']);
+  });
+
+  await test.step('priced at home', async () => {
+    await page.getByRole('radio', { name: 'By asking price' }).click();
+    await expect(page.getByText('3 finds still need a price')).toBeVisible();
+    await field(page, 'Price of Étagère').fill('120');
+    await page.keyboard.press('Enter');
+    await expect(field(page, 'Price of Pyrex bowl')).toBeFocused();
+    await field(page, 'Price of Pyrex bowl').fill('1.2.3');
+    await field(page, 'Price of Brass lamp').fill('60');
+    await expect(page.getByText('Enter an amount such as')).toBeVisible();
+    await field(page, 'Price of Pyrex bowl').fill('20');
+    await button(page, 'Split $100.00 over 3 finds').click();
+    await expect(page.getByText(/^Cost /)).toHaveText(['Cost $60.00', 'Cost $10.00', 'Cost $30.00']);
+    await expectAccessible(page, ['light']);
+  });
+
+  await test.step('tagged on a part-used sheet', async () => {
+    await button(page, 'Print tags').click();
+    await page.getByRole('radio', { name: 'Label 29' }).click();
+    await button(page, 'Make 3 tags on 2 sheets').click();
+    await expect(page.getByText('Tags need a connection')).toBeVisible();
+    await expectAccessible(page, ['light']);
+    await goOnline(page);
+    await button(page, 'Make 3 tags on 2 sheets').click();
+
+    const download = page.waitForEvent('download');
+    await button(page, 'Share PDF').click();
+    const sheets = readPages(await readFile(await (await download).path(), 'base64'));
+    expect(sheets.map(({ words }) => words.map(({ text }) => text))).toEqual([
+      expect.arrayContaining(['lamp', '$60.00', 'bowl', '$20.00']),
+      expect.arrayContaining(['Étagère', '$120.00']),
+    ]);
+    await button(page, 'Done').click();
+    await button(page, 'Finish').click();
+  });
+
+  await test.step('two booths restocked, and old stock marked down', async () => {
+    await actOn(page, ['Brass lamp', 'Pyrex bowl', 'Étagère'], 'Mark available');
+    await actOn(page, ['Étagère'], 'Move to another booth');
+    await page.getByRole('dialog').getByText('Annex').click();
+    await actOn(page, ['Oak mirror'], 'Mark down');
+    await field(page, 'Percent off').fill('25');
+    await button(page, 'Mark down 1 item').click();
+  });
+
+  const find = {
+    status: 'available',
+    source: 'Elm Street',
+    acquiredOn: '2026-03-15',
+    tags: ['kitchen'],
+    boothId: vendor.boothId,
+  };
+  await expect
+    .poll(async () => (await vendor.rows('items')).sort((a, b) => a.title.localeCompare(b.title, 'en')))
+    .toMatchObject([
+      { ...find, title: 'Brass lamp', costCents: 3000, taggedPriceCents: 6000, photoUrl: expect.any(String) },
+      { ...find, title: 'Étagère', costCents: 6000, taggedPriceCents: 12000, boothId: annexId },
+      { title: 'Oak mirror', priceCents: 6000, originalPriceCents: 8000, taggedPriceCents: null },
+      { ...find, title: 'Pyrex bowl', costCents: 1000, taggedPriceCents: 2000 },
+    ]);
+
+  const tablet = await openDevice(vendor);
+  await openTab(tablet, 'Items');
+  for (const device of [page, tablet]) {
+    for (const card of [/^Brass lamp.*\$60/, /^Étagère.*\$120/, /^Pyrex bowl.*\$20/, /^Oak mirror.*\$60/]) {
+      await expect(button(device, card)).toBeVisible();
+    }
+    await expect(device.getByText('Pending')).toHaveCount(0);
+  }
+});
