@@ -17,6 +17,8 @@ interface SaleListProps {
 
 const keyOf = (line: SaleLine) => line.key;
 const typeOf = (line: SaleLine) => (line.kind === 'day' ? 'day' : 'sale');
+// Every row drawn off screen delays the first frame after a start or a switch.
+const drawnAhead = 100;
 // Otherwise a sale that arrives at the top is inserted above the visible rows.
 const newRowsShow = { disabled: true };
 
@@ -36,6 +38,7 @@ export function SaleList({
       data={lines}
       keyExtractor={keyOf}
       getItemType={typeOf}
+      drawDistance={drawnAhead}
       renderItem={({ item: line }) =>
         line.kind === 'day' ? (
           <DayHeading day={line.day} salesCents={dayTotals.get(line.day)?.salesCents ?? 0} />
