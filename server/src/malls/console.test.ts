@@ -1,0 +1,157 @@
+import { randomUUID } from 'node:crypto';
+import type { Rent } from '@booth/core/mall/records';
+import type { BoothAccount, MallItem, MallOverview, NotificationsReply } from '@booth/core/mall/wire';
+import { expect, it } from 'vitest';
+import { photoForm, plainPicture } from '../photos/testing/pictures';
+import { doMallChores } from '../reminders/mallChores';
+import { accepted, addBooth, addItem, addSale, create, pull, saleOf } from '../testing/books';
+import { openMall } from '../testing/mall';
+import { describeOnEachEngine, type TestUser } from '../testing/server';
+
+const MARCH = 'from=2026-03-01&to=2026-03-31';
+
+async function uploadPhoto(user: TestUser) {
+  const form = photoForm(await plainPicture(8, 8).jpeg().toBuffer());
+  return (await accepted<{ photoUrl: string }>(user.post('/photos', form))).photoUrl;
+}
+
+describeOnEachEngine('the mall console', (start) => {
+  it('records a sale once, with the mall’s fee and day, tells the vendor, and takes all that back', async () => {
+    const { url, manager, staff, vendor, boothId } = await openMall(await start());
+    const itemId = await addItem(vendor, boothId, { sku: 'L1' });
+    const sale = {
+      id: randomUUID(),
+      ...saleOf(boothId, itemId, { priceCents: 1995, soldAt: '2026-03-01T05:30:00Z' }),
+    };
+    await Promise.all([1, 2].map(() => accepted(staff.post('/sales', sale, { 'idempotency-key': 'tap' }))));
+
+    expect(await pull(vendor)).toMatchObject({
+      items: [{ status: 'sold' }],
+      sales: [{ feeCents: 200, soldOn: '2026-02-28', source: 'mall', recordedBy: staff.id }],
+      notifications: [{ type: 'sale', refId: sale.id, message: 'Brass lamp sold for $19.95 at elm mall.' }],
+    });
+    expect(await accepted(staff.get(`${url}/sales?from=2026-02-28&to=2026-02-28`))).toMatchObject({
+      sales: [{ title: 'Brass lamp', sku: 'L1' }],
+    });
+
+    await accepted(manager.delete(`/sales/${sale.id}`));
+    expect((await pull(vendor)).items).toMatchObject([{ status: 'available' }]);
+    expect(await accepted(vendor.get('/notifications'))).toEqual({ notifications: [], unreadCount: 0 });
+  });
+
+  it('does not restore an item removed from a mall booth', async () => {
+    const { vendor, boothId } = await openMall(await start());
+    const item = `/items/${await addItem(vendor, boothId)}`;
+    await accepted(vendor.patch(item, { status: 'removed' }));
+    expect((await vendor.patch(item, { status: 'available' })).statusCode).toBe(403);
+  });
+
+  it('finds a SKU in every booth that has it, and nothing of a vendor’s independent booth', async () => {
+    const server = await start();
+    const { url, staff, vendor, boothId, pairedBooth } = await openMall(server);
+    const neighbour = await server.signIn('neighbour@example.com');
+    const [shown, hidden] = [await uploadPhoto(vendor), await uploadPhoto(vendor)];
+    await addItem(vendor, boothId, { sku: 'A70', photoUrl: shown });
+    await addItem(vendor, boothId, { sku: 'a7' });
+    await addItem(neighbour, await pairedBooth(neighbour), { sku: 'A7' });
+    const privateId = await addItem(vendor, await addBooth(vendor), {
+      sku: 'A7',
+      title: 'Private',
+      photoUrl: hidden,
+    });
+
+    const { items } = await accepted<{ items: MallItem[] }>(staff.get(`${url}/items?sku=A7`));
+    expect(items.map(({ exact }) => exact)).toEqual([true, true, false]);
+    expect(await accepted(staff.get(`${url}/items?sku=%25`))).toEqual({ items: [] });
+    expect([(await staff.get(shown)).statusCode, (await staff.get(hidden)).statusCode]).toEqual([200, 404]);
+    const refusal = await staff.post('/sales', { id: randomUUID(), ...saleOf(boothId, privateId) });
+    expect(refusal.statusCode).toBe(404);
+    expect(refusal.body).not.toContain('Private');
+  });
+
+  it('keeps rent, credits and payouts, and turns rent overdue at the mall’s midnight', async () => {
+    const server = await start();
+    const { url, manager, vendor, boothId } = await openMall(server);
+    const march = { boothId, periodMonth: '2026-03', amountCents: 9000, dueDate: '2026-03-16' };
+    await accepted(manager.post(`${url}/rents`, { ...march, amountCents: 8000 }));
+    const rent = `${url}/rents/${(await accepted<Rent>(manager.post(`${url}/rents`, march))).id}`;
+    await create(manager, `${url}/credits`, { boothId, amountCents: 2500 });
+    await create(manager, `${url}/payouts`, {
+      boothId,
+      periodMonth: '2026-02',
+      amountCents: 41_000,
+      paidAt: '2026-03-05',
+    });
+    expect((await manager.patch(rent, { creditsAppliedCents: 2501 })).statusCode).toBe(422);
+    await accepted(manager.patch(rent, { creditsAppliedCents: 2000 }));
+    expect(await accepted(vendor.get('/schedule'))).toMatchObject({ enabled: true, creditBalanceCents: 500 });
+
+    async function rentsAt(moment: string) {
+      server.clock.now = new Date(moment);
+      await Promise.all([doMallChores(server.context), doMallChores(server.context)]);
+      return (await pull(vendor)).rents;
+    }
+    expect(await rentsAt('2026-03-16T23:59:00-05:00')).toMatchObject([{ amountCents: 9000, status: 'due' }]);
+    expect(await rentsAt('2026-03-17T00:00:00-05:00')).toMatchObject([{ status: 'overdue' }]);
+    await accepted(manager.patch(rent, { paid: true }));
+    const { notifications } = await accepted<NotificationsReply>(vendor.get('/notifications'));
+    expect(notifications.slice(0, 3).map(({ title }) => title)).toEqual([
+      'Rent paid',
+      'Rent overdue',
+      'Rent due',
+    ]);
+
+    await accepted(manager.patch(url, { scheduleEnabled: false }));
+    expect(await pull(vendor)).toMatchObject({
+      memberships: [{ mall: { scheduleEnabled: false } }],
+      payouts: [{ amountCents: 41_000 }],
+    });
+  });
+
+  it('keeps the mall’s records whole, and nothing else, when a vendor deletes their account', async () => {
+    const server = await start();
+    const { url, manager, vendor, boothId } = await openMall(server);
+    const photoUrl = await uploadPhoto(vendor);
+    const secrets = { costCents: 7_654_321, source: 'Secret barn', photoUrl };
+    await addSale(manager, boothId, await addItem(vendor, boothId, secrets));
+    const ownBoothId = await addBooth(vendor);
+    await addSale(vendor, ownBoothId, await addItem(vendor, ownBoothId, secrets));
+    await create(manager, `${url}/payouts`, {
+      boothId,
+      periodMonth: '2026-02',
+      amountCents: 100,
+      paidAt: '2026-03-05',
+    });
+    await accepted(
+      manager.post(`${url}/rents`, {
+        boothId,
+        periodMonth: '2026-03',
+        amountCents: 9000,
+        dueDate: '2026-03-31',
+      }),
+    );
+    const mallRecords = () =>
+      Promise.all([
+        accepted<BoothAccount>(manager.get(`${url}/booths/${boothId}`)),
+        accepted(manager.get(`${url}/sales?${MARCH}`)),
+      ]);
+    const before = await mallRecords();
+
+    expect((await vendor.delete('/me')).statusCode).toBe(204);
+    expect((await vendor.get('/sync')).statusCode).toBe(410);
+    expect(await mallRecords()).toEqual(before);
+    expect(before[0].months).toMatchObject([{ saleCount: 1, rentCents: 9000 }, { payoutCents: 100 }]);
+    const { booths, members } = await accepted<MallOverview>(manager.get(url));
+    expect(booths).toMatchObject([{ archived: true }]);
+    expect(members.at(-1)).toMatchObject({ userId: vendor.id, email: null, status: 'revoked' });
+
+    const { db, photos } = server.context;
+    const stored = await Promise.all(
+      (['records', 'users', 'outcomes'] as const).map((table) => db.selectFrom(table).selectAll().execute()),
+    );
+    for (const gone of [vendor.email, ':7654321', secrets.source, photoUrl, ownBoothId])
+      expect(JSON.stringify(stored)).not.toContain(gone);
+    expect(await photos.get(photoUrl.slice('/photos/'.length), 'full')).toBeNull();
+    expect((await pull(await server.signIn(vendor.email))).booths).toEqual([]);
+  });
+});
