@@ -15,6 +15,7 @@ import sharp from 'sharp';
 import { openSignedIn, phone, systemChromium, watchForFaults } from '../e2e/support/browser';
 import type { Account } from '../e2e/support/client';
 import { startSite } from '../e2e/support/site';
+import { fillDemo } from '../server/src/demo/fillDemo';
 import { buildWeb } from './buildWeb.js';
 
 const SETTLE_MS = 500;
@@ -53,7 +54,13 @@ async function shot(name: string, schemes: ('light' | 'dark')[] = ['light', 'dar
 
 try {
   const { default: tour } = await import(pathToFileURL(resolve(tourFile)).href);
-  await tour({ page, site, shot, openApp: (account: Account) => openSignedIn(page, account) });
+  await tour({
+    page,
+    site,
+    shot,
+    fillDemo: () => fillDemo(site.context),
+    openApp: (account: Account) => openSignedIn(page, account),
+  });
 } catch (error) {
   console.error(error);
   process.exitCode = 1;

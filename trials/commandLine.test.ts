@@ -59,6 +59,23 @@ test('a mistake is answered with advice and no stack', async () => {
   expect(attempts.map(({ printed }) => printed).join('')).not.toMatch(/^\s+at /m);
 });
 
+test('a mall created beside a running server is there when its manager signs in', async () => {
+  const settings = await newInstallation();
+  const server = await startProcess(settings);
+  const mall = ['--name', 'Old Mill Antiques', '--timezone', 'America/Chicago', '--fee', '10'];
+  const created = await launch(settings, [
+    ...builtProgram,
+    'create-mall',
+    ...mall,
+    '--manager',
+    'Manager@example.com',
+  ]).ended;
+  expect(created).toEqual({ exitCode: 0, printed: expect.stringContaining('Created Old Mill Antiques') });
+  expect(await (await server.signIn('manager@example.com')).get('/sync')).toMatchObject({
+    memberships: [{ role: 'manager' }],
+  });
+});
+
 test('the demo keeps to loopback and to memory, whatever is set', async () => {
   const settings = { ...(await newInstallation()), HOST: '0.0.0.0', DATABASE_URL: 'not even read' };
   const demo = await startProcess(settings, [...builtProgram, 'demo']);

@@ -1,10 +1,18 @@
 #!/usr/bin/env node
+import { backupCommands } from './backup/commands';
 import type { Command } from './cli/command';
 import { demoCommand } from './cli/demo';
+import { addManagerCommand, createMallCommand } from './cli/malls';
 import { serveCommand } from './cli/serve';
 import { OperatorError } from './settings';
 
-const commands: Command[] = [serveCommand, demoCommand];
+const commands: Command[] = [
+  serveCommand,
+  demoCommand,
+  createMallCommand,
+  addManagerCommand,
+  ...backupCommands,
+];
 
 const help = [
   'Usage: booth-vendor-sales [command]',

@@ -50,6 +50,10 @@ const environmentSchema = z
       .refine(isProxyList, 'must list the addresses of your proxies, like "loopback" or "10.0.0.0/8,::1"')
       .optional(),
     PUSH_GATEWAY_URL: addressWith(/^https?$/, 'http://127.0.0.1:8088').optional(),
+    IOS_BUNDLE_ID: z
+      .string()
+      .regex(/^[\w.-]+$/, 'must be like com.example.boothvendorsales')
+      .optional(),
     SECRET_KEY: z.string().min(32, 'must be at least 32 characters: try `openssl rand -hex 32`').optional(),
     LOG_LEVEL: z
       .enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent')
@@ -83,6 +87,7 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
     smtp: given.SMTP_URL && given.MAIL_FROM ? { url: given.SMTP_URL, from: given.MAIL_FROM } : null,
     trustProxy: given.TRUST_PROXY ?? null,
     pushGatewayUrl: given.PUSH_GATEWAY_URL ?? null,
+    iosBundleId: given.IOS_BUNDLE_ID,
     secretKey: given.SECRET_KEY ?? null,
     logLevel: given.LOG_LEVEL,
   };

@@ -44,6 +44,7 @@ export async function openContext(settings: Settings): Promise<Context> {
     demo: false,
     webFolder: null,
     pushGatewayUrl: settings.pushGatewayUrl,
+    iosBundleId: settings.iosBundleId,
   };
 }
 

@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Context } from '../context';
+import { doMallChores } from '../reminders/mallChores';
 import { repeat } from './repeat';
 import { sweepPhotos } from './sweepPhotos';
 import { sweepSignIns } from './sweepSignIns';
@@ -10,7 +11,10 @@ const JOBS: {
   name: string;
   everyMs: number;
   run(context: Context, stopping: AbortSignal): Promise<unknown>;
-}[] = [{ name: 'sweep sign-ins', everyMs: millisecondsInHour, run: sweepSignIns }];
+}[] = [
+  { name: 'mall chores', everyMs: 30_000, run: doMallChores },
+  { name: 'sweep sign-ins', everyMs: millisecondsInHour, run: sweepSignIns },
+];
 
 export function startJobs(context: Context, log: FastifyBaseLogger): () => Promise<unknown> {
   const stops = JOBS.map(({ name, everyMs, run }) =>
