@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { isDelete } from '../entry';
 import { diceFor, type Dice } from './dice';
 import type { Disk } from './disk';
+import { openMall } from './mallStaff';
 import type { Deliver } from './network';
 import { Phone } from './phone';
 import { repairSomething, someChange } from './vendorChanges';
@@ -54,6 +55,8 @@ export async function simulate(world: World, seed: number, planted: PlantedFault
   const vendor = await world.signIn(email);
   await vendor.post('/booths', { id: dice.id(), name: 'Booth 14' });
 
+  const mall = dice.chance(40) ? await openMall(world, dice, email) : undefined;
+
   const phones: Phone[] = [];
   for (const name of ['first', 'second']) {
     const phone = new Phone({
@@ -88,6 +91,7 @@ export async function simulate(world: World, seed: number, planted: PlantedFault
       ...Array(2).fill(() => recordRepair(phone, dice, witness)),
       () => Promise.all([phone.engine.sync(), recordChange(phone, dice, witness)]),
       () => Promise.all(phones.map((each) => each.sync())),
+      ...Array(mall ? 5 : 0).fill(() => mall?.act()),
       () => phone.network.deliverStragglers(),
       () => phone.restart(),
       () => ((phone.disk.writesUntilKilled = dice.below(5)), phone.sync()),
