@@ -7,6 +7,7 @@ export type ImportMapping = Record<string, ImportField | null>;
 
 export const questionIds = [
   'sheet',
+  'isStock',
   'titleColumn',
   'priceColumn',
   'dateOrder',

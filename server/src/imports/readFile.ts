@@ -10,7 +10,7 @@ import { readText } from './file/readText';
 import { isZip, readWorkbook } from './file/readWorkbook';
 import { Questions } from './questions';
 import { Furniture } from './rows/furniture';
-import { readItem } from './rows/itemRow';
+import { checkIsStock, readItem } from './rows/itemRow';
 import { LeftOut, type Line, type ReadFile } from './rows/line';
 import { RowReader, Table } from './rows/rowReader';
 import { readSale } from './rows/saleRow';
@@ -27,7 +27,7 @@ function readSku(reader: RowReader): string | null {
   const sku = reader.text('sku');
   if (reader.appId || !sku) return sku || null;
   const isMangled = /^\d(?:[.,]\d+)?E\+\d+$/i.test(sku);
-  if (!isMangled && sku.length <= limits.skuLength) return oneLine(sku);
+  if (!isMangled && sku.length <= limits.skuLength) return oneLine(sku).replace(/^(\d+)\.0$/, '$1');
   const problem = isMangled ? 'was cut short by a spreadsheet' : `is over ${limits.skuLength} characters`;
   reader.note(`SKU ${quoted(sku)} ${problem}, so it is not used.`);
   return null;
@@ -40,6 +40,7 @@ function readLine(reader: RowReader, kind: ImportKind, dayAbove: Day | null): Li
   const standIn = kind === 'sales' && (sku ? `SKU ${sku}` : !table.has('title') && 'Sale');
   const fullTitle = (appId ? written : oneLine(written)) || standIn;
   if (!fullTitle) throw new LeftOut('No title.');
+  if (!written && !sku) reader.note('No title, so it is called “Sale”.');
   if (fullTitle.length > limits.titleLength) {
     const rest = kind === 'items' ? ' The description keeps all of it.' : '';
     reader.note(`The title is shortened to ${limits.titleLength} characters.${rest}`);
@@ -61,7 +62,7 @@ function readLine(reader: RowReader, kind: ImportKind, dayAbove: Day | null): Li
 function readLines(table: Table, kind: ImportKind) {
   const lines: Line[] = [];
   const leftOut: RowNote[] = [];
-  const furniture = new Furniture(table);
+  const furniture = new Furniture(table, kind);
   const leaders = new Map<string, RowReader>();
   let dayAbove: Day | null = null;
 
@@ -89,6 +90,8 @@ export async function readFile({ bytes, kind, mapping, answers, today }: ReadReq
     : [readText(bytes, (row) => headerScore(row, kind))];
   const questions = new Questions(answers);
   const layout = findLayout(sheets, { kind, mapping }, questions);
-  const rows = readLines(new Table(layout, today, questions), kind);
+  const table = new Table(layout, today, questions);
+  if (kind === 'items') checkIsStock(table);
+  const rows = readLines(table, kind);
   return { columns: layout.columns, questions: questions.asked, ...rows };
 }

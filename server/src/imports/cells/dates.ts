@@ -22,6 +22,7 @@ export function readWrittenDate(text: string): WrittenDate | null {
   const serial = serialDay.exec(text);
   const written = serial ? addDays('1899-12-30', Number(serial[1])) : text;
   const parts = written
+    .normalize('NFKC')
     .toLowerCase()
     .replace(weekday, '')
     .replace(timeOfDay, '')

@@ -4,13 +4,14 @@ export type DecimalMark = '.' | ',';
 
 const currency =
   /(?:US|CA?|AU?|NZ|MX)?\$|[£€₹]|(?<![a-z])(?:USD|CAD|AUD|NZD|MXN|GBP|EUR|CHF|SEK|NOK|DKK|ZAR|INR|kr\.?|Rs\.?|R)(?![a-z])/gi;
+const scientific = /^-?\d(?:\.\d+)?e[+-]\d\d?$/i;
 const longestNumber = 40;
 
 /** The digits and marks of a number, without its currency and sign. */
 function bare(text: string): { digits: string; isNegative: boolean } | null {
   if (text.length > longestNumber) return null;
   if (/^\d+(?:\.\d+)?$/.test(text)) return { digits: text, isNegative: false };
-  const signed = text
+  const signed = (scientific.test(text) ? String(Number(text)) : text.normalize('NFKC'))
     .replace(/\s*(?:each|ea\.?|\/ea|firm|obo)$/i, '')
     .replace(currency, '')
     .replace(/(?<=\d)[.,][-–]$/, '')

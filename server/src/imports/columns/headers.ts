@@ -39,7 +39,9 @@ export function meaningsOf(header: Cell, kind: ImportKind): Spelling[] {
 export function headerScore(row: readonly Cell[], kind: ImportKind): number {
   const texts = row.map(tidyText).filter(Boolean);
   const fields = new Set(texts.flatMap((text) => meaningsOf(text, kind)[0]?.field ?? []));
-  return Math.max(0, fields.size - texts.filter(looksLikeNumber).length / 2);
+  // A statement's summary can name more figures than its table does, but only the table says what was sold.
+  const titleBonus = fields.size > 1 && (fields.has('title') || fields.has('sku')) ? 2 : 0;
+  return Math.max(0, fields.size + titleBonus - texts.filter(looksLikeNumber).length / 2);
 }
 
 export interface HeaderRow {

@@ -38,8 +38,8 @@ const either: Spellings = {
 const spellings: Record<ImportKind, Spellings> = {
   items: {
     ...either,
-    price: `(asking|tag|booth|my|list|listing|listed|current|variant|item|unit|selling|sell) price, price( each| per item| per unit)?,
-      asking, ask, retail( price)?, (buy it now|start|sticker|ticket) price, priced at, sale price, value, amount`,
+    price: `(asking|tag|booth|my|list|listing|listed|current|variant|item|unit) price, price( each| per item| per unit)?,
+      asking, ask, sell(ing)? price, retail( price)?, (buy it now|start|sticker|ticket) price, priced at, sale price, value, amount`,
     cost: `${either.cost}, paid`,
     description: `description, (item|product|long) description, body( html)?, desc, details, notes?, comments?, condition notes`,
     tags: `tags?, keywords, labels, (item |product )?categor(y|ies), (item |product )?type, department, collection,
@@ -71,7 +71,7 @@ const spellings: Record<ImportKind, Spellings> = {
     price: 'price, (tag|retail|list|ticket) price, retail',
     quantity: `(lineitem |item )?(quantity|qty|qnty), ${count} sold, sold ${count}, units, count, (no|number) of items`,
     discount: 'discounts?( amount| total)?, (lineitem|item|line) discount, disc',
-    extras: `((sales|order|total|seller collected) )?(tax|taxes|vat|gst|hst)( amount| collected)?,
+    extras: `(?!.*\\b(total|price|sales|amount) (before|after|with|incl|excl|plus)\\w* )(.* )?(tax|taxes|vat|gst|hst)( amount| collected)?,
       (order )?(shipping|postage|delivery)( and handling| charged| paid| price| amount)?, tips?`,
     status: '(transaction|event|record) type, type, ((financial|order|payment|sale) )?status',
     returnedOn: 'date returned',

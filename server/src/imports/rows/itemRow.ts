@@ -4,7 +4,7 @@ import { groupThousands, plainAmount } from '@booth/core/money';
 import { headerWords } from '../columns/headers';
 import { htmlToText, isNo, isYes, quoted, shortened, splitTags } from '../cells/text';
 import { LeftOut, type ItemFields, type SaleFields } from './line';
-import type { RowReader } from './rowReader';
+import type { RowReader, Table } from './rowReader';
 import { forAllUnits, readFee } from './saleAmounts';
 import { readPaidByCard, readSoldOn } from './saleRow';
 
@@ -116,6 +116,18 @@ function readItemSale(reader: RowReader, askingCents: number | null, dayAbove: D
     soldOn: readSoldOn(reader, dayAbove),
   };
   return { sale, units: left === null ? Math.max(written ?? 0, quantity) : Math.max(0, left) + quantity };
+}
+
+/** A statement taken for stock would fill the booth with things that are gone. */
+export function checkIsStock(table: Table): void {
+  const tracksSales = (['soldOn', 'soldPrice', 'soldMark', 'status'] as const).some((field) =>
+    table.has(field),
+  );
+  if (tracksSales || !table.has('fee') || !table.has('acquiredOn')) return;
+  table.questions.ask('isStock', () => ({
+    text: `This file has dates and a column called ${table.headerOf('fee')}, so it looks like sales. If it is, import it as Sales.`,
+    choices: [['yes', 'It is stock: import it as items']],
+  }));
 }
 
 /** A row of stock. One that has sold gives its sale too. */

@@ -115,7 +115,11 @@ export function readLinePrice(reader: RowReader, quantity: number): number {
         [cents, cents - discount].includes(total - added),
       );
     });
-    if (listed === undefined) return lessExtras(reader, total, extras);
+    if (listed === undefined) {
+      const isOrderTotal =
+        unit !== null && total > unit * quantity && mayHoldExtras(table.headerOf('lineTotal'));
+      return isOrderTotal ? unit * quantity - discount : lessExtras(reader, total, extras);
+    }
     const mayBeDiscounted = sold !== null && total >= listed;
     return mayBeDiscounted ? lessDiscount(reader, 'soldPrice', listed, discount) : listed - discount;
   }
