@@ -33,7 +33,11 @@ export function Row({ title, hint, icon, tone, trailing, onPress, disabled }: Ro
           </Text>
         ) : null}
       </View>
-      {trailing ?? (onPress && <Icon name="chevron-forward" color="muted" />)}
+      {trailing ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : (
+        onPress && <Icon name="chevron-forward" color="muted" />
+      )}
     </>
   );
   return onPress || disabled ? (
@@ -48,4 +52,5 @@ export function Row({ title, hint, icon, tone, trailing, onPress, disabled }: Ro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 48 },
   words: { flex: 1 },
+  trailing: { maxWidth: '50%' },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ComponentType } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
+import { crashReports } from '@/lib/device/crashReports';
 
 export type LazyScreen<Props> = ComponentType<Props> & { preload: () => Promise<void> };
 
@@ -24,7 +25,10 @@ export function lazyScreen<Props extends object>(
       if (loaded || failed) return;
       preload().then(
         () => setLoaded(code),
-        () => setFailed(true),
+        (error: unknown) => {
+          crashReports.record(error);
+          setFailed(true);
+        },
       );
     }, [loaded, failed]);
 

@@ -1,0 +1,3 @@
+module.exports = async function stopServer() {
+  globalThis.demoServer.kill();
+};
