@@ -20,10 +20,9 @@ export function BoothsPage({ desk }: { desk: Desk }) {
     <>
       {desk.isManager && (
         <Columns>
-          <Button label="Add booth" icon="add" onPress={() => sheet.open('booth')} />
+          <Button label="Add booth" onPress={() => sheet.open('booth')} />
           <Button
             label="Pairing code"
-            icon="link-outline"
             variant="outline"
             disabled={desk.booths.every(({ archived }) => archived)}
             onPress={() => sheet.open('code')}
