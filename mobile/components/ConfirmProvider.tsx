@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { maxWidth, radius, space } from '@/constants/layout';
+import { maxWidth, radius } from '@/constants/layout';
 import { useAnswer } from '@/hooks/useAnswer';
 import { ConfirmContext, type Question } from '@/hooks/useConfirm';
 import { themedStyles } from '@/hooks/useTheme';
