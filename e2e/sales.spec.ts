@@ -1,3 +1,4 @@
+import { toBuffer as drawBarcode } from '@bwip-js/node';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility';
@@ -13,6 +14,30 @@ async function sell(page: Page, title: RegExp) {
   await button(page, title).click();
   await button(page, 'Save sale').click();
   await button(page, 'Done').waitFor();
+}
+
+/** Gives the page a camera that sees one tag. */
+async function holdUpTag(page: Page, sku: string) {
+  const png = await drawBarcode({
+    bcid: 'code128',
+    text: sku,
+    scale: 4,
+    padding: 20,
+    backgroundcolor: 'FFFFFF',
+  });
+  await page.context().grantPermissions(['camera']);
+  await page.evaluate(
+    async (bytes) => {
+      const tag = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const canvas = Object.assign(document.createElement('canvas'), {
+        width: tag.width,
+        height: tag.height,
+      });
+      setInterval(() => canvas.getContext('2d')?.drawImage(tag, 0, 0), 100);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    },
+    [...png],
+  );
 }
 
 test('Check 3, Self-recorded sale: the celebration opens and the item becomes Sold', async ({
@@ -64,7 +89,13 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   openApp,
 }) => {
   await vendor.patch(`/booths/${vendor.boothId}`, { commissionPct: 10, cardFeePct: 3 });
-  const itemId = await vendor.addItem({ title: 'Jadeite mug', priceCents: 665, costCents: 100, quantity: 3 });
+  const itemId = await vendor.addItem({
+    title: 'Jadeite mug',
+    sku: 'MUG-7',
+    priceCents: 665,
+    costCents: 100,
+    quantity: 3,
+  });
   await openApp();
   async function expectRefusal(message: string | RegExp) {
     await button(page, 'Save sale').click();
@@ -72,7 +103,9 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   }
 
   await button(page, 'Record sale').click();
-  await button(page, /^Jadeite mug/).click();
+  await holdUpTag(page, 'MUG-7');
+  await button(page, 'Scan a tag').click();
+  await button(page, 'Change item').waitFor();
   await field(page, 'Quantity').fill('4');
   await expectRefusal('Only 3 of “Jadeite mug” left.');
   await button(page, 'One fewer').click();

@@ -47,7 +47,7 @@ export function Celebration({ sales }: { sales: Celebrated }) {
         </View>
       </ScrollView>
       <View style={styles.actions}>
-        <Columns>
+        <Columns minWidth={150}>
           <Button label="Share card" icon="share-outline" variant="onNavy" busy={isSharing} onPress={share} />
           <Button label="Done" variant="accent" onPress={navigation.goBack} />
         </Columns>

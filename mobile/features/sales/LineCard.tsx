@@ -56,6 +56,6 @@ export function LineCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingVertical: 10 },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, minWidth: 0, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
 });

@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/ChoiceChips';
@@ -23,12 +25,21 @@ export function SaleForm(start: SaleStart) {
   const fields = { entry: values, errors, unitsFree, onChange: change };
   const title = start.isLinking ? 'Link to an item' : start.sale ? 'Edit sale' : 'Record sale';
 
+  // On a small screen, the first and last cards can be out of sight when Save is tapped.
+  const scrollRef = useRef<ScrollView>(null);
+  const itemError = errors.itemId ?? errors.freeTitle;
+  const dayError = errors.soldAt ?? errors.returnedOn;
+  useEffect(() => {
+    if (itemError) scrollRef.current?.scrollTo({ y: 0 });
+    else if (dayError ?? errors.boothId) scrollRef.current?.scrollToEnd();
+  }, [itemError, dayError, errors.boothId]);
+
   const footer = (
     <>
       {errors.form ? (
         <Notice tone="red" message={errors.form} />
       ) : Object.keys(errors).length > 0 ? (
-        <Text color="danger">Not saved yet. Check what is marked above.</Text>
+        <Text color="danger">Not saved. Check the marked field.</Text>
       ) : (
         <ProfitPreview entry={values} item={item} rates={rates} />
       )}
@@ -40,6 +51,7 @@ export function SaleForm(start: SaleStart) {
     <Screen
       title={title}
       subtitle={(start.isLinking && start.sale?.freeTitle) || booth?.name}
+      scrollRef={scrollRef}
       footer={footer}
     >
       {refusal && <Notice tone="red" title="This sale was not accepted" message={refusal} />}
@@ -61,7 +73,7 @@ export function SaleForm(start: SaleStart) {
           value={values.sold}
           max={today}
           onChange={(sold) => change({ sold })}
-          error={errors.soldAt ?? errors.returnedOn}
+          error={dayError}
         />
         {(booths.length > 1 || !booth || errors.boothId) && (
           <ChoiceChips

@@ -3,7 +3,7 @@ import type { Item } from '@booth/core/records';
 import { unitsTaken } from '@booth/core/selling/statement';
 import { unitsLeft } from '@booth/core/stock';
 import { useState } from 'react';
-import { useBooks } from '@/hooks/useBooks';
+import { useBooks, useRow } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
 import { haptics } from '@/lib/device/haptics';
 import { newId } from '@/lib/device/newId';
@@ -33,9 +33,9 @@ export function useStatement(boothId: string) {
   const [errors, setErrors] = useState(noErrors);
   const { lines, correction, update } = draft;
   const entry = correction?.entry ?? draft.entry;
-  const booth = books.row('booths', boothId);
+  const booth = useRow('booths', boothId);
   const rates = booth ?? noRates;
-  const item = books.row('items', entry.itemId);
+  const item = useRow('items', entry.itemId);
   const others = lines.filter(({ id }) => id !== correction?.lineId);
 
   function change(typed: Partial<SaleEntry>) {
