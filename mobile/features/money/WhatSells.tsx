@@ -3,6 +3,7 @@ import { formatDay } from '@booth/core/localTime';
 import type { Booth } from '@booth/core/records';
 import { bestSellers } from '@booth/core/reports/bestSellers';
 import { useNavigation } from '@react-navigation/native';
+import { Columns } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
 import { Row } from '@/components/Row';
 import { SectionCard } from '@/components/SectionCard';
@@ -29,13 +30,15 @@ export function WhatSells({ booths, range }: { booths: readonly Booth[]; range: 
   return (
     <>
       {averageDaysToSell !== null && (
-        <Tile
-          icon="hourglass-outline"
-          tone="blue"
-          label="Average time to sell"
-          figure={countOf(averageDaysToSell, 'day')}
-          hint="From the day you found or last restocked it"
-        />
+        <Columns>
+          <Tile
+            icon="hourglass-outline"
+            tone="blue"
+            label="Average time to sell"
+            figure={countOf(averageDaysToSell, 'day')}
+            hint="From the day you found or last restocked it"
+          />
+        </Columns>
       )}
       {sales.length > 0 && (
         <SectionCard title="Best sales by profit" tone="green">

@@ -10,4 +10,7 @@ export type ConnectedRoutes = {
 
 export const scheduleTab = lazyScreen(() => import('./ScheduleScreen'));
 
-export const connectedScreens: Screens<ConnectedRoutes> = {};
+export const connectedScreens: Screens<ConnectedRoutes> = {
+  Pairing: lazyScreen(() => import('./PairingScreen')),
+  Notifications: lazyScreen(() => import('./NotificationsScreen')),
+};

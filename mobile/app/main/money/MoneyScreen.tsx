@@ -2,6 +2,7 @@ import { rangeOf, type Period } from '@booth/core/reports/periods';
 import { useRef, useState } from 'react';
 import { RefreshControl, type ScrollView } from 'react-native';
 import { Page } from '@/components/Page';
+import { MallMoney } from '@/features/mall-money/MallMoney';
 import { CombinedSales } from '@/features/money/CombinedSales';
 import { IndependentMoney } from '@/features/money/IndependentMoney';
 import { MoreReports } from '@/features/money/MoreReports';
@@ -31,6 +32,7 @@ export default function MoneyScreen() {
           <IndependentMoney booths={independent} period={period} onOpenPeriod={openPeriod} />
         </>
       )}
+      {atMalls.length > 0 && <MallMoney booths={atMalls} />}
       <MoreReports />
     </Page>
   );
