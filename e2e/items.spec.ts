@@ -1,0 +1,203 @@
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { expectAccessible } from './support/accessibility';
+import { goOffline, goOnline, openTab } from './support/browser';
+import { expect, test } from './support/test';
+
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
+const chip = (page: Page, name: string) => page.getByRole('radio', { name });
+const inSheet = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name });
+
+async function choosePhoto(page: Page, width: number, height: number, orientation = 1) {
+  const buffer = await sharp({ create: { width, height, channels: 3, background: '#b5893b' } })
+    .withMetadata({ orientation })
+    .jpeg()
+    .toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a photo from the library').click();
+  await (await chooser).setFiles({ name: 'find.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+async function actOnAllShown(page: Page, action: string) {
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Actions').click();
+  await inSheet(page, action).click();
+}
+
+test('check 2, add a find: it survives a restart half filled, and its photo shows offline', async ({
+  page,
+  openApp,
+  openDevice,
+  vendor,
+}) => {
+  await openApp();
+  await openTab(page, 'Items');
+  await expect(page.getByText('Add your first find')).toBeVisible();
+  await button(page, 'Add item').click();
+  await field(page, 'Title').fill('Lamp');
+  await choosePhoto(page, 4032, 3024, 6);
+  await expect(button(page, 'Cover photo')).toBeVisible();
+  await field(page, 'Price').fill('12.345');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter an amount such as 25 or 19.99.')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.reload();
+  await openTab(page, 'Items');
+  await button(page, /Finish adding your find/).click();
+  await expect(field(page, 'Title')).toHaveValue('Lamp');
+  await field(page, 'Price').fill('25.00');
+  await button(page, 'Save').click();
+  await expect(row(page, 'Lamp')).toContainText('Available in booth');
+  await expect(row(page, 'Lamp')).toContainText('$25.00');
+
+  async function uploadedShape() {
+    const [item] = await vendor.rows('items');
+    const headers = { authorization: `Bearer ${vendor.token}` };
+    const reply = await fetch(`${vendor.origin}${item?.photoUrl}`, { headers });
+    return reply.ok && sharp(await reply.arrayBuffer()).metadata();
+  }
+  await expect.poll(uploadedShape).toMatchObject({ width: 1200, height: 1600 });
+
+  const tablet = await openDevice(vendor);
+  await openTab(tablet, 'Items');
+  await expect(row(tablet, 'Lamp').locator('img')).toBeAttached();
+  await goOffline(tablet);
+  await tablet.reload();
+  await openTab(tablet, 'Items');
+  await expect(row(tablet, 'Lamp').locator('img')).toBeAttached();
+});
+
+test('check 5, remove and restore: by Undo, and from the Removed filter', async ({ page, openApp, vendor }) => {
+  await vendor.addItem({ title: 'Oak stool', status: 'offBooth' });
+  await openApp();
+  await openTab(page, 'Items');
+
+  await button(page, 'Actions for Oak stool').click();
+  await inSheet(page, 'Remove').click();
+  await expect(row(page, 'Oak stool')).toBeHidden();
+  await button(page, 'Undo').click();
+  await expect(row(page, 'Oak stool')).toContainText('Off booth');
+
+  await button(page, 'Actions for Oak stool').click();
+  await inSheet(page, 'Remove').click();
+  await chip(page, 'Removed').click();
+  await row(page, 'Oak stool').click();
+  await chip(page, 'Donated').click();
+  await expect.poll(() => vendor.rows('items')).toMatchObject([{ status: 'removed', removedReason: 'donated' }]);
+  await button(page, 'Restore').click();
+  await expect(button(page, 'Record sale')).toBeVisible();
+  await expect.poll(() => vendor.rows('items')).toMatchObject([{ status: 'available', removedReason: null }]);
+});
+
+test('the fuller item: profit, tags, its own SKU, a chosen cover, more stock and a copy', async ({
+  page,
+  openApp,
+  vendor,
+}) => {
+  await vendor.patch(`/booths/${vendor.boothId}`, { commissionPct: 10 });
+  await vendor.addItem({ title: 'Mixing bowl', sku: '007', tags: ['Pyrex'] });
+  await openApp();
+  await openTab(page, 'Items');
+  await button(page, 'Add item').click();
+  await choosePhoto(page, 80, 60);
+  await expect(button(page, 'Cover photo')).toBeVisible();
+  await field(page, 'Title').fill('Teacup');
+  await field(page, 'Price').fill('25');
+  await field(page, 'Cost').fill('10');
+  await expect(page.getByText('Profit at this price: $12.50')).toBeVisible();
+  await button(page, /More details/).click();
+  await button(page, /Pyrex/).click();
+  await field(page, 'Tags').fill('half typed');
+  await field(page, 'Quantity').fill('4');
+  await field(page, 'SKU').fill('007');
+  await button(page, 'Save').click();
+  await expect(page.getByText('“Mixing bowl” already has SKU 007.')).toBeVisible();
+  await field(page, 'SKU').fill('008');
+  await button(page, 'Save').click();
+
+  await button(page, 'Scan a tag').click();
+  await field(page, 'Or type the SKU').fill('008');
+  await button(page, 'Find this SKU').click();
+  await button(page, 'More actions').click();
+  await inSheet(page, 'Add stock').click();
+  await button(page, 'One more').click();
+  await inSheet(page, 'Add stock').click();
+  await expect(page.getByText('6 of 6')).toBeVisible();
+  await expectAccessible(page);
+
+  const teacups = async () => (await vendor.rows('items')).filter(({ title }) => title === 'Teacup');
+  await expect.poll(teacups).toMatchObject([{ sku: '008', tags: ['Pyrex', 'half typed'], quantity: 4 }]);
+  const [{ photoUrl: firstCover } = {}] = await teacups();
+  await button(page, 'Edit').click();
+  await choosePhoto(page, 60, 80);
+  await button(page, 'Photo 2').click();
+  await inSheet(page, 'Make it the cover').click();
+  await button(page, 'Save').click();
+  await expect.poll(teacups).toMatchObject([{ morePhotoUrls: [firstCover] }]);
+
+  await button(page, 'Enlarge the photo of Teacup').click();
+  await button(page, 'Zoom in').click();
+  await expect(button(page, 'Zoom out')).toBeEnabled();
+  await button(page, 'Back').click();
+
+  await button(page, 'More actions').click();
+  await inSheet(page, 'Duplicate').click();
+  await button(page, 'Save').click();
+  await expect.poll(teacups).toMatchObject([{ sku: '008' }, { quantity: 1, costCents: 1000, morePhotoUrls: [firstCover] }]);
+});
+
+test('finding things, then changing many at once with no signal', async ({ page, openApp, vendor }) => {
+  const annexId = await vendor.addBooth({ name: 'Annex' });
+  await vendor.addItem({ title: 'Tin sign', sku: 'A1', priceCents: 0, boothId: annexId });
+  await vendor.addItem({ title: 'Étagère', sku: 'A1', priceCents: 9000, acquiredOn: '2025-06-01' });
+  await vendor.addItem({ title: 'Levi’s jacket', sku: 'A2', priceCents: 4000, acquiredOn: '2025-11-01' });
+  await openApp();
+  await openTab(page, 'Items');
+  await expect(page.getByText('3 items · $130.00 asking')).toBeVisible();
+  await expectAccessible(page);
+  await goOffline(page);
+
+  await page.getByRole('searchbox').fill('jacket levis');
+  await expect(page.getByText('1 item · $40.00 asking')).toBeVisible();
+  await button(page, 'Clear search').click();
+
+  await actOnAllShown(page, 'Mark down');
+  await field(page, 'Percent off').fill('25');
+  await expect(page.getByText('$130.00 to $97.50')).toBeVisible();
+  await button(page, 'Mark down 2 items').click();
+  await expect(button(page, /Tin sign.*It has no price yet/)).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(row(page, 'Étagère')).toContainText('$67.50');
+  await button(page, 'Undo').click();
+  await expect(row(page, 'Étagère')).toContainText('$90.00');
+
+  await button(page, 'Filter').click();
+  await page.getByRole('checkbox', { name: 'Over 90 days 2' }).click();
+  await button(page, 'Show 2 items').click();
+  await actOnAllShown(page, 'Move to another booth');
+  await inSheet(page, 'Annex').click();
+  await expect(button(page, /Étagère.*“Tin sign” already has SKU A1/)).toBeVisible();
+  await button(page, 'Done').click();
+
+  await actOnAllShown(page, 'Add a tag');
+  await field(page, 'Tags').fill('clearance');
+  await inSheet(page, 'Tag 2 items').click();
+  await actOnAllShown(page, 'Remove');
+  await chip(page, 'Donated').click();
+  await inSheet(page, 'Remove').click();
+  await expect(page.getByText('No items match')).toBeVisible();
+
+  await goOnline(page);
+  const removed = { status: 'removed', removedReason: 'donated', tags: ['clearance'], originalPriceCents: null };
+  await expect
+    .poll(async () => (await vendor.rows('items')).sort((a, b) => a.priceCents - b.priceCents))
+    .toMatchObject([
+      { title: 'Tin sign', status: 'available' },
+      { ...removed, priceCents: 4000, boothId: annexId },
+      { ...removed, priceCents: 9000, boothId: vendor.boothId },
+    ]);
+});
