@@ -6,7 +6,7 @@ import { readTagOrders } from './tagOrders';
 /** Each job holds its fonts in memory, so only a few run at once, and one for each account. */
 const JOBS_AT_ONCE = 4;
 
-/** The drawing code is imported on first use: pdfkit and bwip-js would double the server's start-up. */
+/** The drawing code is imported on first use: pdfkit and bwip-js are slow to load and large. */
 export const tagRoutes: Routes = (app, { db }) => {
   const printingFor = new Set<string>();
 
