@@ -6,7 +6,7 @@ const withPostgres = 'scripts/postgresForTests.ts';
 export default defineConfig(({ mode }) => ({
   resolve: { alias: { '@': fileURLToPath(new URL('mobile', import.meta.url)) } },
   test: {
-    testTimeout: mode === 'long' ? 30 * 60_000 : 120_000,
+    testTimeout: 120_000,
     hookTimeout: 120_000,
     // Nothing here keeps state in a module, so files can share a worker and load each library once.
     isolate: false,
@@ -23,6 +23,7 @@ export default defineConfig(({ mode }) => ({
         name: 'trials',
         // `--mode long` runs each trial at full length, and adds those too slow for every run.
         include: ['trials/*.test.ts', ...(mode === 'long' ? ['trials/*.long.ts'] : [])],
+        testTimeout: mode === 'long' ? 30 * 60_000 : 120_000,
         env: { TRIAL_LENGTH: mode === 'long' ? 'long' : 'short' },
         globalSetup: [withPostgres, 'trials/support/buildFirst.ts'],
       },

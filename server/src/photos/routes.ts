@@ -1,6 +1,7 @@
 import { hash, randomUUID } from 'node:crypto';
 import { id as photoId } from '@booth/core/schemas/fields';
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { ApiError, notFound } from '../errors';
@@ -10,6 +11,7 @@ import { photoSizes } from './photoStore';
 import { storePhoto } from './storePhoto';
 
 export const photoRoutes: Routes = (app, context) => {
+  const largePictures = pLimit(1);
   app.post(
     '/photos',
     {
@@ -21,7 +23,7 @@ export const photoRoutes: Routes = (app, context) => {
     },
     async (request) => {
       const { id = idForUnnamedUpload(request), file } = await readUpload(request);
-      return { photoUrl: await storePhoto(context, request.userId, id, file) };
+      return { photoUrl: await storePhoto(context, request.userId, id, file, largePictures) };
     },
   );
 

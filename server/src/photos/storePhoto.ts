@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { photoUrlOf } from '@booth/core/photos';
+import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { accountDeleted, ApiError, notFound } from '../errors';
@@ -14,8 +15,9 @@ export async function storePhoto(
   userId: string,
   id: string,
   file: Buffer,
+  inTurn = pLimit(1),
 ): Promise<string> {
-  const jpegs = await cleanPhoto(file);
+  const jpegs = await cleanPhoto(file, inTurn);
   const photo = {
     id,
     owner_id: userId,
