@@ -1,8 +1,7 @@
-import { execFile, execFileSync } from 'node:child_process';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { execFileSync } from 'node:child_process';
+import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { promisify } from 'node:util';
 import { freePort } from './freePort';
 import { findPostgres } from './programs.js';
 
@@ -23,21 +22,23 @@ export async function startPostgres({ durable = false } = {}): Promise<PostgresC
   const programs = findPostgres();
   if (!programs)
     throw new Error("PostgreSQL's initdb was not found. Run `npm test` once, or put it on PATH.");
-  const folder = await mkdtemp(join(tmpdir(), 'booth-postgres-'));
+  const folder = mkdtempSync(join(tmpdir(), 'booth-postgres-'));
   const user = unprivilegedUser();
-  if (user) await chown(folder, user.uid, user.gid);
+  if (user) chownSync(folder, user.uid, user.gid);
   const run = (program: string, ...args: string[]) =>
-    promisify(execFile)(join(programs, program), ['-D', folder, ...args], { cwd: folder, ...user });
+    execFileSync(join(programs, program), ['-D', folder, ...args], { cwd: folder, stdio: 'pipe', ...user });
 
+  run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable}`;
-  await run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
-  await run('pg_ctl', 'start', '--wait', '--log', join(folder, 'server.log'), '--options', options);
-  return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    async stop() {
-      await run('pg_ctl', 'stop', '--wait', '--mode=immediate');
-      await rm(folder, { recursive: true });
-    },
-  };
+  run('pg_ctl', 'start', '--wait', '--log', join(folder, 'server.log'), '--options', options);
+
+  function remove() {
+    process.off('exit', remove);
+    run('pg_ctl', 'stop', '--wait', '--mode=immediate');
+    rmSync(folder, { recursive: true });
+  }
+  // The cluster is detached, and would outlive a run that is interrupted.
+  process.on('exit', remove);
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, stop: async () => remove() };
 }
