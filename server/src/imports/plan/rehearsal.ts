@@ -14,6 +14,8 @@ import { LeftOut, type ItemFields, type Line, type SaleFields } from '../rows/li
 
 export type Books = Pick<RowsByKind, 'booths' | 'items' | 'sales'>;
 
+const counterDigits = 6;
+
 const fieldNames: Record<string, string> = {
   priceCents: 'Price',
   costCents: 'Cost',
@@ -31,6 +33,8 @@ function reasonFor({ field = '', message }: Refusal): string {
 export class Rehearsal {
   readonly ledger = new MemoryLedger();
   readonly commands: Command[] = [];
+  private readonly idStart = randomUUID().slice(0, -counterDigits);
+  private idsMade = 0;
 
   constructor(
     books: Books,
@@ -51,7 +55,7 @@ export class Rehearsal {
     const acquiredOn = fields.acquiredOn ?? sale?.soldOn;
     return this.run({
       type: 'item.create',
-      id: randomUUID(),
+      id: this.nextId(),
       boothId: this.boothId,
       title,
       sku,
@@ -76,7 +80,7 @@ export class Rehearsal {
     const item = wantedId ? this.sellable(line, wantedId, fields.quantity) : undefined;
     return this.run({
       type: 'sale.create',
-      id: randomUUID(),
+      id: this.nextId(),
       boothId: this.boothId,
       itemId: item?.id,
       freeTitle: item ? null : line.title,
@@ -92,6 +96,11 @@ export class Rehearsal {
     if (!item || (isInStock(item) && unitsLeft(item) >= quantity)) return item;
     line.changes.push(`Too few of ${quoted(item.title)} are in stock, so this is a sale without the item.`);
     return undefined;
+  }
+
+  /** Ids in sequence sit together in the database's indexes, which random ones would scatter across. */
+  private nextId(): string {
+    return this.idStart + (this.idsMade++).toString(16).padStart(counterDigits, '0');
   }
 
   private run(command: Command): string {
