@@ -7,18 +7,13 @@ import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
+import { rentLooks } from '@/features/mall-money/rentLooks';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { ApplyCreditsSheet } from './ApplyCreditsSheet';
 import type { BoothBooks } from './boothBooks';
 import { RentSheet } from './RentSheet';
 import { useMallAction } from './useMallAction';
 import { useOpenSheet } from './useOpenSheet';
-
-const statusLooks = {
-  due: { label: 'Due', tone: 'amber' },
-  overdue: { label: 'Overdue', tone: 'red' },
-  paid: { label: 'Paid', tone: 'green' },
-} as const;
 
 export function RentSection(books: BoothBooks) {
   const { desk, account, reload } = books;
@@ -67,7 +62,7 @@ export function RentSection(books: BoothBooks) {
           key={rent.id}
           title={formatMonth(rent.periodMonth)}
           hint={describe(rent)}
-          trailing={<Pill {...statusLooks[rent.status]} />}
+          trailing={<Pill {...rentLooks[rent.status]} />}
           onPress={() => setTapped(rent)}
         />
       ))}
