@@ -30,15 +30,20 @@ function checkFigures(run: Run, sale: Sale): void {
 export function createSale(run: Run, command: CommandOf<'sale.create'>): void {
   const { mall, userId } = run.context;
   const { priceCents, soldAt, itemId = null, paidByCard = false } = command;
-  const fresh = run.fresh('sales', command.id);
+  const { id, version, createdAt, updatedAt, deletedAt } = run.fresh('sales', command.id);
   const booth = openBooth(run, command.boothId);
   if (!mall) requireIndependent(run, booth, mallRecordsSales);
   if (itemId) checkItemBooth(run, booth, itemId);
 
   const usualFee = mall ? percentOf(priceCents, mall.feePct) : boothFee(priceCents, booth, paidByCard);
   const returnedOn = mall ? null : (command.returnedOn ?? null);
+  // Spelt out, because spreading into so large an object was the slowest step of a big import.
   const sale: Sale = {
-    ...fresh,
+    id,
+    version,
+    createdAt,
+    updatedAt,
+    deletedAt,
     boothId: booth.id,
     itemId,
     freeTitle: command.freeTitle ?? null,
