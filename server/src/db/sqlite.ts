@@ -1,24 +1,21 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import { inGroups } from './inGroups';
+import { ServerSqliteDriver } from './sqliteDriver';
 import type { Database, Db, Tables, Write } from './tables';
 
 const BUSY_TIMEOUT_MS = 30_000;
-
-/** A deferred transaction fails, instead of waiting, when another process has written meanwhile. */
-class ImmediateDriver extends SqliteDriver {
-  override async beginTransaction(connection: DatabaseConnection) {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
-  }
-}
+/** 32 MB. Busy index pages are then copied to the main file once, and not after every few commits. */
+const CHECKPOINT_PAGES = 8_000;
 
 export function openSqlite(path: string): Database {
   const database = new Sqlite(path, { timeout: BUSY_TIMEOUT_MS });
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
 
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new ImmediateDriver({ database });
+  dialect.createDriver = () => new ServerSqliteDriver(database);
   const db = new Kysely<Tables>({ dialect });
   return { engine: 'sqlite', db, write: groupCommit(db) };
 }
@@ -27,6 +24,10 @@ export function openSqlite(path: string): Database {
 function groupCommit(db: Db): Write {
   const inGroup = inGroups((works: ((tx: Db) => Promise<unknown>)[]) =>
     db.transaction().execute(async (tx) => {
+      const [only, another] = works;
+      // A savepoint copies every page that is changed under it.
+      if (only && !another) return [{ status: 'fulfilled' as const, value: await only(tx) }];
+
       const results: PromiseSettledResult<unknown>[] = [];
       for (const work of works) {
         await sql`savepoint work`.execute(tx);

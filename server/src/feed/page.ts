@@ -1,5 +1,7 @@
-import { kinds } from '@booth/core/records';
+/** A `SyncPage` is made of the stored rows' own text, joined by the database and never parsed. */
+import { kinds, type Kind } from '@booth/core/records';
 import { sql } from 'kysely';
+import { isPostgres } from '../db/isPostgres';
 import type { Db } from '../db/tables';
 import { formatCursor, isFromBeforeRestore, type Cursor } from './cursor';
 
@@ -8,50 +10,64 @@ const PAGE_BYTES = 4 * 1024 * 1024;
 /** Even at their longest, so few rows make a page of a tolerable size. */
 const ROWS_NOT_WORTH_WEIGHING = 100;
 
-/**
- * The JSON of a `SyncPage`, joined from the stored rows without parsing them.
- * `latest` must have been read first: everything up to it is then in the page's snapshot.
- */
+/** Each kind's rows, separated by commas. */
+type Lists = Partial<Record<Kind, Buffer | string | null>>;
+
+const rowsAfter = (columns: string, userId: string, after: number, limit: number) => sql`(
+  select ${sql.raw(columns)} from records
+  where owner_id = ${userId} and version > ${after} order by version limit ${limit}
+) as page`;
+
+async function rowsThatFit(db: Db, userId: string, after: number, waiting: number): Promise<number> {
+  let limit = Math.min(PAGE_ROWS, waiting);
+  for (; limit > ROWS_NOT_WORTH_WEIGHING; limit = Math.ceil(limit / 2)) {
+    const { rows } = await sql<{ bytes: number | null }>`
+      select sum(size) as bytes from ${rowsAfter('octet_length(body) as size', userId, after, limit)}`.execute(
+      db,
+    );
+    if ((rows[0]?.bytes ?? 0) <= PAGE_BYTES) break;
+  }
+  return limit;
+}
+
+/** One statement, and so one snapshot. */
+async function readLists(db: Db, userId: string, after: number, limit: number) {
+  // As a blob, SQLite's UTF-8 goes out without becoming a string on the way.
+  const type = isPostgres(db) ? 'text' : 'blob';
+  const lists = kinds.map(
+    (kind) => `cast(string_agg(body, ',') filter (where kind = '${kind}') as ${type}) as "${kind}"`,
+  );
+  const { rows } = await sql<Lists & { count: number; reached: number | null }>`
+    select count(*) as count, max(version) as reached, ${sql.raw(lists.join())}
+    from ${rowsAfter('kind, version, body', userId, after, limit)}`.execute(db);
+  return rows[0];
+}
+
+/** `latest` must have been read first: everything up to it is then in the page's snapshot. */
 export async function readPage(
   db: Db,
   userId: string,
   since: Cursor | undefined,
   latest: Cursor,
-): Promise<string> {
+): Promise<Buffer | string> {
   const reset = since !== undefined && isFromBeforeRestore(since, latest);
   const after = reset ? 0 : (since?.version ?? 0);
-  const rowsAfter = db
-    .selectFrom('records')
-    .where('owner_id', '=', userId)
-    .where('version', '>', after)
-    .orderBy('version');
+  const limit = await rowsThatFit(db, userId, after, latest.version - after);
+  const lists = limit > 0 ? await readLists(db, userId, after, limit) : undefined;
 
-  let limit = Math.min(PAGE_ROWS, latest.version - after);
-  while (limit > ROWS_NOT_WORTH_WEIGHING) {
-    const sizes = rowsAfter.select(sql<number>`octet_length(body)`.as('size')).limit(limit);
-    const { bytes } = await db
-      .selectFrom(sizes.as('sizes'))
-      .select(({ fn }) => fn.sum<number | null>('size').as('bytes'))
-      .executeTakeFirstOrThrow();
-    if ((bytes ?? 0) <= PAGE_BYTES) break;
-    limit = Math.ceil(limit / 2);
-  }
-  const rows = limit > 0 ? await rowsAfter.select(['kind', 'version', 'body']).limit(limit).execute() : [];
-
-  const reached = rows.at(-1)?.version ?? latest.version;
-  const more = rows.length === limit && reached < latest.version;
-  const version = more ? reached : Math.max(reached, latest.version);
-  const bodies = new Map(kinds.map((kind) => [kind, [] as string[]]));
-  for (const { kind, body } of rows) bodies.get(kind)?.push(body);
-
+  const reached = lists?.reached ?? latest.version;
+  const more = lists?.count === limit && reached < latest.version;
+  const latestVersion = Math.max(reached, latest.version);
+  const version = more ? reached : latestVersion;
   const cursor = formatCursor({ epoch: latest.epoch, version });
-  const head = JSON.stringify({
-    cursor,
-    more,
-    reset,
-    version,
-    latestVersion: Math.max(version, latest.version),
-  });
-  const lists = kinds.map((kind) => `"${kind}":[${bodies.get(kind)?.join()}]`);
-  return `${head.slice(0, -1)},${lists.join()}}`;
+
+  const parts: Buffer[] = [];
+  let text = JSON.stringify({ cursor, more, reset, version, latestVersion }).slice(0, -1);
+  for (const kind of kinds) {
+    const list = lists?.[kind];
+    text += `,"${kind}":[`;
+    if (list) parts.push(Buffer.from(text), typeof list === 'string' ? Buffer.from(list) : list);
+    text = list ? ']' : `${text}]`;
+  }
+  return parts.length > 0 ? Buffer.concat([...parts, Buffer.from(`${text}}`)]) : `${text}}`;
 }

@@ -1,20 +1,25 @@
 import { z } from 'zod';
 import type { Routes } from '../context';
+import { bulk } from '../db/bulk';
 import { inGroups } from '../db/inGroups';
 import { accountDeleted } from '../errors';
-import { cursorText, parseCursor } from './cursor';
+import { cursorText, parseCursor, type Cursor } from './cursor';
 import { readPage } from './page';
+
+const openFeeds = bulk<{ id: string }, Cursor & { id: string }>(
+  { id: 'text' },
+  (given) => `
+    select id, version, (select value from meta where name = 'epoch') as epoch
+    from ${given} join feeds using (id) where closed = 0`,
+);
 
 export const feedRoutes: Routes = (app, { db }) => {
   // Nearly every poll finds nothing new, so the polls of one moment share the query that says so.
   const latestOf = inGroups(async (userIds: string[]) => {
-    const heads = await db
-      .selectFrom(['feeds', 'meta'])
-      .select(['id', 'version', 'value as epoch'])
-      .where('id', 'in', userIds)
-      .where('closed', '=', 0)
-      .where('name', '=', 'epoch')
-      .execute();
+    const { rows: heads } = await openFeeds(
+      db,
+      userIds.map((id) => ({ id })),
+    );
     const byId = new Map(heads.map((head) => [head.id, head]));
     return userIds.map((id) => byId.get(id));
   });

@@ -2,10 +2,9 @@
 import { hash } from 'node:crypto';
 import type { Problem } from '@booth/core/wire';
 import type { FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { chunksOf } from '../db/chunks';
+import { bulk } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
 import { ApiError } from '../errors';
 
@@ -29,24 +28,15 @@ export function keyOf(request: FastifyRequest): string | undefined {
   return data;
 }
 
-export async function loadOutcomes(
-  tx: Db,
-  keys: readonly [userId: string, key: string][],
-): Promise<StoredOutcome[]> {
-  const outcomes: StoredOutcome[] = [];
-  for (const chunk of chunksOf(keys)) {
-    const wanted = sql.join(chunk.map((pair) => sql`(${sql.join(pair)})`));
-    const { rows } = await sql<StoredOutcome>`
-      select outcomes.* from (values ${wanted}) as wanted cross join outcomes
-      where user_id = column1 and key = column2`.execute(tx);
-    outcomes.push(...rows);
-  }
-  return outcomes;
-}
+export const loadOutcomes = bulk<Pick<StoredOutcome, 'user_id' | 'key'>, StoredOutcome>(
+  { user_id: 'text', key: 'text' },
+  (given) => `select outcomes.* from ${given} join outcomes using (user_id, key)`,
+);
 
-export async function saveOutcomes(tx: Db, outcomes: readonly StoredOutcome[]): Promise<void> {
-  for (const chunk of chunksOf(outcomes)) await tx.insertInto('outcomes').values(chunk).execute();
-}
+export const saveOutcomes = bulk<StoredOutcome>(
+  { user_id: 'text', key: 'text', fingerprint: 'text', status: 'bigint', body: 'text' },
+  (given) => `insert into outcomes (user_id, key, fingerprint, status, body) select * from ${given}`,
+);
 
 /**
  * A write that is not a vendor's command, done once for each `Idempotency-Key`. A thrown refusal
@@ -70,7 +60,7 @@ export async function writeOnce<Reply extends object>(
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirstOrThrow();
     if (!isFirst) {
-      const [earlier] = await loadOutcomes(tx, [[request.userId, key]]);
+      const [earlier] = (await loadOutcomes(tx, [{ user_id: request.userId, key }])).rows;
       if (earlier?.fingerprint !== fingerprint) throw new ApiError(422, keyReused.code, keyReused.message);
       return JSON.parse(earlier.body) as Reply;
     }

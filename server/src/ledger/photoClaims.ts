@@ -2,27 +2,20 @@
 import { worksAtMall } from '@booth/core/mall/roles';
 import { photoUrlOf } from '@booth/core/photos';
 import { sql } from 'kysely';
-import { chunksOf } from '../db/chunks';
+import { bulk } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
 import { readRows } from './read';
 
+const putClaims = bulk<Tables['photo_claims']>(
+  { id: 'text', owner_id: 'text' },
+  (given) => `
+    insert into photo_claims (id, owner_id) select * from ${given} where true
+    on conflict (id) do update set owner_id = excluded.owner_id where photo_claims.owner_id = excluded.owner_id`,
+);
+
 /** False if any of them is another account's. */
-export async function claimPhotos(tx: Db, claims: readonly Tables['photo_claims'][]): Promise<boolean> {
-  for (const chunk of chunksOf(claims)) {
-    const { numInsertedOrUpdatedRows } = await tx
-      .insertInto('photo_claims')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet(({ ref }) => ({ owner_id: ref('excluded.owner_id') }))
-          .whereRef('photo_claims.owner_id', '=', 'excluded.owner_id'),
-      )
-      .executeTakeFirstOrThrow();
-    if (Number(numInsertedOrUpdatedRows) !== chunk.length) return false;
-  }
-  return true;
-}
+export const claimPhotos = async (tx: Db, claims: readonly Tables['photo_claims'][]) =>
+  (await putClaims(tx, claims)).changed === claims.length;
 
 export const claimPhoto = (tx: Db, userId: string, id: string) => claimPhotos(tx, [{ id, owner_id: userId }]);
 

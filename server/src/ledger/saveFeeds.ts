@@ -1,7 +1,7 @@
 import { changeOf, lookupOf } from '@booth/core/ledger/ledger';
 import { accountLimits } from '@booth/core/limits';
 import { kinds, type Kind } from '@booth/core/records';
-import { chunksOf } from '../db/chunks';
+import { bulk } from '../db/bulk';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
 import type { Feed } from './feed';
@@ -10,6 +10,36 @@ import { claimPhotos } from './photoClaims';
 import type { StoredRecord } from './tables';
 
 const limitedKinds = Object.keys(accountLimits) as Kind[];
+
+const putRecords = bulk<StoredRecord>(
+  {
+    id: 'text',
+    kind: 'text',
+    owner_id: 'text',
+    version: 'bigint',
+    deleted: 'bigint',
+    lookup: 'text',
+    mall_id: 'text',
+    mall_booth_id: 'text',
+    mall_key: 'text',
+    body: 'text',
+  },
+  // SQLite needs the `where` to tell an upsert's `on` from a join's.
+  (given) => `
+    insert into records (id, kind, owner_id, version, deleted, lookup, mall_id, mall_booth_id, mall_key, body)
+    select * from ${given} where true
+    on conflict (id) do update
+    set version = excluded.version, deleted = excluded.deleted, lookup = excluded.lookup,
+      mall_key = excluded.mall_key, body = excluded.body
+    where records.owner_id = excluded.owner_id and records.kind = excluded.kind`,
+);
+
+const putHeads = bulk<{ id: string; version: number; counts: string }>(
+  { id: 'text', version: 'bigint', counts: 'text' },
+  (given) => `
+    insert into feeds (id, version, counts) select * from ${given} where true
+    on conflict (id) do update set version = excluded.version, counts = excluded.counts`,
+);
 
 export function recordsOf(feed: Feed): StoredRecord[] {
   const records: StoredRecord[] = [];
@@ -37,26 +67,7 @@ export async function saveFeeds(
   feeds: readonly Feed[],
   records: readonly StoredRecord[],
 ): Promise<void> {
-  for (const chunk of chunksOf(records)) {
-    const { numInsertedOrUpdatedRows } = await tx
-      .insertInto('records')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict
-          .column('id')
-          .doUpdateSet(({ ref }) => ({
-            version: ref('excluded.version'),
-            deleted: ref('excluded.deleted'),
-            lookup: ref('excluded.lookup'),
-            mall_key: ref('excluded.mall_key'),
-            body: ref('excluded.body'),
-          }))
-          .whereRef('records.owner_id', '=', 'excluded.owner_id')
-          .whereRef('records.kind', '=', 'excluded.kind'),
-      )
-      .executeTakeFirstOrThrow();
-    if (Number(numInsertedOrUpdatedRows) !== chunk.length) throw notFound('record');
-  }
+  if ((await putRecords(tx, records)).changed !== records.length) throw notFound('record');
 
   const claims = feeds.flatMap((feed) => [...feed.newPhotoIds].map((id) => ({ id, owner_id: feed.id })));
   if (!(await claimPhotos(tx, claims))) throw notFound('photo');
@@ -66,16 +77,5 @@ export async function saveFeeds(
     version: feed.version,
     counts: JSON.stringify(Object.fromEntries(limitedKinds.map((kind) => [kind, feed.count(kind)]))),
   }));
-  for (const chunk of chunksOf(heads)) {
-    await tx
-      .insertInto('feeds')
-      .values(chunk)
-      .onConflict((conflict) =>
-        conflict.column('id').doUpdateSet(({ ref }) => ({
-          version: ref('excluded.version'),
-          counts: ref('excluded.counts'),
-        })),
-      )
-      .execute();
-  }
+  await putHeads(tx, heads);
 }

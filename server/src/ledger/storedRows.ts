@@ -1,12 +1,29 @@
 import type { Ledger } from '@booth/core/ledger/ledger';
 import type { Kind, Rows, SyncedRow } from '@booth/core/records';
-import { sql } from 'kysely';
-import { chunksOf } from '../db/chunks';
-import type { Db } from '../db/tables';
+import { bulk } from '../db/bulk';
+import type { Db, Tables } from '../db/tables';
 import type { StoredRecord } from './tables';
 
-type Lookup = [ownerId: string, kind: Kind, lookup: string];
-type Found = Pick<StoredRecord, 'owner_id' | 'kind' | 'lookup' | 'body'>;
+type Lookup = Pick<StoredRecord, 'owner_id' | 'kind' | 'lookup'>;
+type Found = Lookup & Pick<StoredRecord, 'id' | 'body'>;
+
+const keyOf = ({ owner_id, kind, lookup }: Lookup) => `${owner_id} ${kind} ${lookup}`;
+
+const recordsWithIds = bulk<{ id: string }, Found>(
+  { id: 'text' },
+  (given) => `select id, owner_id, kind, lookup, body from ${given} join records using (id)`,
+);
+
+const recordsAtLookups = bulk<Lookup, Found>(
+  { owner_id: 'text', kind: 'text', lookup: 'text' },
+  (given) =>
+    `select id, owner_id, kind, lookup, body from ${given} join records using (owner_id, kind, lookup)`,
+);
+
+const claimsOnPhotos = bulk<{ id: string }, Tables['photo_claims']>(
+  { id: 'text' },
+  (given) => `select id, owner_id from ${given} join photo_claims using (id)`,
+);
 
 /**
  * The stored rows that one transaction has asked for. The rules read synchronously, so a row that
@@ -17,9 +34,9 @@ export class StoredRows {
   private readonly byLookup = new Map<string, SyncedRow[]>();
   private readonly photoOwners = new Map<string, string | undefined>();
   private readonly parsed = new Map<Found, SyncedRow>();
-  private missingIds: string[] = [];
-  private missingLookups: Lookup[] = [];
-  private missingPhotos: string[] = [];
+  private readonly missingIds: { id: string }[] = [];
+  private readonly missingLookups: Lookup[] = [];
+  private readonly missingPhotos: { id: string }[] = [];
 
   ledgerOf(ownerId: string, counts: Partial<Record<Kind, number>>): Ledger {
     return {
@@ -29,7 +46,8 @@ export class StoredRows {
           ? (this.rowOf(found) as Rows[K])
           : undefined;
       },
-      rowsAt: <K extends Kind>(kind: K, lookup: string) => this.rowsAt([ownerId, kind, lookup]) as Rows[K][],
+      rowsAt: <K extends Kind>(kind: K, lookup: string) =>
+        this.rowsAt({ owner_id: ownerId, kind, lookup }) as Rows[K][],
       count: (kind) => counts[kind] ?? 0,
     };
   }
@@ -38,7 +56,7 @@ export class StoredRows {
   want(id: string): void {
     if (this.byId.has(id)) return;
     this.byId.set(id, undefined);
-    this.missingIds.push(id);
+    this.missingIds.push({ id });
   }
 
   /** The row with this id, whoever owns it. */
@@ -50,15 +68,20 @@ export class StoredRows {
   photoOwner(id: string): string | undefined {
     if (!this.photoOwners.has(id)) {
       this.photoOwners.set(id, undefined);
-      this.missingPhotos.push(id);
+      this.missingPhotos.push({ id });
     }
     return this.photoOwners.get(id);
   }
 
   /** True if anything that was answered as absent turns out to exist. */
   async loadMissing(tx: Db): Promise<boolean> {
-    const found = (await this.loadIds(tx)) + (await this.loadLookups(tx)) + (await this.loadPhotos(tx));
-    return found > 0;
+    const { rows: withIds } = await recordsWithIds(tx, this.missingIds.splice(0));
+    const { rows: atLookups } = await recordsAtLookups(tx, this.missingLookups.splice(0));
+    const { rows: claims } = await claimsOnPhotos(tx, this.missingPhotos.splice(0));
+    for (const found of withIds) this.byId.set(found.id, found);
+    for (const found of atLookups) this.byLookup.get(keyOf(found))?.push(this.rowOf(found));
+    for (const { id, owner_id } of claims) this.photoOwners.set(id, owner_id);
+    return withIds.length + atLookups.length + claims.length > 0;
   }
 
   private rowOf(found: Found): SyncedRow {
@@ -68,51 +91,12 @@ export class StoredRows {
   }
 
   private rowsAt(lookup: Lookup): SyncedRow[] {
-    const key = lookup.join();
+    const key = keyOf(lookup);
     let rows = this.byLookup.get(key);
     if (!rows) {
       this.byLookup.set(key, (rows = []));
       this.missingLookups.push(lookup);
     }
     return rows;
-  }
-
-  private async loadIds(tx: Db): Promise<number> {
-    let count = 0;
-    for (const ids of chunksOf(this.missingIds.splice(0))) {
-      const rows = await tx
-        .selectFrom('records')
-        .select(['id', 'owner_id', 'kind', 'lookup', 'body'])
-        .where('id', 'in', ids)
-        .execute();
-      for (const found of rows) this.byId.set(found.id, found);
-      count += rows.length;
-    }
-    return count;
-  }
-
-  private async loadLookups(tx: Db): Promise<number> {
-    let count = 0;
-    for (const lookups of chunksOf(this.missingLookups.splice(0))) {
-      const wanted = sql.join(lookups.map((lookup) => sql`(${sql.join(lookup)})`));
-      const { rows } = await sql<Found>`
-        select owner_id, kind, lookup, body from (values ${wanted}) as wanted cross join records
-        where owner_id = column1 and kind = column2 and lookup = column3`.execute(tx);
-      for (const found of rows) {
-        this.byLookup.get([found.owner_id, found.kind, found.lookup].join())?.push(this.rowOf(found));
-      }
-      count += rows.length;
-    }
-    return count;
-  }
-
-  private async loadPhotos(tx: Db): Promise<number> {
-    let count = 0;
-    for (const ids of chunksOf(this.missingPhotos.splice(0))) {
-      const claims = await tx.selectFrom('photo_claims').selectAll().where('id', 'in', ids).execute();
-      for (const { id, owner_id } of claims) this.photoOwners.set(id, owner_id);
-      count += claims.length;
-    }
-    return count;
   }
 }

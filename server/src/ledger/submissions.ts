@@ -46,9 +46,9 @@ export async function runSubmissions(
   const submissions = all.filter(({ userId }) => locked.has(userId));
   const epoch = submissions.some(({ cursor }) => cursor) ? await readEpoch(tx) : '';
   const keys = submissions.flatMap(({ userId, entries }) =>
-    entries.flatMap(({ key }): [string, string][] => (key ? [[userId, key]] : [])),
+    entries.flatMap(({ key }) => (key ? { user_id: userId, key } : [])),
   );
-  const earlier = await loadOutcomes(tx, keys);
+  const { rows: earlier } = await loadOutcomes(tx, keys);
 
   const { answers, memory } = await editLockedFeeds(
     tx,
