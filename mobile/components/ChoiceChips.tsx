@@ -1,8 +1,11 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/layout';
 import { Chip, type Choice } from './Chip';
 import { Field, type FieldProps } from './Field';
 import { Inline } from './Stack';
+
+const nextChipPeek = 56;
 
 export interface ChoiceProps<Value> {
   label: string;
@@ -36,15 +39,35 @@ export function ChoiceChips<Value>(props: ChoiceProps<Value> & FieldProps) {
 
 /** One of several, as a filter: a single scrolling line. It expects a parent padded by the gutter, and runs under it. */
 export function ChipRow<Value>(props: ChoiceProps<Value>) {
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(0);
+  const [chipEnds, setChipEnds] = useState<Record<number, number>>({});
+  const chosenEnd = chipEnds[props.options.findIndex(({ value }) => value === props.value)];
+
+  useEffect(() => {
+    if (width && chosenEnd) scroller.current?.scrollTo({ x: Math.max(0, chosenEnd + nextChipPeek - width) });
+  }, [width, chosenEnd]);
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.scroller}
     >
       <View role="radiogroup" aria-label={props.label} style={styles.row}>
-        {chipsOf(props)}
+        {chipsOf(props).map((chip, index) => (
+          <View
+            key={chip.key}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipEnds((ends) => ({ ...ends, [index]: layout.x + layout.width }))
+            }
+          >
+            {chip}
+          </View>
+        ))}
       </View>
     </ScrollView>
   );

@@ -28,7 +28,7 @@ export function EmptyState({ icon, title, hint, action, children }: EmptyStatePr
           {hint}
         </Text>
       ) : null}
-      {action && <Button {...action} style={styles.spaced} />}
+      {action && <Button {...action} style={[styles.spaced, styles.action]} />}
       {children}
     </View>
   );
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
   },
   hint: { maxWidth: maxWidth.dialog },
+  action: { paddingHorizontal: space.lg },
   spaced: { marginTop: space.sm },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { maxWidth, space } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
+import { FormScroll } from '@/lib/device/FormScroll';
 
 export interface PageProps {
   /** `scroll` pads, spaces and scrolls its children. `fill` leaves all that to a list inside. */
@@ -23,15 +24,15 @@ export function Page(props: PageProps & { bottomInset?: number }) {
       {layout === 'fill' ? (
         <View style={[styles.centred, styles.fill, { marginBottom: contentInset }]}>{children}</View>
       ) : (
-        <ScrollView
+        <FormScroll
           ref={scrollRef}
           tabIndex={0}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
+
           contentContainerStyle={[styles.centred, styles.content, { paddingBottom: contentInset + space.lg }]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>

@@ -16,7 +16,7 @@ export function Pill({ label, tone, icon }: PillProps) {
   return (
     <View style={[styles.pill, { backgroundColor }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="badge" tone={tone} numberOfLines={1} style={styles.label}>
+      <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
-    borderRadius: radius.round,
+    borderRadius: radius.button,
   },
   label: { flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, ScrollView, View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxWidth, radius, space } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
+import { FormScroll } from '@/lib/device/FormScroll';
 import { nativeAnimations, useReducedMotion } from '@/lib/device/motion';
 import { Backdrop } from './Backdrop';
 import { Heading } from './Heading';
@@ -40,9 +41,7 @@ function OpenSheet({ title, onClose, footer, children }: SheetProps) {
           </Heading>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </Backdrop>

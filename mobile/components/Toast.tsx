@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage, type MessageOptions } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { maxWidth, radius, shadow, space } from '@/constants/layout';
+import { headerHeight, maxWidth, radius, shadow, space } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { announce } from '@/lib/device/announce';
 import { Button } from './Button';
@@ -39,13 +39,13 @@ function ToastContent({ message }: { message: MessageOptions }) {
   return message.renderCustomContent?.(message);
 }
 
-/** Taps pass through all but its button, so a toast never blocks the header beneath it. */
+/** Sits below the header, so that Back stays in sight. Taps pass through all but its button. */
 function ToastCard({ message, tone = 'green', action }: Toast) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const borderLeftColor = useTheme().tones[tone].ink;
   return (
-    <View style={[styles.frame, { paddingTop: top + space.xs }]}>
+    <View style={[styles.frame, { paddingTop: top + headerHeight + space.xs }]}>
       <View role="status" style={[styles.card, { borderLeftColor }]}>
         <View style={styles.words}>
           <Icon name={icons[tone]} tone={tone} size={22} />

@@ -3,6 +3,7 @@ import { useEffect, type ComponentType } from 'react';
 import { BoothAsker } from '@/features/booths/BoothAsker';
 import { whenIdle } from '@/lib/device/idle';
 import { accountScreens } from '../main/account/routes';
+import { MallNewsGate } from '../main/connected/MallNewsGate';
 import { connectedScreens, scheduleTab } from '../main/connected/routes';
 import { importScreens } from '../main/imports/routes';
 import { itemScreens, itemsTab } from '../main/items/routes';
@@ -61,6 +62,7 @@ export function MainStack() {
           <Stack.Screen key={name} name={name} component={screen as unknown as ComponentType} />
         ))}
       </Stack.Navigator>
+      <MallNewsGate />
     </BoothAsker>
   );
 }

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Heading } from '@/components/Heading';
 import { Logo } from '@/components/Logo';
@@ -9,6 +9,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { maxWidth, space } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+import { FormScroll } from '@/lib/device/FormScroll';
 
 interface WelcomeFrameProps {
   title: string;
@@ -24,10 +25,7 @@ export function WelcomeFrame({ title, hint, children }: WelcomeFrameProps) {
     <LinearGradient colors={[colors.welcomeSky, colors.page]} locations={[0, 0.7]} style={styles.fill}>
       <StatusBar style="auto" />
       <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { marginTop: top }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}
-        >
+        <FormScroll contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
           <Stack gap="sm" style={styles.greeting}>
             <Logo size={96} />
             <Heading level={1} variant="figure" align="center" style={styles.title}>
@@ -38,7 +36,7 @@ export function WelcomeFrame({ title, hint, children }: WelcomeFrameProps) {
             </Text>
           </Stack>
           {children}
-        </ScrollView>
+        </FormScroll>
       </KeyboardAvoidingView>
     </LinearGradient>
   );
