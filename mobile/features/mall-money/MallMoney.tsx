@@ -4,6 +4,7 @@ import type { Membership } from '@booth/core/mall/records';
 import type { Booth } from '@booth/core/records';
 import { mallSummaries } from '@booth/core/reports/mallSummaries';
 import { inBooths } from '@booth/core/reports/rows';
+import { View } from 'react-native';
 import { Heading } from '@/components/Heading';
 import { HeroCard } from '@/components/HeroCard';
 import { Notice } from '@/components/Notice';
@@ -23,15 +24,10 @@ import { RentCards } from './RentCards';
 /** What each mall has recorded for these booths. */
 export function MallMoney({ booths }: { booths: readonly Booth[] }) {
   const memberships = useRows('memberships');
-  return (
-    <>
-      {memberships.map((membership) => {
-        const atMall = booths.filter(({ mallId }) => mallId === membership.mallId);
-        return atMall.length > 0 && <OneMall key={membership.id} membership={membership} booths={atMall} />;
-      })}
-      <MallSyncNote />
-    </>
-  );
+  return memberships.map((membership) => {
+    const atMall = booths.filter(({ mallId }) => mallId === membership.mallId);
+    return atMall.length > 0 && <OneMall key={membership.id} membership={membership} booths={atMall} />;
+  });
 }
 
 function OneMall({ membership: { mall, status }, booths }: { membership: Membership; booths: Booth[] }) {
@@ -48,7 +44,10 @@ function OneMall({ membership: { mall, status }, booths }: { membership: Members
   } = summaries.find((summary) => summary.month === month) ?? {};
   return (
     <>
-      <Heading>{mall.name}</Heading>
+      <View>
+        <Heading>{mall.name}</Heading>
+        <MallSyncNote />
+      </View>
       {status === 'revoked' ? (
         <Notice
           tone="slate"

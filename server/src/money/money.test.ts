@@ -1,26 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { describeOnEachEngine, type TestUser } from '../testing/server';
-
-async function add(vendor: TestUser, path: string, fields: object): Promise<string> {
-  const id = randomUUID();
-  const reply = await vendor.post(path, { id, ...fields });
-  expect(reply.json()).toHaveProperty('version');
-  return id;
-}
+import { create } from '../testing/books';
+import { openMall } from '../testing/mall';
+import { describeOnEachEngine } from '../testing/server';
 
 describeOnEachEngine('GET /money', (start) => {
   it('totals any range, by month and by booth', async () => {
     const vendor = await (await start()).signIn('vendor@example.com');
-    const barn = await add(vendor, '/booths', { name: 'Barn' });
-    const loft = await add(vendor, '/booths', { name: 'Loft' });
-    const itemId = await add(vendor, '/items', {
+    const barn = await create(vendor, '/booths', { name: 'Barn' });
+    const loft = await create(vendor, '/booths', { name: 'Loft' });
+    const itemId = await create(vendor, '/items', {
       boothId: barn,
       title: 'Lamp',
       priceCents: 2500,
       costCents: 1000,
     });
-    await add(vendor, '/sales', {
+    await create(vendor, '/sales', {
       boothId: barn,
       itemId,
       priceCents: 2500,
@@ -33,9 +27,9 @@ describeOnEachEngine('GET /money', (start) => {
       priceCents: 200,
       soldAt: '2026-03-01T10:00:00Z',
     };
-    await add(vendor, '/sales', postcard);
-    await vendor.delete(`/sales/${await add(vendor, '/sales', postcard)}`);
-    await add(vendor, '/expenses', {
+    await create(vendor, '/sales', postcard);
+    await vendor.delete(`/sales/${await create(vendor, '/sales', postcard)}`);
+    await create(vendor, '/expenses', {
       boothId: barn,
       kind: 'rent',
       amountCents: 400,
@@ -67,9 +61,42 @@ describeOnEachEngine('GET /money', (start) => {
     });
   });
 
+  it('gives a mall booth’s payouts, rent and summaries for the months that the range touches', async () => {
+    const { vendor, manager, staff, url, boothId } = await openMall(await start());
+    await create(staff, '/sales', {
+      boothId,
+      freeTitle: 'Quilt',
+      priceCents: 8000,
+      soldAt: '2026-03-01T05:30:00Z',
+    });
+    for (const periodMonth of ['2026-01', '2026-02']) {
+      await create(manager, `${url}/payouts`, {
+        boothId,
+        periodMonth,
+        amountCents: 7200,
+        paidAt: '2026-03-05',
+      });
+      await create(manager, `${url}/rents`, {
+        boothId,
+        periodMonth,
+        amountCents: 900,
+        dueDate: '2026-03-20',
+      });
+    }
+    const reply = await vendor.get(`/money?from=2026-02-15&to=2026-02-28&boothId=${boothId}`);
+    expect(reply.json().booths).toMatchObject([
+      {
+        salesCents: 8000,
+        payouts: [{ periodMonth: '2026-02' }],
+        rents: [{ periodMonth: '2026-02', status: 'due' }],
+        summaries: [{ month: '2026-02', saleCount: 1, feeCents: 800, payoutCents: 7200, rentCents: 900 }],
+      },
+    ]);
+  });
+
   it('refuses a bad range, a stranger and another account’s booth', async () => {
     const server = await start();
-    const boothId = await add(await server.signIn('vendor@example.com'), '/booths', { name: 'Barn' });
+    const boothId = await create(await server.signIn('vendor@example.com'), '/booths', { name: 'Barn' });
     const other = await server.signIn('other@example.com');
     const march = '/money?from=2026-03-01&to=2026-03-31';
 
