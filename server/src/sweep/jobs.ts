@@ -14,6 +14,7 @@ const JOBS: {
 }[] = [
   { name: 'mall chores', everyMs: 30_000, run: doMallChores },
   { name: 'sweep sign-ins', everyMs: millisecondsInHour, run: sweepSignIns },
+  { name: 'sweep photos', everyMs: millisecondsInDay, run: sweepPhotos },
 ];
 
 export function startJobs(context: Context, log: FastifyBaseLogger): () => Promise<unknown> {
