@@ -3,9 +3,9 @@ import type { Booth } from '@booth/core/records';
 import { allKinds, chargesIn, expensesByKind, nextCharges, type Charge } from '@booth/core/reports/expenses';
 import { formatRange, rangeOf, upToToday, type Period } from '@booth/core/reports/periods';
 import { inBooths } from '@booth/core/reports/rows';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Heading } from '@/components/Heading';
 import { HeroCard } from '@/components/HeroCard';
 import { Stack } from '@/components/Stack';
@@ -44,11 +44,10 @@ export function ExpenseList({ booths, period, onChangePeriod }: ExpenseListProps
   );
 
   return (
-    <FlashList
+    <List
       data={chargesIn(listed, daysSoFar)}
       keyExtractor={({ expense, day }) => expense.id + day}
       renderItem={({ item }) => cardOf(item)}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Stack style={styles.header}>

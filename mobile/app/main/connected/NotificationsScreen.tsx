@@ -1,8 +1,8 @@
 import type { Notification } from '@booth/core/mall/records';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { space } from '@/constants/layout';
@@ -47,11 +47,10 @@ export default function NotificationsScreen() {
           hint="Sales, payouts, rent and workdays from a connected mall show here."
         />
       ) : (
-        <FlashList
+        <List
           {...refresh}
           data={notifications}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.list}
           renderItem={({ item }) => <NotificationCard notification={item} onPress={() => open(item)} />}
         />

@@ -1,8 +1,8 @@
 import { formatRange } from '@booth/core/reports/periods';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/layout';
@@ -34,11 +34,10 @@ export default function MissingCostsScreen({ navigation, route }: ScreenProps<'M
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       ) : (
-        <FlashList
+        <List
           data={missing}
           extraData={form}
           keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             <Notice message="Enter what you paid, and your past profit corrects itself. Leave a cost blank if you don’t know it; enter 0 if it was free." />
