@@ -80,6 +80,9 @@ it('refuses open questions, bad fields and files past the limits, and stores not
   expect(await refusal(await zipOf(sheet, Buffer.from('<row><c><v>1</v></c></row>'.repeat(60_000))))).toMatch(
     /^422 .*50,000 rows/,
   );
+  expect(await refusal(await zipOf(sheet, Buffer.from('<c r="XFD9"><v>1</v></c>')))).toMatch(
+    /^422 .*500 columns/,
+  );
   expect(await refusal(await claiming(201 * 1024 * 1024))).toMatch(/^422 .*200 MB/);
   expect(await refusal(await claiming(10))).toMatch(/^422 .*damaged/);
   expect(await refusal(await zipOf('letter.txt', Buffer.from('Hello')))).toMatch(

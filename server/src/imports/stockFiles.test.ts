@@ -56,7 +56,7 @@ describe('a stock sheet as people save it', () => {
         'Café stool,+12.5,NaN,B-2,6x',
       ),
       'numbers under Item': lines(
-        'Item,Description,Price,Cost,Qty',
+        'Item,Description,Tag $,Purchase $,Qty',
         '007,Pine hutch,1450,300,1',
         'B-2,Café stool,12.5,,6',
       ),

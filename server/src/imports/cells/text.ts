@@ -6,9 +6,12 @@ import type { Cell } from '../file/table';
 const blankMarks = /^(?:[-–—?]{1,3}|[$£€]\s*-|#?n\/?a|null|undefined|nan|none|unknown|tbd|variable)$/i;
 const invisible = /[\u200b\u2060\ufeff\0-\x08\x0b\x0c\x0e-\x1f]/g;
 
+/** As much as a spreadsheet's cell holds, and far more than any field keeps. */
+const longestCell = 32_767;
+
 /** Numbers lose the noise of binary fractions, and keep every digit of a barcode. */
 const textOf = (cell: Cell): string =>
-  typeof cell === 'string' ? cell : String(Number(cell.toPrecision(15)));
+  typeof cell === 'string' ? cell.slice(0, longestCell) : String(Number(cell.toPrecision(15)));
 
 /** A cell of this app's own export, which holds exactly what the vendor typed. */
 export const exportedText = (cell: Cell): string => unguardText(textOf(cell).trim());

@@ -46,8 +46,7 @@ function fittingMeanings(meanings: Spelling[], examples: readonly string[]): Spe
 function withoutOverlaps(fields: (ImportField | null)[], words: readonly string[]): (ImportField | null)[] {
   const wordsOf = (field: ImportField) => words.filter((_, column) => fields[column] === field);
   const isFeeTotal = (header: string) => /^(total (selling )?fees?|fees? total)$/.test(header);
-  const subject = (header: string) =>
-    header.replace(/ (percent|percentage|pct|rate|amount)\b/g, '').replace(/s$/, '');
+  const subject = (header: string) => header.split(' ')[0]?.replace(/s$/, '');
   const fees = wordsOf('fee');
   return fields.map((field, column) => {
     const header = words[column] ?? '';

@@ -25,20 +25,26 @@ export function headerWords(header: Cell): string {
     .trim();
 }
 
-/** What a header may mean. A remark in brackets is dropped if the header means nothing with it. */
+/** What a header may mean. "Purchase $" is a price, and a remark in brackets is dropped as a last resort. */
 export function meaningsOf(header: Cell, kind: ImportKind): Spelling[] {
-  const matching = (words: string) => headerSpellings[kind].filter(({ pattern }) => pattern.test(words));
   const text = String(header).slice(0, longestHeader);
-  const meanings = matching(headerWords(text));
-  return meanings.length > 0 || !text.includes('(')
-    ? meanings
-    : matching(headerWords(text.replace(/\(.*\)/, '')));
+  const readings = [
+    /[$£€]/.test(text) && `${text} price`,
+    text,
+    text.includes('(') && text.replace(/\(.*\)/, ''),
+  ];
+  for (const reading of readings) {
+    const words = reading ? headerWords(reading) : '';
+    const meanings = words ? headerSpellings[kind].filter(({ pattern }) => pattern.test(words)) : [];
+    if (meanings.length > 0) return meanings;
+  }
+  return [];
 }
 
 /** How many different fields a row names. A row of data has amounts beside any such words. */
 export function headerScore(row: readonly Cell[], kind: ImportKind): number {
   const texts = row.map(tidyText).filter(Boolean);
-  const fields = new Set(texts.flatMap((text) => meaningsOf(text, kind)[0]?.field ?? []));
+  const fields = new Set([...new Set(texts)].flatMap((text) => meaningsOf(text, kind)[0]?.field ?? []));
   // A statement's summary can name more figures than its table does, but only the table says what was sold.
   const titleBonus = fields.size > 1 && (fields.has('title') || fields.has('sku')) ? 2 : 0;
   return Math.max(0, fields.size + titleBonus - texts.filter(looksLikeNumber).length / 2);

@@ -3,7 +3,7 @@ import { importLimits, type ImportField, type ImportKind } from '@booth/core/imp
 import type { ImportColumn, ImportMapping } from '@booth/core/imports/wire';
 import { looksLikeNumber } from '../cells/numbers';
 import { oneLine, shortened, tidyText } from '../cells/text';
-import { FileRefused, howToSave, isBlankRow, tooManyRows, type Cell, type Sheet } from '../file/table';
+import { FileRefused, isBlankRow, tooManyColumns, tooManyRows, type Cell, type Sheet } from '../file/table';
 import type { Questions } from '../questions';
 import { guessFields, repeatableFields } from './guessFields';
 import { findHeader } from './headers';
@@ -33,12 +33,7 @@ const sheetNames: Record<ImportKind, RegExp> = {
 
 function chooseTable(sheets: readonly Sheet[], kind: ImportKind, questions: Questions) {
   const found = sheets.flatMap((sheet) => {
-    if (sheet.rows.some((row) => row.length > importLimits.columns)) {
-      throw new FileRefused(
-        'over_limit',
-        `A table can have up to ${importLimits.columns} columns. ${howToSave}`,
-      );
-    }
+    if (sheet.rows.some((row) => row.length > importLimits.columns)) throw tooManyColumns();
     const header = findHeader(sheet.rows, kind);
     return header ? [{ ...sheet, header }] : [];
   });

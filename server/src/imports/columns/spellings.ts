@@ -12,8 +12,8 @@ const title = `lineitem name, (item |product |listing )?title, (item|product|lis
   items, item sold, product, name, (item|product) desc(ription)?, description, desc, article, find, piece, what,
   object, merchandise, details`;
 const sku = `((variant|lineitem|item|product|seller|custom|vendor) )?sku( ${number})?, custom label( sku)?,
-  (inv|inventory|stock|tag|ticket) ${number}, (item|product|article|catalog|catalogue) ${number}, inv, item, tag, code,
-  ref(erence)?( ${number})?, ${number}, (variant )?barcode`;
+  (inv|inventory|stock|tag) ${number}, (item|product|article|catalog|catalogue) ${number}, inv, item, tag, code,
+  (variant )?barcode`;
 const soldOn = `(date|day) sold, (sold|sale|sales) (date|on|day), date of sale, sold at, when sold`;
 const soldPrice = `(sold|final) (price|amount), (price|amount) sold, sale (price|amount), sales price`;
 const notMyFee =
@@ -38,6 +38,8 @@ const either: Spellings = {
 const spellings: Record<ImportKind, Spellings> = {
   items: {
     ...either,
+    // On a statement these would be a receipt's number, and match the wrong item.
+    sku: `${sku}, ticket ${number}, ref(erence)?( ${number})?, ${number}`,
     price: `(asking|tag|booth|my|list|listing|listed|current|variant|item|unit) price, price( each| per item| per unit)?,
       asking, ask, sell(ing)? price, retail( price)?, (buy it now|start|sticker|ticket) price, priced at, sale price, value, amount`,
     cost: `${either.cost}, paid`,

@@ -2,7 +2,15 @@ import { dayOf } from '@booth/core/calendar';
 import { importLimits } from '@booth/core/imports/fields';
 import readXlsxFile from 'read-excel-file/universal';
 import { fromBufferPromise } from 'yauzl';
-import { FileRefused, headerSearchRows, howToSave, tooManyRows, type Cell, type Sheet } from './table';
+import {
+  FileRefused,
+  headerSearchRows,
+  howToSave,
+  tooManyColumns,
+  tooManyRows,
+  type Cell,
+  type Sheet,
+} from './table';
 
 const mostParts = 10_000;
 
@@ -14,11 +22,14 @@ const tooLargeUnpacked = () =>
     'A workbook can unpack to 200 MB. Save just the sheet you need as “CSV UTF-8”.',
   );
 
-/** Rows that hold a value. One that straddles two chunks may be missed, never counted twice. */
-async function checkRowCount(xml: AsyncIterable<Buffer>): Promise<void> {
+/** Counts the rows that hold a value. One that straddles two chunks may be missed, never counted twice. */
+async function checkExtent(xml: AsyncIterable<Buffer>): Promise<void> {
   let rows = 0;
   for await (const chunk of xml) {
-    const endedRows = chunk.toString('latin1').split('</row>').slice(0, -1);
+    const text = chunk.toString('latin1');
+    // One stray value far to the right would widen every row.
+    if (/<c r="[A-Z]{3}\d[^<>/]*><(?:v|is|f)\b/.test(text)) throw tooManyColumns();
+    const endedRows = text.split('</row>').slice(0, -1);
     rows += endedRows.filter((row) => row.includes('</v>') || row.includes('</is>')).length;
     if (rows > importLimits.rows + headerSearchRows) throw tooManyRows();
   }
@@ -32,7 +43,7 @@ async function checkSizes(bytes: Uint8Array): Promise<void> {
   for await (const part of zip.eachEntry()) {
     unpackedBytes += part.uncompressedSize;
     if (unpackedBytes > importLimits.unpackedBytes) throw tooLargeUnpacked();
-    await checkRowCount(await zip.openReadStreamPromise(part));
+    await checkExtent(await zip.openReadStreamPromise(part));
   }
 }
 

@@ -31,5 +31,11 @@ export const tooManyRows = () =>
     `A file can have up to ${groupThousands(importLimits.rows)} rows. Split it, and import the parts one by one.`,
   );
 
+export const tooManyColumns = () =>
+  new FileRefused(
+    'over_limit',
+    `A table can have up to ${importLimits.columns} columns. Delete the ones you do not need.`,
+  );
+
 export const isBlankRow = (row: readonly Cell[]): boolean =>
   row.every((cell) => typeof cell === 'string' && cell.trim() === '');

@@ -31,7 +31,7 @@ export function readFee(reader: RowReader, priceCents: number): number | null {
   return net === null ? fee : Math.max(0, priceCents - net);
 }
 
-/** "Sold price" beside a quantity may be for one or for all, and only the vendor knows. */
+/** "Sold price" beside a quantity may be for one or for all, and only the vendor knows unless the net shows it. */
 export function forAllUnits(
   reader: RowReader,
   field: 'price' | 'soldPrice',
@@ -39,13 +39,17 @@ export function forAllUnits(
   quantity: number,
 ): number {
   if (quantity === 1 || cents === 0) return cents;
+  const net = reader.cents('net');
+  const shownByNet = [cents * quantity, cents].find((line) => line - (chargedFee(reader, line) ?? 0) === net);
+  if (shownByNet !== undefined) return shownByNet;
+  const isShareOfOne = net !== null && net <= cents;
   const per = reader.table.questions.ask('pricePer', () => ({
     text: `Row ${reader.row.number} sold ${quantity}, and ${reader.table.headerOf(field)} says ${plainAmount(cents)}. Is that for one or for all?`,
     choices: [
       ['each', `For one: ${plainAmount(cents * quantity)} in all`],
       ['line', `For all ${quantity}`],
     ],
-    usual: field === 'price' ? 'each' : undefined,
+    usual: field === 'price' && !isShareOfOne ? 'each' : undefined,
   }));
   return per === 'each' ? cents * quantity : cents;
 }
@@ -60,7 +64,8 @@ function lessDiscount(
   const header = reader.table.headerOf(field);
   const net = reader.cents('net');
   const netIfTaken = cents - (chargedFee(reader, cents) ?? 0);
-  if (/\bgross\b/.test(headerWords(header)) || net === netIfTaken - discount) return cents - discount;
+  if (/\bgross\b|order value/.test(headerWords(header)) || net === netIfTaken - discount)
+    return cents - discount;
   if (net === netIfTaken) return cents;
   const answer = reader.table.questions.ask('discount', () => ({
     text: `Row ${reader.row.number} has ${header} ${plainAmount(cents)} and a discount of ${plainAmount(discount)}. What did it sell for?`,

@@ -23,6 +23,7 @@ function checkIsSale(reader: RowReader, title: string): void {
     else if (otherTypes.test(type))
       throw new LeftOut(`${reader.table.headerAt(column)} is ${quoted(type)}, not a sale.`);
   }
+  if (/^payment for order/i.test(title)) reader.note('A whole payment, which may include shipping and tax.');
   if (refundTitles.test(title)) throw new LeftOut(refundReason);
   if (otherTitles.test(title) && !reader.text('sku')) throw new LeftOut('A charge or payment, not a sale.');
 }
