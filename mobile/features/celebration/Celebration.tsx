@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
@@ -23,6 +23,8 @@ export function Celebration({ sales }: { sales: Celebrated }) {
   const reducedMotion = useReducedMotion();
   const cardRef = useRef<View>(null);
   const [burst, setBurst] = useState(0);
+  // The card is drawn first, and the dozens of animated pieces a frame later.
+  const hasConfetti = useDeferredValue(!reducedMotion, false);
   const [isSharing, setIsSharing] = useState(false);
 
   async function share() {
@@ -52,7 +54,7 @@ export function Celebration({ sales }: { sales: Celebrated }) {
           <Button label="Done" variant="accent" onPress={navigation.goBack} />
         </Columns>
       </View>
-      {!reducedMotion && <Confetti key={burst} />}
+      {hasConfetti && <Confetti key={burst} />}
     </View>
   );
 }
