@@ -1,5 +1,4 @@
 /** Opening, pausing and clearing an account on this phone. Only signing out or deleting it drops unsent work. */
-import type { SignInReply } from '@booth/core/wire';
 import { removeAll } from '@/lib/sync/storage';
 import type { Failure } from '@/services/http';
 import { discardAbandonedPhotos } from './abandonedPhotos';
@@ -105,7 +104,7 @@ export const resumeSession = (): Step =>
     );
   });
 
-export const signIn = ({ token, user }: SignInReply): Step =>
+export const signIn = ({ token, user }: { token: string; user: Account }): Step =>
   orCannotOpen(async (dispatch, _getState, { device }) => {
     const account = { id: user.id, email: user.email };
     // In this order, an interrupted sign-in can never pair one account's books with another's token.
