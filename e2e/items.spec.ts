@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { plainPicture } from '../server/src/photos/testing/pictures';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
 import { expect, test } from './support/test';
@@ -11,10 +12,7 @@ const chip = (page: Page, name: string) => page.getByRole('radio', { name });
 const inSheet = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name });
 
 async function choosePhoto(page: Page, width: number, height: number, orientation = 1) {
-  const buffer = await sharp({ create: { width, height, channels: 3, background: '#b5893b' } })
-    .withMetadata({ orientation })
-    .jpeg()
-    .toBuffer();
+  const buffer = await plainPicture(width, height).withMetadata({ orientation }).jpeg().toBuffer();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose a photo from the library').click();
   await (await chooser).setFiles({ name: 'find.jpg', mimeType: 'image/jpeg', buffer });
@@ -71,7 +69,11 @@ test('check 2, add a find: it survives a restart half filled, and its photo show
   await expect(row(tablet, 'Lamp').locator('img')).toBeAttached();
 });
 
-test('check 5, remove and restore: by Undo, and from the Removed filter', async ({ page, openApp, vendor }) => {
+test('check 5, remove and restore: by Undo, and from the Removed filter', async ({
+  page,
+  openApp,
+  vendor,
+}) => {
   await vendor.addItem({ title: 'Oak stool', status: 'offBooth' });
   await openApp();
   await openTab(page, 'Items');
@@ -87,7 +89,9 @@ test('check 5, remove and restore: by Undo, and from the Removed filter', async 
   await chip(page, 'Removed').click();
   await row(page, 'Oak stool').click();
   await chip(page, 'Donated').click();
-  await expect.poll(() => vendor.rows('items')).toMatchObject([{ status: 'removed', removedReason: 'donated' }]);
+  await expect
+    .poll(() => vendor.rows('items'))
+    .toMatchObject([{ status: 'removed', removedReason: 'donated' }]);
   await button(page, 'Restore').click();
   await expect(button(page, 'Record sale')).toBeVisible();
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ status: 'available', removedReason: null }]);
@@ -147,7 +151,9 @@ test('the fuller item: profit, tags, its own SKU, a chosen cover, more stock and
   await button(page, 'More actions').click();
   await inSheet(page, 'Duplicate').click();
   await button(page, 'Save').click();
-  await expect.poll(teacups).toMatchObject([{ sku: '008' }, { quantity: 1, costCents: 1000, morePhotoUrls: [firstCover] }]);
+  await expect
+    .poll(teacups)
+    .toMatchObject([{ sku: '008' }, { quantity: 1, costCents: 1000, morePhotoUrls: [firstCover] }]);
 });
 
 test('finding things, then changing many at once with no signal', async ({ page, openApp, vendor }) => {
@@ -192,7 +198,12 @@ test('finding things, then changing many at once with no signal', async ({ page,
   await expect(page.getByText('No items match')).toBeVisible();
 
   await goOnline(page);
-  const removed = { status: 'removed', removedReason: 'donated', tags: ['clearance'], originalPriceCents: null };
+  const removed = {
+    status: 'removed',
+    removedReason: 'donated',
+    tags: ['clearance'],
+    originalPriceCents: null,
+  };
   await expect
     .poll(async () => (await vendor.rows('items')).sort((a, b) => a.priceCents - b.priceCents))
     .toMatchObject([

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import ItemActions from '@/features/items/actions/ItemActions';
 import { ActionBar } from '@/features/items/detail/ActionBar';
 import { Facts } from '@/features/items/detail/Facts';
 import { Gallery } from '@/features/items/detail/Gallery';
@@ -11,6 +10,7 @@ import { ItemNotices } from '@/features/items/detail/ItemNotices';
 import { SaleHistory } from '@/features/items/detail/SaleHistory';
 import { ItemGone } from '@/features/items/ItemGone';
 import { useRow } from '@/hooks/useBooks';
+import { ItemActions } from './sheets';
 
 export default function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>) {
   const { itemId } = route.params;
@@ -21,7 +21,7 @@ export default function ItemDetailScreen({ navigation, route }: ScreenProps<'Ite
   const actions = (
     <>
       <IconButton
-        icon="pencil"
+        icon="create-outline"
         label="Edit"
         variant="onNavy"
         onPress={() => navigation.navigate('ItemForm', { itemId })}

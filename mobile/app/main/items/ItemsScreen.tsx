@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { lazyScreen } from '@/app/navigation/lazyScreen';
 import type { TabProps } from '@/app/navigation/routes';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
@@ -16,14 +15,7 @@ import { useListView } from '@/features/items/list/useListView';
 import { useSelection } from '@/features/items/list/useSelection';
 import { useShelf } from '@/features/items/list/useShelf';
 import { useItemsById } from '@/features/items/useItemsById';
-import { whenIdle } from '@/lib/device/idle';
-
-const FilterSheet = lazyScreen(() => import('@/features/items/list/FilterSheet'));
-const ItemActions = lazyScreen(() => import('@/features/items/actions/ItemActions'));
-
-// A sheet that fails to load here tries again when it is opened.
-const preloadSheets = () =>
-  whenIdle(() => void Promise.allSettled([FilterSheet.preload(), ItemActions.preload()]));
+import { FilterSheet, ItemActions, preloadSheets } from './sheets';
 
 export default function ItemsScreen({ route }: TabProps<'Items'>) {
   const navigation = useNavigation();
@@ -70,7 +62,7 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
         items={shelf.items}
         layout={view.layout}
         tickedIds={ids}
-        question={`${view.status} ${view.query}`}
+        question={JSON.stringify([view.status, view.query, view.order, view.refinements])}
         header={header}
         empty={
           <EmptyState

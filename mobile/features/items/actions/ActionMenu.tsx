@@ -65,7 +65,7 @@ export function ActionMenu({ items, changes, onClose, onFollowUp, onDone, onDele
             onPress={closing(() => alone.sell(lone))}
           />
         )}
-        {lone && <Row title="Edit" icon="pencil-outline" onPress={closing(() => alone.edit(lone))} />}
+        {lone && <Row title="Edit" icon="create-outline" onPress={closing(() => alone.edit(lone))} />}
         {restorable && (
           <Row title="Restore" icon="arrow-undo-outline" tone="green" onPress={closing(changes.restore)} />
         )}

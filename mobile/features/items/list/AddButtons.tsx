@@ -13,7 +13,12 @@ export function AddButtons() {
   return (
     <>
       <View style={styles.quickAdd}>
-        <IconButton icon="flash" label="Quick add" variant="filled" onPress={() => navigation.navigate('QuickAdd')} />
+        <IconButton
+          icon="flash"
+          label="Quick add"
+          variant="filled"
+          onPress={() => navigation.navigate('QuickAdd')}
+        />
       </View>
       <FloatingAction label="Add item" icon="add" onPress={addItem} />
     </>

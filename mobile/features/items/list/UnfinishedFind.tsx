@@ -17,7 +17,7 @@ export function UnfinishedFind() {
         <Row
           title="Finish adding your find"
           hint="What you entered was kept"
-          icon="pencil-outline"
+          icon="create-outline"
           tone="amber"
           onPress={addItem}
         />
