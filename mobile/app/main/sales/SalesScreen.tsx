@@ -14,7 +14,7 @@ import { NoSales } from '@/features/sales/list/NoSales';
 import { SaleList } from '@/features/sales/list/SaleList';
 import { SalesHero } from '@/features/sales/list/SalesHero';
 import { useSalesList } from '@/features/sales/list/useSalesList';
-import { useWhileShown } from '@/features/sales/list/useWhileShown';
+import { useWhileShown } from '@/hooks/useWhileShown';
 import { useAskBooth } from '@/hooks/useAskBooth';
 import { useToday } from '@/hooks/useToday';
 import { selectBoothScope } from '@/lib/store/boothScope';

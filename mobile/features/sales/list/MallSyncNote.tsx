@@ -1,6 +1,6 @@
 import { formatDay, localDay } from '@booth/core/localTime';
 import { Text } from '@/components/Text';
-import { useWhileShown } from './useWhileShown';
+import { useWhileShown } from '@/hooks/useWhileShown';
 
 export function MallSyncNote() {
   const syncedAt = useWhileShown(({ sync }) => sync.syncedAt);

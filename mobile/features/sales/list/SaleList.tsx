@@ -1,7 +1,8 @@
 import type { SaleLine } from '@booth/core/selling/saleLines';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from '@/components/List';
 import { floatingClearance, space } from '@/constants/layout';
 import { usePullToRefresh } from '@/hooks/useSync';
 import { DayHeading } from './DayHeading';
@@ -19,8 +20,6 @@ const keyOf = (line: SaleLine) => line.key;
 const typeOf = (line: SaleLine) => (line.kind === 'day' ? 'day' : 'sale');
 // Every row drawn off screen delays the first frame after a start or a switch.
 const drawnAhead = 100;
-// Otherwise a sale that arrives at the top is inserted above the visible rows.
-const newRowsShow = { disabled: true };
 
 export function SaleList({
   list: { question, lines, dayTotals },
@@ -32,7 +31,7 @@ export function SaleList({
   const listRef = useRef<FlashListRef<SaleLine>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [question]);
   return (
-    <FlashList
+    <List
       ref={listRef}
       {...refresh}
       data={lines}
@@ -48,8 +47,6 @@ export function SaleList({
       }
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={newRowsShow}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

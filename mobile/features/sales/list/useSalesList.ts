@@ -4,7 +4,7 @@ import { inBooths } from '@booth/core/reports/rows';
 import { periodTotals, totalsBy } from '@booth/core/reports/totals';
 import { saleLines, searchSales } from '@booth/core/selling/saleLines';
 import { useMemo } from 'react';
-import { useWhileShown } from './useWhileShown';
+import { useWhileShown } from '@/hooks/useWhileShown';
 
 export type SalesList = ReturnType<typeof useSalesList>;
 
