@@ -1,0 +1,1 @@
+export { useWhileShown } from '@/hooks/useWhileShown';
