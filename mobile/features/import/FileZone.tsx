@@ -50,7 +50,7 @@ export function FileZone({ fileName, onPick }: FileZoneProps) {
         Choose a file
       </Text>
       <Text variant="hint" color="muted" align="center">
-        Excel (.xlsx), CSV or TSV, up to 20 MB
+        Excel (.xlsx), CSV or TSV, up to 20&nbsp;MB
       </Text>
     </Touchable>
   );
