@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { Item } from '../records';
 import { testBooks } from '../testing/testBooks';
 import { itemsOfBooths, noRefinements, refineItems, shelfOf, type Refinements } from './filter';
-import { sortItems } from './sort';
+import { itemSorter, sortItems, sortOrders } from './sort';
 import { suggestTags, tagsInUse, tagsOf } from './tags';
 
 const today = '2026-04-10';
@@ -67,6 +67,13 @@ describe('the list of items', () => {
     ['title', 'bowl Clock Doll Étagère Frame'],
   ] as const)('sorts by %s', (order, expected) => {
     expect(titles(sortItems(items, order)).join(' ')).toBe(expected);
+  });
+
+  it.each(sortOrders)('places edited and new items as a full sort by %s would', (order) => {
+    const sort = itemSorter();
+    sort(items.slice(1), order);
+    const later = [...items.slice(0, 3), { ...items[3]!, title: 'Anvil', priceCents: 50, acquiredOn: today }];
+    expect(sort(later, order)).toEqual(sortItems(later, order));
   });
 
   it('suggests tags in use: the most used, then the best match, and none already chosen', () => {

@@ -26,3 +26,35 @@ export function sortItems(items: readonly Item[], order: SortOrder): Item[] {
     .sort((a, b) => byText(a.title, b.title) || byNewest(a.item, b.item))
     .map(({ item }) => item);
 }
+
+const fewChanges = 20;
+
+/** Returns a `sortItems` that remembers its last answer, so that a save or a sync places only what changed. */
+export function itemSorter(): typeof sortItems {
+  let last: { order: SortOrder; sorted: Item[] } | undefined;
+
+  function resort(items: readonly Item[], order: SortOrder): Item[] {
+    if (last?.order !== order) return sortItems(items, order);
+    const changed = new Set(items);
+    const sorted = last.sorted.filter((item) => changed.delete(item));
+    if (changed.size > fewChanges) return sortItems(items, order);
+    for (const item of changed) sorted.splice(placeOf(item, sorted, order), 0, item);
+    return sorted;
+  }
+
+  return (items, order) => {
+    last = { order, sorted: resort(items, order) };
+    return last.sorted;
+  };
+}
+
+function placeOf(item: Item, sorted: readonly Item[], order: SortOrder): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    const [first] = sortItems([item, ...sorted.slice(middle, middle + 1)], order);
+    if (first === item) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

@@ -1,7 +1,7 @@
 import type { Item } from '@booth/core/records';
 import { unitsLeft } from '@booth/core/stock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -25,10 +25,11 @@ interface ItemLineProps {
 
 /** An item in brief, for a sheet, a picker or a card. */
 export function ItemLine({ item, hint, trailing, onPress }: ItemLineProps) {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       <Photo url={item.photoUrl} style={styles.photo} />
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: 90 * fontScale }]}>
         <Text variant="strong" numberOfLines={2}>
           {item.title}
         </Text>
@@ -49,7 +50,13 @@ export function ItemLine({ item, hint, trailing, onPress }: ItemLineProps) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+  },
   photo: { width: 52, height: 52 },
-  words: { flex: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,10 +1,10 @@
 import type { SkippedItem } from '@booth/core/inventory/plan';
 import { itemCount } from '@booth/core/inventory/words';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/layout';
@@ -16,7 +16,7 @@ export default function ItemsNotChangedScreen({ navigation, route }: ScreenProps
   const open = (itemId: string) => navigation.navigate('ItemDetail', { itemId });
   return (
     <Screen title="Not changed" layout="fill" footer={<Button label="Done" onPress={navigation.goBack} />}>
-      <FlashList
+      <List
         data={skipped}
         renderItem={({ item }) => <Skipped {...item} onOpen={open} />}
         ListHeaderComponent={

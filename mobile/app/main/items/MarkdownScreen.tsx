@@ -1,9 +1,9 @@
 import { itemCount } from '@booth/core/inventory/words';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/Button';
 import { FactRow } from '@/components/FactRow';
+import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/layout';
 import { MarkdownControls } from '@/features/items/markdown/MarkdownControls';
@@ -34,14 +34,13 @@ export default function MarkdownScreen({ navigation, route }: ScreenProps<'Markd
   );
   return (
     <Screen title="Mark down" subtitle="Nothing changes until you confirm" layout="fill" footer={footer}>
-      <FlashList
+      <List
         data={items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <MarkdownLine item={item} markdown={markdown} ticked={!unticked.has(item.id)} onToggle={toggle} />
         )}
         ListHeaderComponent={<MarkdownControls value={typed} error={error} onChange={setTyped} />}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
     </Screen>

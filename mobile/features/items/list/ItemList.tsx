@@ -1,7 +1,8 @@
 import type { Item } from '@booth/core/records';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { List } from '@/components/List';
 import { floatingClearance, maxWidth, space } from '@/constants/layout';
 import { useBoothScope } from '@/hooks/useBoothScope';
 import { usePullToRefresh } from '@/hooks/useSync';
@@ -34,7 +35,7 @@ export function ItemList(props: ItemListProps) {
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question, listed]);
 
   return (
-    <FlashList
+    <List
       key={`${layout}${columns}`}
       ref={list}
       data={items}
@@ -53,8 +54,6 @@ export function ItemList(props: ItemListProps) {
       keyExtractor={idOf}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      maintainVisibleContentPosition={keepingNoPosition}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       {...pullToRefresh}
     />
@@ -62,9 +61,6 @@ export function ItemList(props: ItemListProps) {
 }
 
 const idOf = ({ id }: Item) => id;
-
-// Otherwise a find just added would sit out of sight above the first row.
-const keepingNoPosition = { disabled: true };
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter - space.xs, paddingBottom: floatingClearance },

@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     marginLeft: -space.md,
     marginVertical: -space.xs,
   },
