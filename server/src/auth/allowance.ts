@@ -45,5 +45,5 @@ export async function takeAllowance(
   if (count <= allowance.limit) return;
 
   const wait = formatDistanceStrict(resets_at, now, { roundingMethod: 'ceil' });
-  throw new ApiError(429, 'tooOften', `${allowance.refusal} Try again in ${wait}.`);
+  throw new ApiError(429, 'too_often', `${allowance.refusal} Try again in ${wait}.`);
 }

@@ -68,7 +68,7 @@ describeOnEachEngine('signing in', (start) => {
     await times(2, () => verify(wrongCode()));
     await ask();
     const guesses = await times(20, () => verify(wrongCode()));
-    expect(guesses.filter(({ code }) => code === 'wrongCode')).toHaveLength(2);
+    expect(guesses.filter(({ code }) => code === 'wrong_code')).toHaveLength(2);
     expect(guesses.filter(({ message }) => message === 'Too many attempts')).toHaveLength(18);
 
     passMinutes(14.99);
@@ -149,7 +149,7 @@ test.each([
 test('only the demo takes the fixed code, and has its two special addresses', async () => {
   const demo = signInOn(await startServer('sqlite', { demo: true }));
   for (const address of [email, 'expired@example.com', 'blocked@example.com']) await demo.ask(address);
-  expect((await demo.verify('654321')).code).toBe('wrongCode');
+  expect((await demo.verify('654321')).code).toBe('wrong_code');
   expect(await demo.verify('123456')).toHaveProperty('token');
   expect((await demo.verify('123456', 'expired@example.com')).message).toBe('Code expired');
   expect((await demo.verify('123456', 'blocked@example.com')).message).toBe('Too many attempts');

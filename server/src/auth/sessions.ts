@@ -1,13 +1,15 @@
 import { hash, randomBytes } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Context } from '../context';
+import { bulk } from '../db/bulk';
+import { inGroups } from '../db/inGroups';
 import type { Db } from '../db/tables';
 import { accountDeleted, ApiError } from '../errors';
 
 export const SESSION_IDLE_MS = 90 * millisecondsInDay;
 
 const sessionIdOf = (token: string) => hash('sha256', token);
-const signedOut = () => new ApiError(401, 'signedOut', 'Sign in to continue.');
+const signedOut = () => new ApiError(401, 'signed_out', 'Sign in to continue.');
 
 /** Returns the new token. Only its hash is kept. */
 export async function openSession(tx: Db, userId: string, now: Date): Promise<string> {
@@ -32,21 +34,38 @@ export async function endSessionsOfDeletedAccount(tx: Db, userId: string): Promi
     .execute();
 }
 
-/** Returns the check that every signed-in request passes: one indexed read, and a write once a day. */
+interface Session {
+  id: string;
+  user_id: string;
+  last_used_at: string;
+  deleted_at: string | null;
+}
+
+const sessionsWithIds = bulk<{ id: string }, Session>(
+  { id: 'text' },
+  (given) => `select sessions.id, user_id, last_used_at, deleted_at from ${given}
+    join sessions on sessions.id = given.id join users on users.id = user_id`,
+);
+
+/**
+ * Returns the check that every signed-in request passes. Requests that arrive together share one read, and
+ * a session is written to once a day.
+ */
 export function sessionCheck(context: Context) {
-  const findSession = context.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.user_id')
-    .select(['sessions.user_id', 'sessions.last_used_at', 'users.deleted_at'])
-    .where('sessions.id', '=', '')
-    .compile();
+  const findSession = inGroups(async (ids: string[]) => {
+    const { rows } = await sessionsWithIds(
+      context.db,
+      ids.map((id) => ({ id })),
+    );
+    const byId = new Map(rows.map((session) => [session.id, session]));
+    return ids.map((id) => byId.get(id));
+  });
 
   return async (authorization = '') => {
     const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
     if (!token) throw signedOut();
     const sessionId = sessionIdOf(token);
-    const query: typeof findSession = { ...findSession, parameters: [sessionId] };
-    const [session] = (await context.db.executeQuery(query)).rows;
+    const session = await findSession(sessionId);
     if (!session) throw signedOut();
     if (session.deleted_at) throw accountDeleted();
 

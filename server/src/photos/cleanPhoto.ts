@@ -19,7 +19,7 @@ const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 function refuseAsUnreadable(): never {
   throw new ApiError(
     415,
-    'notAPhoto',
+    'not_a_photo',
     'That file could not be read as a photo. Use a JPEG, PNG or WebP.',
     'file',
   );

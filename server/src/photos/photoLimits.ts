@@ -7,10 +7,15 @@ export const ACCOUNT_PHOTO_BYTES = 10 * 1024 ** 3;
 export const photoTooLarge = () =>
   new ApiError(
     413,
-    'tooLarge',
+    'too_large',
     'A photo can be up to 10 MB and 50 megapixels. Choose a smaller one.',
     'file',
   );
 
 export const noRoomForPhotos = () =>
-  new ApiError(413, 'limit', 'An account holds up to 10 GB of photos. Remove some to make room.', 'file');
+  new ApiError(
+    413,
+    'over_limit',
+    'An account holds up to 10 GB of photos. Remove some to make room.',
+    'file',
+  );

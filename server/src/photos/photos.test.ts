@@ -40,7 +40,7 @@ test('a file is judged by its content, and each limit holds at its edge', async 
 
   const drawing = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
   for (const file of [drawing, Buffer.alloc(0), lamp.subarray(0, 20), lamp.subarray(0, lamp.length / 2)]) {
-    expect((await upload(file)).code).toBe('notAPhoto');
+    expect((await upload(file)).code).toBe('not_a_photo');
   }
   expect((await upload(lamp, '../../secret.key')).field).toBe('id');
   expect((await vendor.post('/photos', { file: 'lamp' })).statusCode).toBe(400);

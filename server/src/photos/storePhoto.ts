@@ -32,7 +32,7 @@ export async function storePhoto(
     if (earlier && earlier.digest !== photo.digest) {
       throw new ApiError(
         422,
-        'photoDiffers',
+        'photo_differs',
         'A different photo was already sent under that id. Add it again.',
       );
     }
