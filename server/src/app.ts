@@ -49,6 +49,8 @@ export async function buildApp(context: Context, options: FastifyServerOptions =
   app.decorateRequest('userId', '');
   app.decorateRequest('sessionId', '');
 
+  allowEmptyJson(app);
+
   await app.register(multipart);
   await app.register(swagger, {
     openapi: {
@@ -64,4 +66,12 @@ export async function buildApp(context: Context, options: FastifyServerOptions =
   app.get('/health', open, (_request, reply) => reply.status(204).send());
   app.get('/openapi.json', open, () => app.swagger());
   return app;
+}
+
+/** Many clients label every request as JSON, even a DELETE with no body. */
+function allowEmptyJson(app: App): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : parse(request, text, done),
+  );
 }

@@ -1,4 +1,5 @@
 /** A `SyncPage` is made of the stored rows' own text, joined by the database and never parsed. */
+import { Readable } from 'node:stream';
 import { kinds, type Kind } from '@booth/core/records';
 import { sql } from 'kysely';
 import { isPostgres } from '../db/isPostgres';
@@ -49,7 +50,7 @@ export async function readPage(
   userId: string,
   since: Cursor | undefined,
   latest: Cursor,
-): Promise<Buffer | string> {
+): Promise<Readable | string> {
   const reset = since !== undefined && isFromBeforeRestore(since, latest);
   const after = reset ? 0 : (since?.version ?? 0);
   const limit = await rowsThatFit(db, userId, after, latest.version - after);
@@ -61,13 +62,13 @@ export async function readPage(
   const version = more ? reached : latestVersion;
   const cursor = formatCursor({ epoch: latest.epoch, version });
 
-  const parts: Buffer[] = [];
+  const parts: (Buffer | string)[] = [];
   let text = JSON.stringify({ cursor, more, reset, version, latestVersion }).slice(0, -1);
   for (const kind of kinds) {
     const list = lists?.[kind];
     text += `,"${kind}":[`;
-    if (list) parts.push(Buffer.from(text), typeof list === 'string' ? Buffer.from(list) : list);
+    if (list) parts.push(text, list);
     text = list ? ']' : `${text}]`;
   }
-  return parts.length > 0 ? Buffer.concat([...parts, Buffer.from(`${text}}`)]) : `${text}}`;
+  return parts.length > 0 ? Readable.from([...parts, `${text}}`]) : `${text}}`;
 }

@@ -53,7 +53,7 @@ export function addCommandRoutes(
       schema,
       async handler(request, reply) {
         const fields = 'body' in schema ? request.body : 'querystring' in schema ? request.query : {};
-        // In the order of the command's own schema, so that its key matches the same command in a batch.
+        // In the order of the command's own schema, so that it has the same fingerprint as in a batch.
         const command = Object.assign({ type }, request.params, fields) as Command;
         const { status, body } = await run(request, command);
         return reply.status(status).send(body);

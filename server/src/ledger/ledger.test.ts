@@ -27,7 +27,9 @@ describeOnEachEngine('writing', (start) => {
     expect(sold.sales).toMatchObject([{ feeCents: 250, soldOn: '2026-02-28', source: 'self' }]);
     expect((await vendor.patch(`/items/${itemId}`, { status: 'removed' })).statusCode).toBe(422);
 
-    const { version } = await accepted<{ version: number }>(vendor.delete(`/sales/${saleId}`));
+    const { version } = await accepted<{ version: number }>(
+      vendor.delete(`/sales/${saleId}`, '', { 'content-type': 'application/json' }),
+    );
     expect(await pull(vendor, sold.cursor)).toMatchObject({
       version,
       booths: [],

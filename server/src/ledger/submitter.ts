@@ -4,6 +4,9 @@ import { accountDeleted, ApiError } from '../errors';
 import { lockFeeds } from './lockFeeds';
 import { runSubmissions, type Outcome, type Submission } from './submissions';
 
+/** A larger batch gains nothing from company, and would hold up the others. */
+const MOST_ENTRIES_TO_GROUP = 50;
+
 export type Submit = (submission: Submission) => Promise<Outcome[]>;
 
 /**
@@ -24,7 +27,9 @@ export function submitter(write: Write): Submit {
 
   return async (submission) => {
     const answer =
-      (await inGroup(submission)) ?? (await run([submission], 'wait')).get(submission) ?? accountDeleted();
+      (submission.entries.length <= MOST_ENTRIES_TO_GROUP ? await inGroup(submission) : undefined) ??
+      (await run([submission], 'wait')).get(submission) ??
+      accountDeleted();
     if (answer instanceof ApiError) throw answer;
     return answer;
   };

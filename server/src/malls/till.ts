@@ -1,13 +1,14 @@
 import type { Membership } from '@booth/core/mall/records';
 import { worksAtMall } from '@booth/core/mall/roles';
 import type { Command, CommandOf } from '@booth/core/schemas/commands';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Db } from '../db/tables';
 import { refusalError } from '../errors';
 import type { Feed } from '../ledger/feed';
 import { readRows } from '../ledger/read';
 import { commandContext } from '../ledger/run';
 import { withdraw, type News } from '../notifications/notify';
-import type { Desk } from './desk';
+import { notAllowed, type Desk } from './desk';
 import { feedIdOf, readMallRow, readMembership } from './mallRows';
 import { mallDay } from './mallTime';
 
@@ -38,6 +39,8 @@ export async function runAtTill(
 ) {
   const { tx, mall, now } = desk;
   const isNew = command.type === 'sale.create';
+  if (isNew && differenceInDays(command.soldAt, now) > 1)
+    throw notAllowed('Choose today or an earlier day.', 'soldAt');
   const { boothId } = isNew ? command : await readMallRow(tx, mall.id, 'sales', command.id);
   const booth = await readMallRow(tx, mall.id, 'booths', boothId);
   const told = isNew ? [] : await readRows(tx, feedIdOf(booth), 'notifications');

@@ -20,7 +20,7 @@ export async function doMallChores(context: Context, stopping?: AbortSignal): Pr
       await sendOnce(context, workday, mail).catch(noteFailure);
     }
   }
-  if (failures.length > 0) throw new AggregateError(failures, 'Some reminders could not be sent.');
+  if (failures.length > 0) throw new Error('Some reminders could not be sent.', { cause: failures[0] });
 }
 
 /** Phones have no time-zone tables, so the server tells them when the mall's day has turned. */
