@@ -27,10 +27,8 @@ export function PeriodChips({ period, today, onChange }: PeriodChipsProps) {
   return (
     <>
       <ChipRow<PeriodChoice['value']>
-        // A chosen range moves to the front, and the new key scrolls the row back to show it.
-        key={isNamed ? 'named' : 'custom'}
         label="Period"
-        options={isNamed ? [...namedChoices, custom] : [custom, ...namedChoices]}
+        options={[...namedChoices, custom]}
         value={isNamed ? period : 'custom'}
         onChange={(value) => (value === 'custom' ? setChoosingDays(true) : onChange(value))}
       />

@@ -2,7 +2,7 @@ import type { Booth } from '@booth/core/records';
 import { rowsOfBooths, type ReportRows } from '@booth/core/reports/rows';
 import type { AccountRows } from '@booth/core/reports/yearSummary';
 import { useBoothScope } from '@/hooks/useBoothScope';
-import { useWhileShown } from '../sales/list/useWhileShown';
+import { useWhileShown } from '@/hooks/useWhileShown';
 
 /** The whole account as the reports count it: with pending records, and without failed ones. */
 export function useAccountRows(): AccountRows {
