@@ -38,7 +38,7 @@ export function useShelf(order: SortOrder, refinements: Refinements, query: stri
 
   const sorted = useMemo(
     () => sortItems(itemsOfBooths(everything, listed), order),
-    [everything, listed, order],
+    [sortItems, everything, listed, order],
   );
   const refined = useMemo(() => refineItems(sorted, refinements, today), [sorted, refinements, today]);
   const shelf = useMemo(() => shelfOf(searchItems(refined, query), status), [refined, query, status]);
