@@ -1,3 +1,5 @@
+import type { Ref } from 'react';
+import type { View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, space, touchTarget } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
@@ -19,6 +21,7 @@ export interface Choice<Value> extends ChipLook {
 interface ChipProps extends ChipLook {
   onPress: () => void;
   selected?: boolean;
+  ref?: Ref<View>;
   /** `radio` for one of several, `checkbox` for any of several, `button` for an action. */
   role?: 'button' | 'radio' | 'checkbox';
 }
@@ -31,10 +34,12 @@ export function Chip({
   onPress,
   selected = false,
   role = 'button',
+  ref,
 }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
+      ref={ref}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}

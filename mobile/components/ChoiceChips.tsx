@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '@/constants/layout';
 import { Chip, type Choice } from './Chip';
 import { Field, type FieldProps } from './Field';
@@ -14,11 +14,17 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-function chipsOf<Value>({ options, value: chosen, onChange }: ChoiceProps<Value>) {
+function Chips<Value>({
+  options,
+  value: chosen,
+  onChange,
+  chosenRef,
+}: ChoiceProps<Value> & { chosenRef?: Ref<View> }) {
   return options.map(({ value, ...look }) => (
     <Chip
       key={String(value)}
       {...look}
+      ref={value === chosen ? chosenRef : undefined}
       role="radio"
       selected={value === chosen}
       onPress={() => onChange(value)}
@@ -31,7 +37,7 @@ export function ChoiceChips<Value>(props: ChoiceProps<Value> & FieldProps) {
   return (
     <Field label={props.label} hint={props.hint} error={props.error}>
       <Inline role="radiogroup" aria-label={props.label}>
-        {chipsOf(props)}
+        <Chips {...props} />
       </Inline>
     </Field>
   );
@@ -40,13 +46,16 @@ export function ChoiceChips<Value>(props: ChoiceProps<Value> & FieldProps) {
 /** One of several, as a filter: a single scrolling line. It expects a parent padded by the gutter, and runs under it. */
 export function ChipRow<Value>(props: ChoiceProps<Value>) {
   const scroller = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
-  const [chipEnds, setChipEnds] = useState<Record<number, number>>({});
-  const chosenEnd = chipEnds[props.options.findIndex(({ value }) => value === props.value)];
+  const row = useRef<View>(null);
+  const chosen = useRef<View>(null);
+  const { width: windowWidth } = useWindowDimensions();
 
   useEffect(() => {
-    if (width && chosenEnd) scroller.current?.scrollTo({ x: Math.max(0, chosenEnd + nextChipPeek - width) });
-  }, [width, chosenEnd]);
+    if (!row.current) return;
+    chosen.current?.measureLayout(row.current, (left, _top, width) =>
+      scroller.current?.scrollTo({ x: Math.max(0, left + width + nextChipPeek - windowWidth) }),
+    );
+  }, [props.value, windowWidth]);
 
   return (
     <ScrollView
@@ -54,20 +63,10 @@ export function ChipRow<Value>(props: ChoiceProps<Value>) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={props.label} style={styles.row}>
-        {chipsOf(props).map((chip, index) => (
-          <View
-            key={chip.key}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setChipEnds((ends) => ({ ...ends, [index]: layout.x + layout.width }))
-            }
-          >
-            {chip}
-          </View>
-        ))}
+      <View ref={row} role="radiogroup" aria-label={props.label} style={styles.row}>
+        <Chips {...props} chosenRef={chosen} />
       </View>
     </ScrollView>
   );

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { darkTheme, lightTheme, type Theme } from '@/constants/colors';
+import { lightTheme, type Theme } from '@/constants/colors';
 
 export const ThemeContext = createContext(lightTheme);
 
@@ -8,10 +8,15 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Builds a style sheet once per theme, and returns the hook that picks the current one. */
+/** Returns a hook that gives the styles for the current theme. Each sheet is built once, when first needed. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
-  const sheets = { light: StyleSheet.create(build(lightTheme)), dark: StyleSheet.create(build(darkTheme)) };
+  const sheets = new Map<Theme, Styles>();
+  function sheetFor(theme: Theme): Styles {
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+    sheets.set(theme, sheet);
+    return sheet;
+  }
   return function useStyles(): Styles {
-    return sheets[useTheme().scheme];
+    return sheetFor(useTheme());
   };
 }

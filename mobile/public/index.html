@@ -19,6 +19,16 @@
       #root {
         display: flex;
       }
+      /*
+       * React Navigation hides a covered screen with display: none. A list inside it then measures every row as
+       * zero high and draws hundreds more. This keeps the screen's layout, out of sight and of the keyboard's
+       * reach. The second selector is a tab that is not showing.
+       */
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>
