@@ -1,3 +1,4 @@
+import { groupThousands } from '@booth/core/money';
 import type { Ref } from 'react';
 import type { View } from 'react-native';
 import type { Tone } from '@/constants/colors';
@@ -51,7 +52,7 @@ export function Chip({
       </Text>
       {count !== undefined && (
         <Text variant="badge" color={selected ? 'onPrimary' : 'muted'}>
-          {count.toLocaleString()}
+          {groupThousands(count)}
         </Text>
       )}
     </Touchable>

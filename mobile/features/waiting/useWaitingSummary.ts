@@ -1,6 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { IconName } from '@/components/Icon';
-import { useRows } from '@/hooks/useBooks';
 import { useAppSelector } from '@/hooks/useStore';
+import type { AppState } from '@/lib/store/store';
 import { selectWaitingCounts } from '@/lib/store/waiting';
 import { linkTrouble } from './linkTrouble';
 
@@ -12,13 +13,17 @@ interface WaitingSummary {
   needsNotice: boolean;
 }
 
+const selectHasNewSkus = createSelector([({ sync }: AppState) => sync.books.list('items')], (items) =>
+  items.some((item) => item.replacedSku),
+);
+
 const changes = (count: number) => (count === 1 ? '1 change' : `${count} changes`);
 
 export function useWaitingSummary(): WaitingSummary {
   const { pending, failed } = useAppSelector(selectWaitingCounts);
   const trouble = useAppSelector(({ sync }) => linkTrouble[sync.link]);
   const unreadable = useAppSelector(({ sync }) => sync.hasUnreadableChanges);
-  const newSkus = useRows('items').some((item) => item.replacedSku);
+  const newSkus = useAppSelector(selectHasNewSkus);
   const count = pending + failed;
 
   if (failed > 0 || unreadable) {
