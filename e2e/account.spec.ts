@@ -94,7 +94,7 @@ test('Sign-in offers a retry after 15 seconds, and blocks after five wrong codes
     await Promise.all([page.waitForResponse('**/auth/verify'), field(page, '6-digit code').fill(wrong)]);
     await expect(page.getByRole('button', { name: 'Sign in' })).toBeEnabled();
   }
-  await expect(shown(page, 'Too many attempts')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText(/Too many attempts.*Wait 15 minutes/);
 });
 
 test('Check 9, Booth selection persists; booths are edited and archived', async ({
@@ -156,11 +156,14 @@ test('Check 10, Offline sync; a sale that another phone beat is kept without its
   await openTab(page, 'Items');
   await addFind(page, 'Brass lamp');
 
+  // Chromium's offline switch can lapse across a reload, so writes are cut off as well.
+  await page.route('**/batch', (route) => route.abort());
   await page.reload();
   await openTab(page, 'Items');
   await expect(shown(page, 'Brass lamp')).toBeVisible();
   await expect(shown(page, /^Pending$/)).toBeVisible();
   await vendor.addSale({ itemId });
+  await page.unroute('**/batch');
   await goOnline(page);
   await expect(shown(page, /^Pending$/)).toBeHidden();
   expect(await vendor.rows('items')).toContainEqual(expect.objectContaining({ title: 'Brass lamp' }));

@@ -50,7 +50,7 @@ export function CodeScreen({ navigation, route }: SignInProps<'Code'>) {
     );
   }
 
-  const wrongCode = failure?.code === 'wrongCode' ? failure.message : undefined;
+  const wrongCode = failure?.code === 'wrong_code' ? failure.message : undefined;
   return (
     <WelcomeFrame title="Check your email" hint={`We sent a code to ${email}. It lasts 10 minutes.`}>
       <TextField

@@ -34,7 +34,7 @@ export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
 export type TabProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
 
 /** An area's screens, by route name. */
-export type Screens<Routes> = { [Name in keyof Routes & keyof RootRoutes]?: LazyScreen<ScreenProps<Name>> };
+export type Screens<Routes> = { [Name in keyof Routes & keyof RootRoutes]: LazyScreen<ScreenProps<Name>> };
 
 declare global {
   // React Navigation reads this to type `useNavigation()`, so features need no import from here.

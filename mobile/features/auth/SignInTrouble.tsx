@@ -2,8 +2,8 @@ import { Notice } from '@/components/Notice';
 import type { Failure } from '@/services/http';
 
 const advice: Record<string, string> = {
-  codeExpired: 'A code lasts 10 minutes. Send a new one below.',
-  tooManyAttempts: 'Wait 15 minutes, then ask for a new code.',
+  code_expired: 'A code lasts 10 minutes. Send a new one below.',
+  too_many_attempts: 'Wait 15 minutes, then ask for a new code.',
 };
 
 /** Why a sign-in step failed, and what to do next. */
