@@ -1,1 +1,0 @@
-export { useWhileShown } from '@/hooks/useWhileShown';
