@@ -19,7 +19,7 @@ export function ProfitAtPrice({ boothId, priceCents, costCents }: ProfitAtPriceP
   const rates = mall ? { commissionPct: mall.defaultFeePct, cardFeePct: 0 } : booth;
   const feeCents = boothFee(priceCents, rates, false);
   const cardFeeCents = boothFee(priceCents, rates, true) - feeCents;
-  const fees = feeCents > 0 ? `After ${money(feeCents)} in fees.` : 'This booth takes no commission.';
+  const fees = feeCents > 0 ? `After ${money(feeCents)} in fees.` : 'No commission is set for this booth.';
   const byCard = cardFeeCents > 0 ? ` A card sale takes ${money(cardFeeCents)} more.` : '';
 
   if (costCents === null) {

@@ -16,6 +16,9 @@ export interface Telling {
   onSaved?: () => void;
 }
 
+/** The toast's button, given the changed items as they were before. */
+type Offer = (changed: readonly Item[]) => { label: string; onPress: () => void } | undefined;
+
 /** Returns a function that saves a plan, says what it did, and names each item that it could not change. */
 export function useRunPlan() {
   const save = useSave();
@@ -23,15 +26,6 @@ export function useRunPlan() {
   const navigation = useNavigation();
   const isIndependent = useIsIndependent();
   const itemNow = (id: string) => store.getState().sync.books.row('items', id);
-
-  function undoFor(changed: readonly Item[]) {
-    const undoables = changed.filter(isIndependent).flatMap((before): Undoable[] => {
-      const after = itemNow(before.id);
-      return after ? [{ id: before.id, before, after }] : [];
-    });
-    const onPress = () => void runPlan(planUndo(undoables, itemNow), { done: (what) => `Put back ${what}` });
-    return undoables.length > 0 ? { label: 'Undo', onPress } : undefined;
-  }
 
   function tellSkipped(skipped: SkippedItem[], changedAny: boolean) {
     const [first] = skipped;
@@ -42,7 +36,11 @@ export function useRunPlan() {
   }
 
   /** False if nothing could be stored. */
-  async function runPlan({ commands, skipped }: Plan, { done, canUndo, onSaved }: Telling): Promise<boolean> {
+  async function carryOut(
+    { commands, skipped }: Plan,
+    { done, onSaved }: Telling,
+    offer?: Offer,
+  ): Promise<boolean> {
     const planned = new Map(commands.map(({ id }) => [id, itemNow(id)]));
     const result = await save(commands, { onRefusal: 'skip' });
     if (!result.ok) {
@@ -59,7 +57,7 @@ export function useRunPlan() {
 
     onSaved?.();
     if (changed.length > 0) {
-      showToast({ message: done(nameItems(changed)), action: canUndo ? undoFor(changed) : undefined });
+      showToast({ message: done(nameItems(changed)), action: offer?.(changed) });
     } else if (skipped.length + refused.length === 0) {
       showToast({ tone: 'blue', message: 'Nothing needed changing.' });
     }
@@ -67,5 +65,14 @@ export function useRunPlan() {
     return true;
   }
 
-  return runPlan;
+  function undoFor(changed: readonly Item[]) {
+    const undoables = changed.filter(isIndependent).flatMap((before): Undoable[] => {
+      const after = itemNow(before.id);
+      return after ? [{ id: before.id, before, after }] : [];
+    });
+    const onPress = () => void carryOut(planUndo(undoables, itemNow), { done: (what) => `Put back ${what}` });
+    return undoables.length > 0 ? { label: 'Undo', onPress } : undefined;
+  }
+
+  return (plan: Plan, telling: Telling) => carryOut(plan, telling, telling.canUndo ? undoFor : undefined);
 }

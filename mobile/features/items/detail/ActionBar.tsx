@@ -23,7 +23,7 @@ export function ActionBar({ item }: { item: Item }) {
         />
       )}
       {alone.canSell(item) && (
-        <Button label="Record sale" icon="cash-outline" variant="accent" onPress={() => alone.sell(item)} />
+        <Button label="Record sale" variant="accent" onPress={() => alone.sell(item)} />
       )}
       {canRestore && <Button label="Restore" icon="arrow-undo-outline" onPress={changes.restore} />}
       {!isInStock(item) && !canRestore && (

@@ -23,6 +23,12 @@ export function ItemEditor(subject: ItemFormSubject) {
   const booth = useRow('booths', values.boothId);
   const refusal = useRefusalOf(item?.id);
   const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
+
+  function leave() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
   const changes = useItemChanges(item ? [item] : [], () => {
     form.discard();
     leave();
@@ -34,11 +40,6 @@ export function ItemEditor(subject: ItemFormSubject) {
   const fartherFault = faults.find((name) => !topFields.includes(name));
   const hasTopFault = faults.some((name) => topFields.includes(name));
   const page = useRef<ScrollView>(null);
-
-  function leave() {
-    allowLeaving();
-    navigation.goBack();
-  }
 
   async function saveAndLeave() {
     if (!(await save())) return;

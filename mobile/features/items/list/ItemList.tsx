@@ -12,6 +12,9 @@ import type { Layout } from './useListView';
 const narrowestColumn = { list: 480, grid: 200 };
 const fewestColumns = { list: 1, grid: 2 };
 
+// Every row drawn out of sight is drawn again on each keystroke of a search.
+const drawDistance = 250;
+
 interface ItemListProps extends ItemHandlers {
   items: readonly Item[];
   layout: Layout;
@@ -52,6 +55,7 @@ export function ItemList(props: ItemListProps) {
         />
       )}
       keyExtractor={idOf}
+      drawDistance={drawDistance}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
