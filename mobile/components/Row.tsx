@@ -52,5 +52,5 @@ export function Row({ title, hint, icon, tone, trailing, onPress, disabled }: Ro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 48 },
   words: { flex: 1 },
-  trailing: { maxWidth: '50%' },
+  trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '50%' },
 });
