@@ -6,7 +6,7 @@ import type { Instant } from '@booth/core/calendar';
 import type { Command } from '@booth/core/schemas/commands';
 import { endsSession, type Failure, type Http } from '@/services/http';
 import type { Books } from './books';
-import { isPending, type OutboxEntry } from './entry';
+import type { OutboxEntry } from './entry';
 import { oneAtATime } from './oneAtATime';
 import { PhotoQueue, type PhotoFiles, type WaitingPhoto } from './photoQueue';
 import { pullFeed } from './pull';
@@ -163,8 +163,10 @@ export class SyncEngine {
       },
     });
     if (pullFailure) return pullFailure;
-    const hasYetToPush = !canPush || pushFailure?.code === 'restored';
-    return hasYetToPush && this.replica.outbox.entries.some(isPending) ? this.pushThenPull() : pushFailure;
+    // The pull may have found a restore, which puts accepted entries back to waiting.
+    const canGoOn = !pushFailure || pushFailure.code === 'restored';
+    if (!canGoOn) return pushFailure;
+    return this.pusher.ready().length > 0 ? this.pushThenPull() : undefined;
   }
 
   private announce(): void {

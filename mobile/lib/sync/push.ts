@@ -29,7 +29,12 @@ export class Pusher {
     private readonly onRefused: (code: string) => void,
   ) {}
 
-  isParked(key: string): boolean {
+  /** What the next batches would carry. */
+  ready(): OutboxEntry[] {
+    return this.sendable().filter(({ key }) => !this.isParked(key));
+  }
+
+  private isParked(key: string): boolean {
     return (this.failures.get(key) ?? 0) >= failuresBeforeParking;
   }
 
@@ -41,8 +46,7 @@ export class Pusher {
     }
 
     for (;;) {
-      const ready = this.sendable().filter(({ key }) => !this.isParked(key));
-      const batch = nextRequestful(ready.slice(0, this.batchSize));
+      const batch = nextRequestful(this.ready().slice(0, this.batchSize));
       if (batch.length === 0) return undefined;
       const failure = await this.send(http, batch);
       if (!failure) {
