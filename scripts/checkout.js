@@ -28,6 +28,7 @@ export async function run(program, args, { folder = '.', env = {} } = {}) {
     stdio: 'inherit',
     shell: process.platform === 'win32',
   });
+  process.once('exit', () => child.kill());
   const [code] = await once(child, 'exit');
   if (code === 0) return;
   console.error(`\n\`${program} ${args.join(' ')}\` failed. Its own message is above.`);
