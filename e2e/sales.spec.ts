@@ -185,7 +185,8 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await expect(field(page, 'What sold')).toBeFocused();
   await expect(page.getByRole('status').filter({ hasText: '$50.00 of $41.00' })).toContainText('$9.00 over');
 
-  await type('007', '');
+  await type('007');
+  await page.keyboard.press('Enter');
   await expect(
     page.getByRole('alert').filter({ hasText: '“Brass table lamp” is already sold.' }),
   ).toBeVisible();
