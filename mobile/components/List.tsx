@@ -1,6 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { RestWhenCovered } from '@/lib/device/RestWhenCovered';
 
 // Otherwise a record just added would sit out of sight above the first row.
 const keepingNoPosition = { disabled: true };
@@ -8,12 +7,10 @@ const keepingNoPosition = { disabled: true };
 /** Every long list: it draws only the rows in view, and a tap goes through with the keyboard open. */
 export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
   return (
-    <RestWhenCovered>
-      <FlashList
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={keepingNoPosition}
-        {...props}
-      />
-    </RestWhenCovered>
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={keepingNoPosition}
+      {...props}
+    />
   );
 }
