@@ -2,25 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { MallOverview, PairingCode } from '@booth/core/mall/wire';
 import type { SyncPage } from '@booth/core/wire';
 import type { Page } from '@playwright/test';
-import { createMall } from '../server/src/malls/createMall';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
-import type { Site } from './support/site';
+import { startMall } from './support/mall';
 import { expect, test } from './support/test';
 
 const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
-async function startMall(site: Site) {
-  const managerEmail = 'manager@example.com';
-  const { id } = await createMall(site.context, {
-    name: 'Old Mill',
-    timezone: 'America/Chicago',
-    defaultFeePct: 10,
-    managerEmail,
-  });
-  return { mall: `/malls/${id}`, manager: await site.signIn(managerEmail) };
-}
 
 test('staff pick between two booths’ SKUs, and a retry records one sale', async ({
   page,
@@ -28,7 +16,7 @@ test('staff pick between two booths’ SKUs, and a retry records one sale', asyn
   vendor,
   openApp,
 }) => {
-  const { mall, manager } = await startMall(site);
+  const { url: mall, manager } = await startMall(site);
   const [east, west] = [randomUUID(), randomUUID()];
   await manager.post(`${mall}/booths`, { id: east, name: 'East' });
   await manager.post(`${mall}/booths`, { id: west, name: 'West' });
@@ -89,7 +77,7 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
   openApp,
 }) => {
   test.slow();
-  const { mall, manager } = await startMall(site);
+  const { url: mall, manager } = await startMall(site);
   const overview = () => manager.get<MallOverview>(mall);
   await openApp(manager);
   await openTab(page, 'Mall');

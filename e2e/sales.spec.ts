@@ -174,7 +174,7 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await button(page, 'Enter a statement').click();
   await page.getByLabel('Date', { exact: true }).fill('2026-03-07');
   await field(page, 'Statement total').fill('41');
-  await field(page, 'What sold').fill('007');
+  await field(page, 'What sold').fill('brass table lamp');
   await page.keyboard.press('Enter');
   await expect(field(page, 'Sale price')).toHaveValue('25.00');
   await page.keyboard.press('Enter');
@@ -188,7 +188,7 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await type('007');
   await page.keyboard.press('Enter');
   await expect(
-    page.getByRole('alert').filter({ hasText: '“Brass table lamp” is already sold.' }),
+    page.getByRole('alert').filter({ hasText: '“Brass table lamp” is already on line 1.' }),
   ).toBeVisible();
   await button(page, 'Change item').click();
   await field(page, 'What sold').clear();

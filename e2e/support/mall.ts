@@ -4,12 +4,17 @@ import { createMall } from '../../server/src/malls/createMall';
 import type { Account } from './client';
 import type { Site } from './site';
 
-/** "Old Mill", in Chicago with a 10% fee, and its booths East and West, which no vendor has yet. */
-export async function openMall(site: Site) {
+/** "Old Mill", in Chicago with a 10% fee, and its manager. */
+export async function startMall(site: Site) {
   const managerEmail = 'manager@example.com';
   const settings = { name: 'Old Mill', timezone: 'America/Chicago', defaultFeePct: 10, managerEmail };
   const url = `/malls/${(await createMall(site.context, settings)).id}`;
-  const manager = await site.signIn(managerEmail);
+  return { url, manager: await site.signIn(managerEmail) };
+}
+
+/** The same, with its booths East and West, which no vendor has yet. */
+export async function openMall(site: Site) {
+  const { url, manager } = await startMall(site);
 
   async function post(path: string, fields: object) {
     return (await manager.post<{ id: string }>(url + path, { id: randomUUID(), ...fields })).id;

@@ -1,4 +1,4 @@
-import { groupThousands } from '../money';
+import { countOf } from '../countOf';
 import type { ItemStatus, RemovalReason } from '../records';
 
 export const statusLabels: Record<ItemStatus, string> = {
@@ -16,8 +16,7 @@ export const removalLabels: Record<RemovalReason, string> = {
   other: 'Other',
 };
 
-export const itemCount = (count: number): string =>
-  `${groupThousands(count)} ${count === 1 ? 'item' : 'items'}`;
+export const itemCount = (count: number): string => countOf(count, 'item');
 
 /** A lone item goes by its title, and several by their number. */
 export const nameItems = (items: readonly { title: string }[]): string =>

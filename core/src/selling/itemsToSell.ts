@@ -1,6 +1,6 @@
 import type { Booth, Item } from '../records';
 import { inBooths } from '../reports/rows';
-import { searchItems } from '../search';
+import { foldText, searchItems } from '../search';
 import { foldSku } from '../sku';
 
 export interface Shelf {
@@ -23,4 +23,11 @@ export function itemsToSell(items: readonly Item[], shelf: Shelf, query: string)
     else ranks[here ? 2 : 3].push(item);
   }
   return ranks.flatMap((rank) => rank.reverse());
+}
+
+/** The one item with exactly this title. Among several, the vendor has to choose. */
+export function onlyItemTitled(items: readonly Item[], typed: string): Item | undefined {
+  const title = foldText(typed.trim());
+  const [first, second] = items.filter((item) => foldText(item.title) === title);
+  return second ? undefined : first;
 }

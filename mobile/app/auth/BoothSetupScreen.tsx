@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { WelcomeFrame } from '@/features/auth/WelcomeFrame';
 import { BoothNameFields } from '@/features/booths/BoothNameFields';
+import { BoothRateFields } from '@/features/booths/BoothRateFields';
 import { useBoothForm } from '@/features/booths/useBoothForm';
 
 /** Shown until the account has a booth, which then replaces it with the tabs. */
@@ -15,9 +16,10 @@ export default function BoothSetupScreen() {
 
   if (naming) {
     return (
-      <WelcomeFrame title="Name your booth" hint="You can rename it, or add more, at any time.">
+      <WelcomeFrame title="Name your booth" hint="Only the name is needed. You can change any of it later.">
         <Card>
           <BoothNameFields form={form} onSubmit={form.save} />
+          <BoothRateFields form={form} />
           <Button label="Create booth" busy={form.isSaving} onPress={form.save} />
         </Card>
         <Button label="Back" variant="plain" onPress={() => setNaming(false)} />

@@ -12,7 +12,7 @@ import { barTextScale, space, touchTarget } from '@/constants/layout';
 import { useBoothScope, useSelectBooth } from '@/hooks/useBoothScope';
 import { useBoothLook } from './useBoothLook';
 
-const boothCounts = ['No open booths', '1 booth'];
+const boothCounts = ['None of your own', '1 booth'];
 
 export function BoothSwitcher() {
   const { open, selected } = useBoothScope();

@@ -11,7 +11,7 @@ import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
 import { lightTheme } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useBooks } from '@/hooks/useBooks';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { ThemeContext } from '@/hooks/useTheme';

@@ -7,7 +7,7 @@ import { FactRow } from '@/components/FactRow';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import type { DraftForm } from '@/hooks/useDraftForm';
 import { changesSeriesAmount, type ExpenseDraft } from './expenseDraft';
-import { MonthField } from './MonthField';
+import { MonthField } from '@/components/MonthField';
 
 /** A series' amounts so far, and the month from which a newly typed one applies. */
 export function AmountChange({ expense, form }: { expense: Expense; form: DraftForm<ExpenseDraft> }) {

@@ -4,7 +4,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import type { DraftForm } from '@/hooks/useDraftForm';
 import { useToday } from '@/hooks/useToday';
 import type { ExpenseDraft } from './expenseDraft';
-import { MonthField } from './MonthField';
+import { MonthField } from '@/components/MonthField';
 
 interface RepeatFieldsProps {
   form: DraftForm<ExpenseDraft>;

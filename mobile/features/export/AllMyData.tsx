@@ -4,7 +4,7 @@ import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useSendWaiting } from '@/features/import/useSendWaiting';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useToken } from '@/hooks/useHttp';
 import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { Row, type RowProps } from '@/components/Row';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useCountedBooks } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
 import { shareCsv } from './shareCsv';

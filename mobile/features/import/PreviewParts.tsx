@@ -16,7 +16,7 @@ export function Totals({ totals }: { totals: ImportTotals }) {
       {totals.items > 0 && (
         <>
           <FactRow variant="total" label="Items" value={groupThousands(totals.items)} />
-          <FactRow label="Their prices add up to" value={money(totals.itemPriceCents)} />
+          <FactRow label="Price column total" value={money(totals.itemPriceCents)} />
         </>
       )}
       {totals.sales > 0 && (

@@ -1,4 +1,4 @@
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 
 /** "3 items and 2 sales", leaving out whichever there are none of. */
 export const itemsAndSales = ({ items, sales }: { items: number; sales: number }): string =>

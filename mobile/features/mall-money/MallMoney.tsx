@@ -13,7 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { useRows } from '@/hooks/useBooks';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { useToday } from '@/hooks/useToday';
-import { countOf } from '../money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useOpenSalesBehind } from '../money/useOpenSalesBehind';
 import { useAccountRows } from '../money/useReportRows';
 import { MallSyncNote } from '../sales/list/MallSyncNote';

@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { MonthField } from '@/features/expenses/MonthField';
+import { MonthField } from '@/components/MonthField';
 
 /** A manager may enter any past month. */
 export function MallMonthField(props: Omit<ComponentProps<typeof MonthField>, 'label' | 'earliest'>) {

@@ -3,7 +3,7 @@ import type { Booth } from '@booth/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
-import { countOf } from './countOf';
+import { countOf } from '@booth/core/countOf';
 
 interface CostUnknownCardProps {
   count: number;

@@ -2,7 +2,7 @@ import type { PeriodReport } from '@booth/core/reports/periodReport';
 import { Columns } from '@/components/Columns';
 import { Tile } from '@/components/Tile';
 import { useMoneyFormat } from '@/hooks/useCurrency';
-import { countOf } from './countOf';
+import { countOf } from '@booth/core/countOf';
 
 export interface TotalLinks {
   onOpenSales: (title: string) => void;

@@ -11,7 +11,7 @@ import { Tile } from '@/components/Tile';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { Amount } from './Amount';
 import { CostUnknownCard } from './CostUnknownCard';
-import { countOf } from './countOf';
+import { countOf } from '@booth/core/countOf';
 import { useReportRows } from './useReportRows';
 
 export function WhatSells({ booths, range }: { booths: readonly Booth[]; range: DayRange }) {

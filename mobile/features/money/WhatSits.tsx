@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { Tile } from '@/components/Tile';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { useToday } from '@/hooks/useToday';
-import { countOf } from './countOf';
+import { countOf } from '@booth/core/countOf';
 import { useReportRows } from './useReportRows';
 
 export function WhatSits({ booths }: { booths: readonly Booth[] }) {

@@ -6,7 +6,7 @@ import { FactRow } from '@/components/FactRow';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { useMoneyFormat } from '@/hooks/useCurrency';
-import { countOf } from './countOf';
+import { countOf } from '@booth/core/countOf';
 
 export function YearSectionCard({ section }: { section: YearSection }) {
   const money = useMoneyFormat();

@@ -2,7 +2,7 @@ import type { DayRange } from '@booth/core/calendar';
 import { missingCosts } from '@booth/core/reports/missingCosts';
 import { showToast } from '@/components/Toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
-import { countOf } from './countOf';
+import { countOf } from '@booth/core/countOf';
 import { useReportRows } from './useReportRows';
 
 /** The costs to fill in, and one form for them all, whose fields are named by each item's or sale's id. */

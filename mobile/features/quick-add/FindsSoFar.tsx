@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import type { InputHandle } from '@/components/InputBox';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { FindRow } from './FindRow';
 import type { RunPrices } from './useRunPrices';

@@ -4,7 +4,7 @@ import { MoneyField } from '@/components/MoneyField';
 import { Notice } from '@/components/Notice';
 import { Segmented } from '@/components/Segmented';
 import { SwitchRow } from '@/components/SwitchRow';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import type { LotForm } from './useLot';
 

@@ -8,7 +8,7 @@ import type { InputHandle } from '@/components/InputBox';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useItemsById } from '@/features/items/useItemsById';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useRow } from '@/hooks/useBooks';
 import { useConfirm } from '@/hooks/useConfirm';
 import { haptics } from '@/lib/device/haptics';

@@ -1,3 +1,4 @@
+import { countOf } from '@booth/core/countOf';
 import { createSelector } from '@reduxjs/toolkit';
 import type { IconName } from '@/components/Icon';
 import { useAppSelector } from '@/hooks/useStore';
@@ -17,7 +18,7 @@ const selectHasNewSkus = createSelector([({ sync }: AppState) => sync.books.list
   items.some((item) => item.replacedSku),
 );
 
-const changes = (count: number) => (count === 1 ? '1 change' : `${count} changes`);
+const changes = (count: number) => countOf(count, 'change');
 
 export function useWaitingSummary(): WaitingSummary {
   const { pending, failed } = useAppSelector(selectWaitingCounts);

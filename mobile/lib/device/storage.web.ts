@@ -10,23 +10,20 @@ export const storage: typeof nativeStorage = {
       (await promisifyRequest(store.getAllKeys(IDBKeyRange.bound(prefix, `${prefix}\uffff`)))).map(String),
     ),
 
-  read: (keys) =>
-    books('readonly', (store) =>
-      Promise.all(
-        keys.map(
-          (key) =>
-            new Promise<string | null>((resolve) => {
-              const request = store.get(key);
-              request.onsuccess = () => resolve(typeof request.result === 'string' ? request.result : null);
-              request.onerror = (event) => {
-                // Left alone, the error would abort the other reads in this transaction.
-                event.preventDefault();
-                resolve(null);
-              };
-            }),
-        ),
-      ),
-    ),
+  /** One request for the whole range, which is several times quicker than one for each key. */
+  async read(keys) {
+    const [first, ...rest] = [...keys].sort();
+    if (first === undefined) return [];
+    const range = IDBKeyRange.bound(first, rest.at(-1) ?? first);
+    const [found, values] = await books('readonly', (store) =>
+      Promise.all([
+        promisifyRequest(store.getAllKeys(range)),
+        promisifyRequest<unknown[]>(store.getAll(range)),
+      ]),
+    ).catch(() => [[], []] as const);
+    const stored = new Map(found.map((key, index) => [key, values[index]]));
+    return keys.map((key) => stored.get(key)).map((value) => (typeof value === 'string' ? value : null));
+  },
 
   write: (pairs) =>
     books('readonly', ({ name, transaction: { db } }) => {

@@ -1,12 +1,11 @@
 import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
-import { PercentField } from '@/components/PercentField';
 import { Screen } from '@/components/Screen';
 import { SectionCard } from '@/components/SectionCard';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 import { ArchiveBooth } from '@/features/booths/ArchiveBooth';
 import { BoothNameFields } from '@/features/booths/BoothNameFields';
+import { BoothRateFields } from '@/features/booths/BoothRateFields';
 import { useBoothForm } from '@/features/booths/useBoothForm';
 import { useRow } from '@/hooks/useBooks';
 import { useSelectBooth } from '@/hooks/useBoothScope';
@@ -39,10 +38,7 @@ export default function BoothFormScreen({ navigation, route }: ScreenProps<'Boot
         <Text variant="hint" color="muted">
           These fill in the fee when you record a sale. Past sales never change.
         </Text>
-        <Columns minWidth={120}>
-          <PercentField label="Commission" placeholder="0" {...form.field('commissionPct')} />
-          <PercentField label="Card fee" placeholder="0" {...form.field('cardFeePct')} />
-        </Columns>
+        <BoothRateFields form={form} />
       </SectionCard>
       {booth && <ArchiveBooth booth={booth} onDone={navigation.goBack} />}
     </Screen>

@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/layout';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { EnteredLine } from '@/features/sales/statement/EnteredLine';
 import { LineEditor } from '@/features/sales/statement/LineEditor';
 import { StatementFooter } from '@/features/sales/statement/StatementFooter';

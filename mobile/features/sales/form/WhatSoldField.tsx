@@ -1,6 +1,6 @@
 import { limits } from '@booth/core/limits';
 import type { Item } from '@booth/core/records';
-import { itemsToSell } from '@booth/core/selling/itemsToSell';
+import { itemsToSell, onlyItemTitled } from '@booth/core/selling/itemsToSell';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BarcodeScanner } from '@/components/BarcodeScanner';
@@ -80,7 +80,7 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
   }
 
   function finishTyping() {
-    const item = itemTagged(entry.freeTitle);
+    const item = itemTagged(entry.freeTitle) ?? onlyItemTitled(matches, entry.freeTitle);
     if (item) pick(item);
     else onDone?.();
   }
@@ -97,7 +97,7 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
 
   const freeTextHint =
     matches.length > 0
-      ? 'Tap the item, or go on to save it as typed.'
+      ? 'Tap the item, or go on to save it without one.'
       : 'Not in your items, so it is saved as typed.';
   return (
     <Stack gap="sm">

@@ -3,7 +3,7 @@ import type { Sale } from '@booth/core/records';
 import { formatRange } from '@booth/core/reports/periods';
 import { spanOf } from '@booth/core/selling/saleLines';
 import { EmptyState } from '@/components/EmptyState';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 
 interface NoSalesProps {
   range: DayRange;

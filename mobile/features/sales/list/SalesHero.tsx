@@ -1,7 +1,7 @@
 import type { Totals } from '@booth/core/reports/totals';
 import { HeroCard } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 
 interface SalesHeroProps {

@@ -36,6 +36,7 @@ export const EnteredLine = memo(function EnteredLine({ line, number, isOpen, onO
       <Text variant="hint" color="muted">
         {[formatDay(line.soldOn), item?.sku].filter(Boolean).join(' · ')}
       </Text>
+      {!line.itemId && <Pill label="No item" tone="slate" />}
       {isOpen && <Pill label="Open above" tone="amber" />}
     </LineCard>
   );

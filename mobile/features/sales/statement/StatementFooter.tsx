@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
-import { countOf } from '@/features/money/countOf';
+import { countOf } from '@booth/core/countOf';
 import { RunningTotal } from './RunningTotal';
 import { useSaveStatement } from './useSaveStatement';
 import type { Statement } from './useStatement';

@@ -44,12 +44,21 @@ export function useStatement(boothId: string) {
     update(correction ? { correction: { ...correction, entry: changed } } : { entry: changed });
   }
 
+  /** Nothing is sold until the statement is saved, so a repeated item is pointed to its other line. */
+  function namingEarlierLine(refusal: Refusal): Problem {
+    const earlier = lines.findIndex((line) => others.includes(line) && line.itemId === item?.id);
+    const isRepeat = refusal.code === 'already_sold' && refusal.field === 'itemId' && earlier >= 0;
+    return isRepeat
+      ? { ...refusal, message: `“${item?.title}” is already on line ${earlier + 1}.` }
+      : refusal;
+  }
+
   /** Returns the lines as they now stand, or null if the editor's line is at fault. */
   function commit(): PlacedSale[] | null {
     const read = new FieldReader();
     const line = { ...readEntry(read, entry, item, rates), id: correction?.lineId ?? newId(), boothId };
     const refusal = Object.keys(read.errors).length > 0 ? null : checkLine(books, others, line, new Date());
-    const found = refusal ? errorsOf(refusal) : read.errors;
+    const found = refusal ? errorsOf(namingEarlierLine(refusal)) : read.errors;
     const isAtFault = Object.keys(found).length > 0;
     setErrors(isAtFault ? found : noErrors);
     if (isAtFault) return null;

@@ -1,9 +1,9 @@
 import { addMonths, type Month } from '@booth/core/calendar';
 import { formatMonth } from '@booth/core/localTime';
 import { StyleSheet, View } from 'react-native';
-import { Field, useFieldBoxStyles, type FieldProps } from '@/components/Field';
-import { IconButton } from '@/components/IconButton';
-import { Text } from '@/components/Text';
+import { Field, useFieldBoxStyles, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface MonthFieldProps extends FieldProps {
   value: Month;

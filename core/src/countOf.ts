@@ -1,4 +1,4 @@
-import { groupThousands } from '@booth/core/money';
+import { groupThousands } from './money';
 
 /** "1 sale" or "1,200 sales" */
 export const countOf = (count: number, noun: string): string =>
