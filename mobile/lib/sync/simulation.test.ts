@@ -5,7 +5,8 @@ import { startWorld } from './testing/world';
 import type { Engine } from '../../../server/src/testing/databases';
 
 // `npm run simulate` sets SEEDS for the long run. SEED replays one.
-const { SEED, SEEDS } = process.env;
+const SEED = process.env.SEED;
+const SEEDS = process.env.SEEDS;
 const seedsPerTest = 250;
 const range = (first: number, count: number) => Array.from({ length: count }, (_, index) => first + index);
 
