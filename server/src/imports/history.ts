@@ -1,13 +1,14 @@
 /** Past imports, and taking one back. */
+import { applyAndWrite } from '@booth/core/commands/apply';
 import type { PastImport, UndoResult } from '@booth/core/imports/wire';
 import type { Item, Sale } from '@booth/core/records';
 import type { Command } from '@booth/core/schemas/commands';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
-import { lockFeeds } from '../ledger/lockFeeds';
+import { draftChange } from '../ledger/drafts';
 import { fingerprintOf } from '../ledger/outcomes';
-import { readBooks } from '../ledger/read';
-import { runCommands, type Acting } from '../ledger/run';
+import { commandContext, CommandRefused, type Acting } from '../ledger/run';
+import { inTurns } from './plan/inTurns';
 
 const importsKept = 20;
 
@@ -108,21 +109,40 @@ function planUndo(made: Map<string, string>, books: { items: Item[]; sales: Sale
   return { items, sales, kept };
 }
 
-export async function undoImport(tx: Db, acting: Acting, importId: string): Promise<UndoResult> {
-  await lockFeeds(tx, [acting.userId]);
-  const undone = await tx
-    .deleteFrom('imports')
+/** Works the undoing out, and returns the write that stores it. */
+export async function draftUndo(db: Db, acting: Acting, importId: string) {
+  const { userId } = acting;
+  const imported = await db
+    .selectFrom('imports')
+    .select('made')
     .where('id', '=', importId)
-    .where('user_id', '=', acting.userId)
-    .returning('made')
+    .where('user_id', '=', userId)
     .executeTakeFirst();
-  if (!undone) throw notFound('import');
+  // Refused by the write, so that a retry of an undo that succeeded gets its first answer.
+  if (!imported) return () => Promise.reject<UndoResult>(notFound('import'));
 
-  const made = new Map(JSON.parse(undone.made) as [string, string][]);
-  const { items, sales, kept } = planUndo(made, await readBooks(tx, acting.userId, ['items', 'sales']));
-  const commands = [
-    ...sales.map(({ id }): Command => ({ type: 'sale.delete', id })),
-    ...items.map(({ id }): Command => ({ type: 'item.delete', id })),
-  ];
-  return { version: await runCommands(tx, acting, commands), items: items.length, sales: sales.length, kept };
+  const made = new Map(JSON.parse(imported.made) as [string, string][]);
+  const context = commandContext(acting);
+  const draft = await draftChange(db, userId, async (feed, books) => {
+    const { items, sales, kept } = planUndo(made, books);
+    const commands = [
+      ...sales.map(({ id }): Command => ({ type: 'sale.delete', id })),
+      ...items.map(({ id }): Command => ({ type: 'item.delete', id })),
+    ];
+    await inTurns(commands.entries(), ([index, command]) => {
+      const result = applyAndWrite(feed, command, context);
+      if (!result.ok) throw new CommandRefused(index, result.refusal);
+    });
+    return { items: items.length, sales: sales.length, kept };
+  });
+
+  return async (tx: Db): Promise<UndoResult> => {
+    const { result, version } = await draft.save(tx);
+    const { numDeletedRows } = await tx
+      .deleteFrom('imports')
+      .where('id', '=', importId)
+      .executeTakeFirstOrThrow();
+    if (!numDeletedRows) throw notFound('import');
+    return { version, ...result };
+  };
 }

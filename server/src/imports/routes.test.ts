@@ -77,6 +77,10 @@ it('refuses open questions, bad fields and files past the limits, and stores not
   expect(await refusal(stock, { answers: 'yes' })).toMatch(/^400 /);
   expect(await refusal(Buffer.alloc(20 * 1024 * 1024 + 1, 'a'))).toMatch(/^413 .*20 MB/);
   expect(await refusal(`Item,Amount\n${'Cup,2\n'.repeat(50_001)}`)).toMatch(/^422 .*50,000 rows/);
+  expect(await refusal('\r\n'.repeat(1_100_000))).toMatch(/^422 .*50,000 rows/);
+  for (const row of ['a,'.repeat(501), ','.repeat(200_000)]) {
+    expect(await refusal(`Item,Amount\nCup,2\n${row}`)).toMatch(/^422 .*500 columns/);
+  }
   expect(await refusal(await zipOf(sheet, Buffer.from('<row><c><v>1</v></c></row>'.repeat(60_000))))).toMatch(
     /^422 .*50,000 rows/,
   );

@@ -2,7 +2,7 @@ import * as field from '@booth/core/schemas/fields';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { writeOnce } from '../ledger/outcomes';
-import { listImports, undoImport } from './history';
+import { draftUndo, listImports } from './history';
 import type { ReaderPool } from './readerPool';
 import { Turns } from './turns';
 
@@ -38,8 +38,8 @@ export const importRoutes: Routes = (app, context) => {
     summary: 'Undo an import, keeping what has since sold or changed',
     params: z.object({ id: field.id }),
   };
-  app.delete('/imports/:id', { schema: undo }, (request) => {
+  app.delete('/imports/:id', { schema: undo }, async (request) => {
     const acting = { userId: request.userId, now: context.now() };
-    return writeOnce(context, request, (tx) => undoImport(tx, acting, request.params.id));
+    return writeOnce(context, request, await draftUndo(context.db, acting, request.params.id));
   });
 };

@@ -3,7 +3,8 @@
  * puts: it is run again whenever it turns out to have read a row that was not loaded yet.
  */
 import type { Db } from '../db/tables';
-import { Feed, type FeedHead } from './feed';
+import { Feed } from './feed';
+import type { FeedHead } from './feedChanges';
 import { lockFeeds } from './lockFeeds';
 import { recordsOf, saveFeeds } from './saveFeeds';
 import { StoredRows } from './storedRows';
@@ -35,7 +36,7 @@ export async function editLockedFeeds<Result>(
       throw error;
     }
     const changed = [...feeds.values()].filter((feed) => feed.version > feed.head.version);
-    const records = changed.flatMap(recordsOf);
+    const records = changed.flatMap((feed) => [...recordsOf(feed)]);
     if (await stored.loadMissing(tx)) continue;
 
     await saveFeeds(tx, changed, records);

@@ -1,41 +1,28 @@
 import { applyCommand } from '@booth/core/commands/apply';
 import type { Refusal } from '@booth/core/commands/refusal';
 import type { CommandContext } from '@booth/core/commands/run';
-import { LedgerOverlay } from '@booth/core/ledger/overlay';
 import { photoIdOf, photoUrlsOf } from '@booth/core/photos';
 import type { Change, Kind } from '@booth/core/records';
 import type { Command } from '@booth/core/schemas/commands';
+import { FeedChanges, type FeedHead } from './feedChanges';
 import type { StoredRows } from './storedRows';
 
-export interface FeedHead {
-  id: string;
-  version: number;
-  counts: Partial<Record<Kind, number>>;
-  closed: boolean;
-}
-
-/** One owner's rows while its lock is held: a ledger that gives each row put in it the next version. */
-export class Feed extends LedgerOverlay {
-  readonly id: string;
-  readonly closed: boolean;
+/** One owner's rows while its lock is held, loaded as they are asked for. */
+export class Feed extends FeedChanges {
   /** Photo ids that these changes are the first to name. */
   readonly newPhotoIds = new Set<string>();
   private readonly writtenKinds = new Map<string, Kind>();
-  version: number;
 
   constructor(
-    readonly head: FeedHead,
+    head: FeedHead,
     private readonly stored: StoredRows,
   ) {
-    super(stored.ledgerOf(head.id, head.counts));
-    this.id = head.id;
-    this.closed = head.closed;
-    this.version = head.version;
+    super(head, stored.rowsOf(head.id));
   }
 
-  override put({ kind, row }: Change): void {
-    this.writtenKinds.set(row.id, kind);
-    super.put({ kind, row: { ...row, version: ++this.version } } as Change);
+  override put(change: Change): void {
+    this.writtenKinds.set(change.row.id, change.kind);
+    super.put(change);
   }
 
   /** Runs the command and puts its rows, or puts nothing and returns why. */

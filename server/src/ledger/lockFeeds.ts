@@ -1,6 +1,19 @@
-import type { Db } from '../db/tables';
+import type { Selectable } from 'kysely';
+import type { Db, Tables } from '../db/tables';
 import { rowLock } from '../db/rowLock';
-import type { FeedHead } from './feed';
+import type { FeedHead } from './feedChanges';
+
+const headOf = ({ id, version, counts, closed }: Selectable<Tables['feeds']>): FeedHead => ({
+  id,
+  version,
+  counts: JSON.parse(counts) as FeedHead['counts'],
+  closed: closed === 1,
+});
+
+export async function readHead(db: Db, id: string): Promise<FeedHead | undefined> {
+  const head = await db.selectFrom('feeds').selectAll().where('id', '=', id).executeTakeFirst();
+  return head && headOf(head);
+}
 
 /** False if there already is one with this id. */
 export async function createFeed(tx: Db, id: string): Promise<boolean> {
@@ -29,10 +42,5 @@ export async function lockFeeds(
     .orderBy('id')
     .modifyEnd(rowLock(tx, whenBusy))
     .execute();
-  return heads.map(({ id, version, counts, closed }) => ({
-    id,
-    version,
-    counts: JSON.parse(counts) as FeedHead['counts'],
-    closed: closed === 1,
-  }));
+  return heads.map(headOf);
 }

@@ -35,7 +35,7 @@ export const loadOutcomes = bulk<Pick<StoredOutcome, 'user_id' | 'key'>, StoredO
 
 export const saveOutcomes = bulk<StoredOutcome>(
   { user_id: 'text', key: 'text', fingerprint: 'text', status: 'bigint', body: 'text' },
-  (given) => `insert into outcomes (user_id, key, fingerprint, status, body) select * from ${given}`,
+  (_, values) => `insert into outcomes (user_id, key, fingerprint, status, body) ${values}`,
 );
 
 /**

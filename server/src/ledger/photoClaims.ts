@@ -8,8 +8,8 @@ import { readRows } from './read';
 
 const putClaims = bulk<Tables['photo_claims']>(
   { id: 'text', owner_id: 'text' },
-  (given) => `
-    insert into photo_claims (id, owner_id) select * from ${given} where true
+  (_, values) => `
+    insert into photo_claims (id, owner_id) ${values}
     on conflict (id) do update set owner_id = excluded.owner_id where photo_claims.owner_id = excluded.owner_id`,
 );
 

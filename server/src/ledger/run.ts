@@ -50,7 +50,7 @@ export async function runCommands(tx: Db, acting: Acting, commands: readonly Com
   const context = commandContext(acting);
   let version = 0;
   let done = 0;
-  // In parts, so that a large import never holds all of its rows at once.
+  // In parts, so that a long list never holds all of its rows at once.
   for (const part of commands.length > 0 ? chunksOf(commands) : [[]]) {
     version = await editLockedFeeds(
       tx,

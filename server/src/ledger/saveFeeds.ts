@@ -2,9 +2,11 @@ import { changeOf, lookupOf } from '@booth/core/ledger/ledger';
 import { accountLimits } from '@booth/core/limits';
 import { kinds, type Kind } from '@booth/core/records';
 import { bulk } from '../db/bulk';
+import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
 import type { Feed } from './feed';
+import type { FeedChanges } from './feedChanges';
 import { mallColumns } from './mallColumns';
 import { claimPhotos } from './photoClaims';
 import type { StoredRecord } from './tables';
@@ -24,10 +26,9 @@ const putRecords = bulk<StoredRecord>(
     mall_key: 'text',
     body: 'text',
   },
-  // SQLite needs the `where` to tell an upsert's `on` from a join's.
-  (given) => `
+  (_, values) => `
     insert into records (id, kind, owner_id, version, deleted, lookup, mall_id, mall_booth_id, mall_key, body)
-    select * from ${given} where true
+    ${values}
     on conflict (id) do update
     set version = excluded.version, deleted = excluded.deleted, lookup = excluded.lookup,
       mall_key = excluded.mall_key, body = excluded.body
@@ -36,17 +37,17 @@ const putRecords = bulk<StoredRecord>(
 
 const putHeads = bulk<{ id: string; version: number; counts: string }>(
   { id: 'text', version: 'bigint', counts: 'text' },
-  (given) => `
-    insert into feeds (id, version, counts) select * from ${given} where true
+  (_, values) => `
+    insert into feeds (id, version, counts) ${values}
     on conflict (id) do update set version = excluded.version, counts = excluded.counts`,
 );
 
-export function recordsOf(feed: Feed): StoredRecord[] {
-  const records: StoredRecord[] = [];
+/** One at a time, so that a large change is never all held as text. */
+export function* recordsOf(feed: FeedChanges): Generator<StoredRecord> {
   for (const kind of kinds) {
     for (const row of feed.written.all(kind).values()) {
       const change = changeOf(kind, row);
-      records.push({
+      yield {
         id: row.id,
         kind,
         owner_id: feed.id,
@@ -55,27 +56,34 @@ export function recordsOf(feed: Feed): StoredRecord[] {
         lookup: lookupOf(change),
         ...mallColumns(feed, change),
         body: JSON.stringify(row),
-      });
+      };
     }
   }
-  return records;
 }
 
 /** Ids are checked before this, but another account can still take one between that read and this write. */
-export async function saveFeeds(
-  tx: Db,
-  feeds: readonly Feed[],
-  records: readonly StoredRecord[],
-): Promise<void> {
-  if ((await putRecords(tx, records)).changed !== records.length) throw notFound('record');
+export async function saveRecords(tx: Db, records: Iterable<StoredRecord>): Promise<void> {
+  for (const chunk of chunksOf(records)) {
+    if ((await putRecords(tx, chunk)).changed !== chunk.length) throw notFound('record');
+  }
+}
 
-  const claims = feeds.flatMap((feed) => [...feed.newPhotoIds].map((id) => ({ id, owner_id: feed.id })));
-  if (!(await claimPhotos(tx, claims))) throw notFound('photo');
-
+export async function saveHeads(tx: Db, feeds: readonly FeedChanges[]): Promise<void> {
   const heads = feeds.map((feed) => ({
     id: feed.id,
     version: feed.version,
     counts: JSON.stringify(Object.fromEntries(limitedKinds.map((kind) => [kind, feed.count(kind)]))),
   }));
   await putHeads(tx, heads);
+}
+
+export async function saveFeeds(
+  tx: Db,
+  feeds: readonly Feed[],
+  records: readonly StoredRecord[],
+): Promise<void> {
+  await saveRecords(tx, records);
+  const claims = feeds.flatMap((feed) => [...feed.newPhotoIds].map((id) => ({ id, owner_id: feed.id })));
+  if (!(await claimPhotos(tx, claims))) throw notFound('photo');
+  await saveHeads(tx, feeds);
 }

@@ -38,7 +38,7 @@ export class StoredRows {
   private readonly missingLookups: Lookup[] = [];
   private readonly missingPhotos: { id: string }[] = [];
 
-  ledgerOf(ownerId: string, counts: Partial<Record<Kind, number>>): Ledger {
+  rowsOf(ownerId: string): Pick<Ledger, 'row' | 'rowsAt'> {
     return {
       row: <K extends Kind>(kind: K, id: string) => {
         const found = this.find(id);
@@ -48,7 +48,6 @@ export class StoredRows {
       },
       rowsAt: <K extends Kind>(kind: K, lookup: string) =>
         this.rowsAt({ owner_id: ownerId, kind, lookup }) as Rows[K][],
-      count: (kind) => counts[kind] ?? 0,
     };
   }
 

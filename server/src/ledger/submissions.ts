@@ -8,7 +8,8 @@ import type { Db } from '../db/tables';
 import { accountDeleted, ApiError } from '../errors';
 import { isFromBeforeRestore, type Cursor } from '../feed/cursor';
 import { editLockedFeeds } from './editFeeds';
-import type { Feed, FeedHead } from './feed';
+import type { Feed } from './feed';
+import type { FeedHead } from './feedChanges';
 import { fingerprintOf, keyReused, loadOutcomes, saveOutcomes, type StoredOutcome } from './outcomes';
 import { actedAt, commandContext, idsNamedBy, type Acting } from './run';
 

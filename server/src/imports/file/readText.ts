@@ -1,11 +1,37 @@
 import { importLimits } from '@booth/core/imports/fields';
 import Papa from 'papaparse';
-import { FileRefused, headerSearchRows, howToSave, isBlankRow, tooManyRows, type Sheet } from './table';
+import {
+  FileRefused,
+  headerSearchRows,
+  howToSave,
+  isBlankRow,
+  tooManyColumns,
+  tooManyRows,
+  type Sheet,
+} from './table';
 
 // The spaced ones come last, and win only when they keep `a, "b, c"` in line with its header.
 const separators = [',', ';', '\t', '|', ', ', '; '];
 const sampleLength = 64 * 1024;
 const mostLines = 2 ** 20;
+/** Twice the commas and quotation marks of the widest row that a spreadsheet can write. */
+const mostMarksInLine = 100_000;
+const [lineFeed, carriageReturn] = Buffer.from('\n\r');
+
+/** The parser builds a whole row before it can be refused, which takes seconds for millions of cells. */
+function checkExtent(bytes: Uint8Array): void {
+  const isMark = new Uint8Array(256);
+  for (const byte of Buffer.from(',;\t|"')) isMark[byte] = 1;
+  let lines = 0;
+  let marks = 0;
+  for (let index = 0; index < bytes.length; index++) {
+    const byte = bytes[index] ?? 0;
+    if (byte === lineFeed || (byte === carriageReturn && bytes[index + 1] !== lineFeed)) {
+      marks = 0;
+      if (++lines > mostLines) throw tooManyRows();
+    } else if (isMark[byte] && ++marks > mostMarksInLine) throw tooManyColumns();
+  }
+}
 
 function decode(bytes: Uint8Array): string {
   const unreadable = new FileRefused('unreadable_file', `This file is not UTF-8 text. ${howToSave}`);
@@ -37,7 +63,9 @@ function bestSeparator(text: string, headerScore: (row: string[]) => number): st
 }
 
 export function readText(bytes: Uint8Array, headerScore: (row: string[]) => number): Sheet {
-  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const written = decode(bytes);
+  checkExtent(bytes);
+  const text = written.replace(/\r\n?/g, '\n');
   const rows: string[][] = [];
   let filledRows = 0;
   Papa.parse<string[]>(text, {
@@ -52,9 +80,10 @@ export function readText(bytes: Uint8Array, headerScore: (row: string[]) => numb
         throw new FileRefused('unreadable_file', `${problem} ${howToSave}`);
       }
       const isBlank = isBlankRow(data);
+      if (!isBlank && data.length > importLimits.columns) throw tooManyColumns();
       rows.push(isBlank ? [] : data);
       if (!isBlank) filledRows++;
-      if (filledRows > importLimits.rows + headerSearchRows || rows.length > mostLines) throw tooManyRows();
+      if (filledRows > importLimits.rows + headerSearchRows) throw tooManyRows();
     },
   });
   return { name: '', rows };

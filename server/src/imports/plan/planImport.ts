@@ -1,21 +1,20 @@
-/** Compares a file with the vendor's books. The preview shows this plan, and a commit stores its commands. */
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+/** Compares a file with the vendor's books. The preview shows this plan, and a commit stores its rows. */
 import type { CommandContext } from '@booth/core/commands/run';
 import type { ImportAnswers, ImportPreview, RowNote } from '@booth/core/imports/wire';
 import { formatDay } from '@booth/core/localTime';
 import type { Booth, Item, Sale } from '@booth/core/records';
-import type { Command } from '@booth/core/schemas/commands';
+import type { Books } from '../../ledger/drafts';
 import { quoted } from '../cells/text';
 import { Questions } from '../questions';
 import { LeftOut, type Line, type ReadFile } from '../rows/line';
+import { inTurns } from './inTurns';
 import { recordedSales, type SaleLine } from './recordedSales';
-import { Rehearsal, type Books } from './rehearsal';
+import { Rehearsal, type WritableLedger } from './rehearsal';
 import { StockIndex } from './stockIndex';
 import { sampleOf, totalsOf, type SavedLine } from './summary';
 
 export interface Plan {
   preview: ImportPreview;
-  commands: Command[];
   /** The new rows as they will be stored. */
   items: Item[];
   sales: Sale[];
@@ -24,12 +23,13 @@ export interface Plan {
 export interface Planning {
   booth: Booth;
   books: Books;
+  /** The same books, which take the import's rows. */
+  ledger: WritableLedger;
   answers: ImportAnswers;
   context: CommandContext;
 }
 
 const sampleSize = 5;
-const linesPerTurn = 2_000;
 
 function compare(lines: readonly Line[], { booth, books }: Planning) {
   const stock = new StockIndex(booth.id, books.booths, books.items);
@@ -54,7 +54,6 @@ function feeOf({ sale }: Line, booth: Booth, questions: Questions): number | und
       ['none', 'No fee'],
       ['usual', `This booth’s usual ${booth.commissionPct}%`],
     ],
-    usual: 'none',
   }));
   return answer === 'usual' ? undefined : 0;
 }
@@ -70,16 +69,15 @@ const wantsRepeats = (questions: Questions) =>
   })) === 'import';
 
 export async function planImport(file: ReadFile, planning: Planning): Promise<Plan> {
-  const { booth, books, answers, context } = planning;
+  const { booth, ledger, answers, context } = planning;
   const questions = new Questions(answers, [...file.questions]);
-  const rehearsal = new Rehearsal(books, booth.id, context);
+  const rehearsal = new Rehearsal(ledger, booth.id, context);
   const { knownItems, knownSales, matches } = compare(file.lines, planning);
   const saved: SavedLine[] = [];
   const leftOut = [...file.leftOut];
   const repeats: RowNote[] = [];
 
-  for (const [index, written] of file.lines.entries()) {
-    if (index % linesPerTurn === linesPerTurn - 1) await letOthersRun();
+  await inTurns(file.lines, (written) => {
     const [knownItem, knownSale] = [knownItems.get(written), knownSales.get(written)];
     const line = { ...written, changes: [...written.changes] };
     const { row, title } = line;
@@ -88,29 +86,29 @@ export async function planImport(file: ReadFile, planning: Planning): Promise<Pl
       : knownItem && `Already in this booth, as ${quoted(knownItem.title)} (SKU ${knownItem.sku}).`;
     if (repeated && !wantsRepeats(questions)) {
       repeats.push({ row, title, reason: repeated });
-      continue;
+      return;
     }
     // A known item that the sheet now marks sold needs only its sale, unless that sale is in the books too.
     if (knownItem?.status === 'sold' && !repeated && !wantsRepeats(questions)) {
       repeats.push({ row, title, reason: `${quoted(knownItem.title)} is already in this booth, and sold.` });
-      continue;
+      return;
     }
 
-    let itemId: string | undefined;
-    try {
-      if (line.item && (!knownItem || repeated)) itemId = rehearsal.addItem(line, line.item);
+    const add = (): SavedLine => {
+      const itemId = line.item && (!knownItem || repeated) ? rehearsal.addItem(line, line.item) : undefined;
       // This app's items file holds only what is left, so its sales take nothing more from stock.
       const soldId = itemId ?? (line.appId ? undefined : matches.get(written)?.id);
       const saleId = line.sale && rehearsal.addSale(line, line.sale, soldId, feeOf(line, booth, questions));
-      saved.push({ line, itemId, saleId });
+      return { line, itemId, saleId };
+    };
+    try {
+      saved.push(rehearsal.wholeLine(add));
     } catch (thrown) {
       if (!(thrown instanceof LeftOut)) throw thrown;
-      if (itemId) rehearsal.dropItem(itemId);
       leftOut.push({ row, title, reason: thrown.reason });
     }
-  }
+  });
 
-  const { ledger, commands } = rehearsal;
   const items = saved.flatMap(({ itemId = '' }) => ledger.row('items', itemId) ?? []);
   const sales = saved.flatMap(({ saleId = '' }) => ledger.row('sales', saleId) ?? []);
   const preview: ImportPreview = {
@@ -124,5 +122,5 @@ export async function planImport(file: ReadFile, planning: Planning): Promise<Pl
       changes.length > 0 ? [{ row, title, reason: changes.join(' ') }] : [],
     ),
   };
-  return { preview, commands, items, sales };
+  return { preview, items, sales };
 }

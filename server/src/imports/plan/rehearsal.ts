@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { applyAndWrite } from '@booth/core/commands/apply';
+import { applyCommand } from '@booth/core/commands/apply';
 import type { Refusal } from '@booth/core/commands/refusal';
 import type { CommandContext } from '@booth/core/commands/run';
-import { changeOf, skuLookup } from '@booth/core/ledger/ledger';
-import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
-import type { Item, RowsByKind } from '@booth/core/records';
+import { skuLookup, type Ledger } from '@booth/core/ledger/ledger';
+import { LedgerOverlay } from '@booth/core/ledger/overlay';
+import type { Change, Item } from '@booth/core/records';
 import type { Command } from '@booth/core/schemas/commands';
 import { parseCommand } from '@booth/core/schemas/parseCommand';
 import { isInStock, unitsLeft } from '@booth/core/stock';
@@ -12,7 +12,7 @@ import { ApiError } from '../../errors';
 import { quoted } from '../cells/text';
 import { LeftOut, type ItemFields, type Line, type SaleFields } from '../rows/line';
 
-export type Books = Pick<RowsByKind, 'booths' | 'items' | 'sales'>;
+export type WritableLedger = Ledger & { put(change: Change): void };
 
 const counterDigits = 6;
 
@@ -29,21 +29,25 @@ function reasonFor({ field = '', message }: Refusal): string {
   return fieldNames[field] ? `${fieldNames[field]}: ${message}` : message;
 }
 
-/** Runs an import's commands on a copy of the books, so that the ordinary rules decide what can be saved. */
+/** Runs an import's commands on a draft of the books, so that the ordinary rules decide what can be saved. */
 export class Rehearsal {
-  readonly ledger = new MemoryLedger();
-  readonly commands: Command[] = [];
+  /** A line's item and sale reach the ledger together, or not at all. */
+  private lineChanges: Change[] = [];
   private readonly idStart = randomUUID().slice(0, -counterDigits);
   private idsMade = 0;
 
   constructor(
-    books: Books,
+    private readonly ledger: WritableLedger,
     private readonly boothId: string,
     private readonly context: CommandContext,
-  ) {
-    for (const kind of ['booths', 'items', 'sales'] as const) {
-      for (const row of books[kind]) this.ledger.put(changeOf(kind, row));
-    }
+  ) {}
+
+  /** Keeps what `add` adds, unless it throws. */
+  wholeLine<Added>(add: () => Added): Added {
+    this.lineChanges = [];
+    const added = add();
+    for (const change of this.lineChanges) this.ledger.put(change);
+    return added;
   }
 
   addItem(line: Line, fields: ItemFields): string {
@@ -62,12 +66,6 @@ export class Rehearsal {
       ...fields,
       acquiredOn,
     });
-  }
-
-  /** Takes back the item just added, whose sale was refused. */
-  dropItem(id: string): void {
-    applyAndWrite(this.ledger, { type: 'item.delete', id }, this.context);
-    this.commands.pop();
   }
 
   /** `feeCents` left out asks for the booth's usual fee. */
@@ -92,7 +90,7 @@ export class Rehearsal {
 
   /** The money was taken even if the books show none left, so the sale is kept without its item. */
   private sellable(line: Line, id: string, quantity: number): Item | undefined {
-    const item = this.ledger.row('items', id);
+    const item = this.ledgerWithLine().row('items', id);
     if (!item || (isInStock(item) && unitsLeft(item) >= quantity)) return item;
     line.changes.push(`Too few of ${quoted(item.title)} are in stock, so this is a sale without the item.`);
     return undefined;
@@ -103,14 +101,21 @@ export class Rehearsal {
     return this.idStart + (this.idsMade++).toString(16).padStart(counterDigits, '0');
   }
 
+  private ledgerWithLine(): Ledger {
+    if (this.lineChanges.length === 0) return this.ledger;
+    const overlay = new LedgerOverlay(this.ledger);
+    for (const change of this.lineChanges) overlay.put(change);
+    return overlay;
+  }
+
   private run(command: Command): string {
     const parsed = parseCommand(command);
-    const result = parsed.ok ? applyAndWrite(this.ledger, parsed.command, this.context) : parsed;
+    const result = parsed.ok ? applyCommand(this.ledgerWithLine(), parsed.command, this.context) : parsed;
     if (!result.ok) {
       const { code, message } = result.refusal;
       throw code === 'over_limit' ? new ApiError(422, code, message) : new LeftOut(reasonFor(result.refusal));
     }
-    if (parsed.ok) this.commands.push(parsed.command);
+    this.lineChanges.push(...result.changes);
     return command.id;
   }
 }

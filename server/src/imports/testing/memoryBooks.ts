@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { applyAndWrite } from '@booth/core/commands/apply';
 import type { ImportKind } from '@booth/core/imports/fields';
 import type { ImportAnswers, ImportMapping } from '@booth/core/imports/wire';
+import { changeOf } from '@booth/core/ledger/ledger';
 import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
+import { LedgerOverlay } from '@booth/core/ledger/overlay';
 import type { Kind } from '@booth/core/records';
 import { commandSchema } from '@booth/core/schemas/commands';
 import { planImport } from '../plan/planImport';
@@ -45,14 +47,20 @@ export class MemoryBooks {
     const read = await readFile({ bytes: Buffer.from(file), kind, mapping, answers, today });
     const booth = this.ledger.row('booths', boothId);
     if (!booth) throw new Error('No such booth.');
-    const { preview, commands, items, sales } = await planImport(read, {
+    const draft = new LedgerOverlay(this.ledger);
+    const { preview, items, sales } = await planImport(read, {
       booth,
       books: this.rows,
+      ledger: draft,
       answers,
       context,
     });
     const open = preview.questions.filter(({ answer }) => answer === null).map(({ id }) => id);
-    if (open.length === 0) for (const command of commands) this.run(command.type, command);
+    if (open.length === 0) {
+      for (const kind of ['items', 'sales'] as const) {
+        for (const row of draft.written.all(kind).values()) this.ledger.put(changeOf(kind, row));
+      }
+    }
     return { ...preview, items, sales, open, leftOutRows: preview.leftOut.map(({ row }) => row) };
   }
 }
