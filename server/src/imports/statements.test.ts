@@ -168,11 +168,14 @@ describe('what a line came to', () => {
     expect((await new MemoryBooks().import('items', file)).open).toEqual(['isStock']);
   });
 
-  it('charges the booth’s usual fee only when asked to', async () => {
+  it('asks what was charged when the file gives no fee and the booth has a commission', async () => {
     const file = lines('Date,Item,Amount', `${day},Cup,20`);
-    const feeWith = async (answers = {}) =>
-      (await new MemoryBooks({ commissionPct: 10 }).import('sales', file, { answers })).totals.feeCents;
-    expect([await feeWith(), await feeWith({ boothFee: 'usual' })]).toEqual([0, 200]);
+    const importWith = (commissionPct: number, answers = {}) =>
+      new MemoryBooks({ commissionPct }).import('sales', file, { answers });
+    expect((await importWith(10)).open).toEqual(['boothFee']);
+    expect((await importWith(10, { boothFee: 'usual' })).totals.feeCents).toBe(200);
+    expect(await importWith(10, { boothFee: 'none' })).toMatchObject({ open: [], totals: { feeCents: 0 } });
+    expect((await importWith(0)).questions).toEqual([]);
   });
 });
 
