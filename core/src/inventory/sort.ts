@@ -27,7 +27,8 @@ export function sortItems(items: readonly Item[], order: SortOrder): Item[] {
     .map(({ item }) => item);
 }
 
-const fewChanges = 20;
+// Past this many, placing them one by one is slower than sorting afresh.
+const fewChanges = 1_000;
 
 /** Returns a `sortItems` that remembers its last answer, so that a save or a sync places only what changed. */
 export function itemSorter(): typeof sortItems {

@@ -27,12 +27,18 @@ const screens = {
   ...mallScreens,
 };
 
+/** A module runs only when first used, so loading the schemas is not enough to spare the first save. */
+async function warmUpSaving() {
+  const { parseCommand } = await import('@booth/core/schemas/parseCommand');
+  parseCommand({ type: 'item.update' });
+}
+
 /** One at a time and most used first, so that no tap waits for code and the loading never blocks one. */
 function warmUp(): () => void {
   const loaders = [
     itemsTab.preload,
     moneyTab.preload,
-    () => import('@booth/core/schemas/parseCommand'),
+    warmUpSaving,
     scheduleTab.preload,
     ...Object.values(screens).map((screen) => screen.preload),
   ];

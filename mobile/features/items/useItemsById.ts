@@ -1,7 +1,11 @@
 import type { Item } from '@booth/core/records';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '@/hooks/useStore';
+import type { AppState } from '@/lib/store/store';
 
-/** The items as they are now, less any that were deleted. */
+/** Less any that were deleted. */
+export const itemsWithIds = ({ sync }: AppState, ids: Iterable<string>): Item[] =>
+  [...ids].flatMap((id) => sync.books.row('items', id) ?? []);
+
 export const useItemsById = (ids: Iterable<string>): Item[] =>
-  useAppSelector(({ sync }) => [...ids].flatMap((id) => sync.books.row('items', id) ?? []), shallowEqual);
+  useAppSelector((state) => itemsWithIds(state, ids), shallowEqual);

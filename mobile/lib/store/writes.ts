@@ -10,7 +10,7 @@ export const save =
   async (_dispatch, _getState, { open }) => {
     if (!open) return { ok: false, refusal: signedOut };
     const result = await open.engine.save([commands].flat(), options);
-    if (result.ok) void open.schedule.syncNow();
+    if (result.ok) open.schedule.syncSoon();
     return result;
   };
 

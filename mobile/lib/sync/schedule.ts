@@ -1,12 +1,15 @@
 import type { Link, SyncEngine } from './engine';
 
 const pollMs = 10_000;
+const afterSaveMs = 400;
 const firstRetryMs = 2_000;
 const longestRetryMs = 60_000;
 
 export interface Schedule {
   /** Syncs at once, and goes on doing so from time to time. */
   syncNow(): Promise<Link>;
+  /** After a save: once the next screen has drawn, so that the reply does not compete with it. */
+  syncSoon(): void;
   /** For while the app is in the background. */
   pause(): void;
   resume(): void;
@@ -18,11 +21,12 @@ export function scheduleSync(engine: SyncEngine): Schedule {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let retryMs = firstRetryMs;
   let state: 'running' | 'paused' | 'stopped' = 'running';
+  const isStopped = () => state === 'stopped';
 
   async function syncNow(): Promise<Link> {
-    if (state === 'stopped') return 'signedOut';
+    if (isStopped()) return 'signedOut';
     const link = await engine.sync();
-    if (state !== ('stopped' as typeof state)) void engine.uploadPhotos();
+    if (!isStopped()) void engine.uploadPhotos();
 
     clearTimeout(timer);
     if (state === 'running') timer = setTimeout(syncNow, link === 'online' ? pollMs : retryMs);
@@ -37,6 +41,7 @@ export function scheduleSync(engine: SyncEngine): Schedule {
 
   return {
     syncNow,
+    syncSoon: () => void setTimeout(syncNow, afterSaveMs),
     pause: () => become('paused'),
     resume: () => {
       become('running');

@@ -1,4 +1,5 @@
 import { itemCount } from '@booth/core/inventory/words';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/Button';
@@ -9,12 +10,15 @@ import { space } from '@/constants/layout';
 import { MarkdownControls } from '@/features/items/markdown/MarkdownControls';
 import { MarkdownLine } from '@/features/items/markdown/MarkdownLine';
 import { useMarkdown } from '@/features/items/markdown/useMarkdown';
-import { useItemsById } from '@/features/items/useItemsById';
+import { itemsWithIds } from '@/features/items/useItemsById';
 import { useMoneyFormat } from '@/hooks/useCurrency';
+import { useAppStore } from '@/hooks/useStore';
 
 export default function MarkdownScreen({ navigation, route }: ScreenProps<'Markdown'>) {
   const money = useMoneyFormat();
-  const items = useItemsById(route.params.itemIds);
+  const store = useAppStore();
+  // As they were on opening. Followed live, the preview would mark the new prices down again as it closes.
+  const [items] = useState(() => itemsWithIds(store.getState(), route.params.itemIds));
   const { typed, setTyped, markdown, error, unticked, toggle, preview, isSaving, apply } = useMarkdown(
     items,
     navigation.goBack,
