@@ -24,7 +24,8 @@ export function foldText(text: string): string {
 export const searchWords = (query: string): string[] => foldText(query).split(/\s+/).filter(Boolean);
 
 export function hasEveryWord(foldedText: string, words: readonly string[]): boolean {
-  return words.every((word) => foldedText.includes(word));
+  for (const word of words) if (!foldedText.includes(word)) return false;
+  return true;
 }
 
 // Rows never change in place, so an item's folded text holds for as long as the row does.

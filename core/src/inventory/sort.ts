@@ -16,11 +16,13 @@ const comparisons = {
   oldest: (a: Item, b: Item) => byText(a.acquiredOn, b.acquiredOn) || byNewest(b, a),
   cheapest: (a: Item, b: Item) => a.priceCents - b.priceCents || byNewest(a, b),
   dearest: (a: Item, b: Item) => b.priceCents - a.priceCents || byNewest(a, b),
+  title: (a: Item, b: Item) => byText(foldText(a.title), foldText(b.title)) || byNewest(a, b),
 };
 
 /** `newest` is the last added, so a find just saved is on top. `oldest` is the one found longest ago. */
 export function sortItems(items: readonly Item[], order: SortOrder): Item[] {
   if (order !== 'title') return [...items].sort(comparisons[order]);
+  // Folded once each, rather than at every comparison.
   return items
     .map((item) => ({ item, title: foldText(item.title) }))
     .sort((a, b) => byText(a.title, b.title) || byNewest(a.item, b.item))
@@ -53,8 +55,7 @@ function placeOf(item: Item, sorted: readonly Item[], order: SortOrder): number 
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >> 1;
-    const [first] = sortItems([item, ...sorted.slice(middle, middle + 1)], order);
-    if (first === item) high = middle;
+    if (comparisons[order](item, sorted[middle] ?? item) < 0) high = middle;
     else low = middle + 1;
   }
   return low;

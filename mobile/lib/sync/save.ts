@@ -45,6 +45,7 @@ export async function saveCommands(
 ): Promise<SaveResult> {
   const at = localInstant(tools.now());
   const context = { userId: replica.userId, at, latestDay: dayOf(at), mode: 'typed' } as const;
+  const saveId = tools.newId();
   const trial = new LedgerOverlay(replica.view.ledger);
   const entries: OutboxEntry[] = [];
   const skipped: RefusedCommand[] = [];
@@ -58,7 +59,7 @@ export async function saveCommands(
     } else if (parsed.ok) {
       const command = withShownSku(parsed.command, result.changes);
       const rowIds = result.changes.map(({ row }) => row.id);
-      entries.push({ key: tools.newId(), at, command, rowIds, delivery: pending });
+      entries.push({ key: `${saveId}/${index}`, at, command, rowIds, delivery: pending });
     }
   }
 
