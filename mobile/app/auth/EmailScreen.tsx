@@ -19,7 +19,7 @@ const whySignedOut = {
   accountDeleted: 'Your account has been deleted.',
 };
 
-export function WelcomeScreen({ navigation }: SignInProps<'Welcome'>) {
+export function EmailScreen({ navigation }: SignInProps<'Welcome'>) {
   const signedOut = useAppSelector(({ session }) => (session.phase === 'signedOut' ? session : undefined));
   const [email, setEmail] = useState(signedOut?.email ?? '');
   const { run, busy, failure, retry } = useSignInStep();

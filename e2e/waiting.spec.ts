@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+import { openTab } from './support/browser';
+import { expect, test } from './support/test';
+
+const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+test('refused finds are discarded, fixed and tried again, and a clashing SKU is replaced', async ({
+  page,
+  vendor,
+  openApp,
+}) => {
+  await openApp();
+  await openTab(page, 'Items');
+  await expect(page.getByText('Add your first find')).toBeVisible();
+  await page.route(/\/(batch|sync)/, (route) => route.abort());
+  for (const title of ['Crock', 'Quilt', 'Radio']) {
+    await tap(page, 'Add item');
+    await field(page, 'Title').fill(title);
+    await field(page, 'Price').fill('25');
+    if (title === 'Crock') {
+      await tap(page, /^More details/);
+      await field(page, 'SKU').fill('A-1');
+    }
+    await tap(page, 'Save');
+    await expect(page.getByRole('button', { name: `Actions for ${title}` })).toBeVisible();
+  }
+
+  await vendor.addItem({ title: 'Lamp', sku: 'a-1' });
+  await vendor.patch(`/booths/${vendor.boothId}`, { archived: true });
+  await page.unrouteAll();
+  await page.reload();
+  await tap(page, 'Waiting to sync: 3 changes not accepted');
+  await expect(page.getByText('Booth 12 is archived.')).toHaveCount(3);
+  await tap(page, 'Discard');
+  await tap(page, 'Discard change');
+  await expect(page.getByText('Booth 12 is archived.')).toHaveCount(2);
+
+  await vendor.patch(`/booths/${vendor.boothId}`, { archived: false });
+  await tap(page, 'Fix');
+  await field(page, 'Price').fill('80');
+  await tap(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(1);
+  await tap(page, 'Try again');
+  await expect(page.getByText(/A-1 was taken, so it is now \w{6}/)).toBeVisible();
+
+  const stored = async () =>
+    (await vendor.rows('items')).map(({ title, priceCents }) => `${title} ${priceCents}`).sort();
+  await expect.poll(stored).toEqual(['Crock 2500', 'Lamp 2500', 'Quilt 8000']);
+});
