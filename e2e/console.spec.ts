@@ -97,6 +97,8 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, 'Save booth');
     await expect(page.getByText('Enter a booth name.')).toBeVisible();
     await field(page, 'Booth name').fill('East');
+    await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+    await tap(page, 'Keep editing');
     await tap(page, 'Save booth');
     await tap(page, 'Pairing code');
     await page.getByRole('checkbox', { name: 'East' }).click();

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from './useConfirm';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 /**
  * Asks before a form with unsaved input closes, by any route: the back button, a swipe or Android's back key.
@@ -8,19 +8,12 @@ import { useConfirm } from './useConfirm';
  */
 export function useLeaveGuard(hasUnsavedInput: boolean, onDiscard?: () => void) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const allowed = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     if (!allowed.current) {
-      const discard = await confirm({
-        title: 'Discard your changes?',
-        message: 'What you entered here has not been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        tone: 'red',
-      });
-      if (!discard) return;
+      if (!(await confirmDiscard())) return;
       onDiscard?.();
     }
     navigation.dispatch(data.action);

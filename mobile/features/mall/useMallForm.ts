@@ -15,7 +15,8 @@ export function useMallForm<Values extends object, Data>(
 ) {
   const { send, isBusy } = useMallSend();
   const [id] = useState(newId);
-  const [values, setValues] = useState(initial);
+  const [opened] = useState(initial);
+  const [values, setValues] = useState(opened);
   const [errors, setErrors] = useState<FieldErrors>({});
 
   async function submit() {
@@ -42,5 +43,5 @@ export function useMallForm<Values extends object, Data>(
     return { ...field, onChangeText: onChange };
   }
 
-  return { values, problem: errors.form, isBusy, submit, choice, text };
+  return { values, isDirty: values !== opened, problem: errors.form, isBusy, submit, choice, text };
 }
