@@ -1,6 +1,6 @@
 import { endSessionsOfDeletedAccount } from '../auth/sessions';
 import type { Db } from '../db/tables';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import { deleteImportsOf } from '../imports/tables';
 import { lockFeeds } from '../ledger/lockFeeds';
 import { readRows } from '../ledger/read';
@@ -13,7 +13,7 @@ async function lockMallsThenFeed(tx: Db, userId: string): Promise<void> {
   for (const mallId of locked) await lockMall(tx, mallId);
   await lockFeeds(tx, [userId]);
   if ((await mallIds()).length > locked.length) {
-    throw new ApiError(409, 'busy', 'This account has just joined a mall. Try again.');
+    throw new RequestRefused(409, 'busy', 'This account has just joined a mall. Try again.');
   }
 }
 

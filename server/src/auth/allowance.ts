@@ -3,7 +3,7 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import { keyedHash } from './secretKey';
 
 /** How often something may happen. The period starts with the first time that it does. */
@@ -45,5 +45,5 @@ export async function takeAllowance(
   if (count <= allowance.limit) return;
 
   const wait = formatDistanceStrict(resets_at, now, { roundingMethod: 'ceil' });
-  throw new ApiError(429, 'too_often', `${allowance.refusal} Try again in ${wait}.`);
+  throw new RequestRefused(429, 'too_often', `${allowance.refusal} Try again in ${wait}.`);
 }

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import type { Context } from '../context';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import { takeAllowance } from './allowance';
 import {
   CODE_MINUTES,
@@ -51,7 +51,7 @@ async function mailCode({ mailer }: Context, email: string, code: string) {
     await mailer.send({ to: email, subject: `${code} is your Booth Vendor Sales code`, text });
   } catch (cause) {
     const message = 'The email could not be sent. Check the address, then try again.';
-    throw Object.assign(new ApiError(503, 'mail_failed', message, 'email'), { cause });
+    throw Object.assign(new RequestRefused(503, 'mail_failed', message, 'email'), { cause });
   }
 }
 

@@ -4,12 +4,12 @@ import type { Context } from '../context';
 import { bulk } from '../db/bulk';
 import { inGroups } from '../db/inGroups';
 import type { Db } from '../db/tables';
-import { accountDeleted, ApiError } from '../errors';
+import { accountDeleted, RequestRefused } from '../errors';
 
 export const SESSION_IDLE_MS = 90 * millisecondsInDay;
 
 const sessionIdOf = (token: string) => hash('sha256', token);
-const signedOut = () => new ApiError(401, 'signed_out', 'Sign in to continue.');
+const signedOut = () => new RequestRefused(401, 'signed_out', 'Sign in to continue.');
 
 /** Returns the new token. Only its hash is kept. */
 export async function openSession(tx: Db, userId: string, now: Date): Promise<string> {

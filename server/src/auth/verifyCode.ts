@@ -3,7 +3,7 @@ import type { Updateable } from 'kysely';
 import { findOrCreateUser } from '../account/users';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import {
   BLOCK_MINUTES,
   codeExpired,
@@ -44,6 +44,6 @@ export async function verifyCode(context: Context, email: string, code: string) 
     await change({ code_hash: null, wrong_count: 0, blocked_until: blockedUntil }).execute();
     return tooManyAttempts();
   });
-  if (outcome instanceof ApiError) throw outcome;
+  if (outcome instanceof RequestRefused) throw outcome;
   return outcome;
 }

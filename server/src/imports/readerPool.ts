@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 import { Piscina } from 'piscina';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import { howToSave } from './file/table';
 import type { ReadOutcome } from './importWorker';
 import type { ReadRequest } from './readFile';
@@ -35,13 +35,14 @@ export class ReaderPool {
       .finally(() => this.release(request))
       .catch((error: NodeJS.ErrnoException) => {
         if (error.name !== 'AbortError' && error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-        throw new ApiError(
+        throw new RequestRefused(
           422,
           'over_limit',
           `This file is too large to read. Keep just the table you need. ${howToSave}`,
         );
       });
-    if ('refusal' in outcome) throw new ApiError(422, outcome.refusal.code, outcome.refusal.message, 'file');
+    if ('refusal' in outcome)
+      throw new RequestRefused(422, outcome.refusal.code, outcome.refusal.message, 'file');
     return outcome.file;
   }
 

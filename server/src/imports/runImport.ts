@@ -5,7 +5,7 @@ import type { Booth } from '@booth/core/records';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
-import { ApiError, notFound } from '../errors';
+import { RequestRefused, notFound } from '../errors';
 import { draftChange } from '../ledger/drafts';
 import { writeOnce } from '../ledger/outcomes';
 import { readRowsById } from '../ledger/read';
@@ -19,9 +19,14 @@ function importableBooth(booths: readonly Booth[], boothId: string): Booth {
   const booth = booths.find(({ id }) => id === boothId);
   if (!booth) throw notFound('booth');
   if (booth.mallId)
-    throw new ApiError(403, 'forbidden', 'Files are imported into independent booths only.', 'boothId');
+    throw new RequestRefused(403, 'forbidden', 'Files are imported into independent booths only.', 'boothId');
   if (booth.archived)
-    throw new ApiError(422, 'not_allowed', `${booth.name} is archived. Choose another booth.`, 'boothId');
+    throw new RequestRefused(
+      422,
+      'not_allowed',
+      `${booth.name} is archived. Choose another booth.`,
+      'boothId',
+    );
   return booth;
 }
 
@@ -53,7 +58,7 @@ export async function runImport(
     const { result, version } = await draft.save(tx);
     const { preview, made } = result;
     const open = preview.questions.find(({ answer }) => answer === null);
-    if (open) throw new ApiError(422, 'open_question', open.text, open.id);
+    if (open) throw new RequestRefused(422, 'open_question', open.text, open.id);
 
     const { items, sales } = preview.totals;
     if (items + sales === 0) return { ...preview, importId: null, version };

@@ -1,4 +1,4 @@
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 
 const mostAtOnce = 6;
 const mostPerAccount = 3;
@@ -10,7 +10,11 @@ export class Turns {
   async take<Result>(userId: string, work: () => Promise<Result>): Promise<Result> {
     const own = this.users.filter((user) => user === userId).length;
     if (this.users.length >= mostAtOnce || own >= mostPerAccount) {
-      throw new ApiError(429, 'busy', 'Other files are being imported just now. Try again in a moment.');
+      throw new RequestRefused(
+        429,
+        'busy',
+        'Other files are being imported just now. Try again in a moment.',
+      );
     }
     this.users.push(userId);
     try {

@@ -4,7 +4,7 @@ import { limits } from '@booth/core/limits';
 import * as field from '@booth/core/schemas/fields';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import { oneLine, shortened, tidyText } from './cells/text';
 
 /** A part sent as `application/json` arrives parsed, and any other as text. */
@@ -52,19 +52,23 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     }
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'FST_REQ_FILE_TOO_LARGE') {
-      throw new ApiError(413, 'over_limit', fileTooLarge, 'file');
+      throw new RequestRefused(413, 'over_limit', fileTooLarge, 'file');
     }
-    throw new ApiError(400, 'invalid', 'The upload could not be read. Send one file, as a multipart form.');
+    throw new RequestRefused(
+      400,
+      'invalid',
+      'The upload could not be read. Send one file, as a multipart form.',
+    );
   }
 
   const { data, error } = uploadFields.safeParse(Object.fromEntries(values));
   if (error)
-    throw new ApiError(
+    throw new RequestRefused(
       400,
       'invalid',
       error.issues[0]?.message ?? error.message,
       String(error.issues[0]?.path[0]),
     );
-  if (!file) throw new ApiError(400, 'invalid', 'Choose a file to import.', 'file');
+  if (!file) throw new RequestRefused(400, 'invalid', 'Choose a file to import.', 'file');
   return { ...data, ...file };
 }

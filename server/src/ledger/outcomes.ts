@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { bulk } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 
 export type StoredOutcome = Tables['outcomes'];
 
@@ -24,7 +24,7 @@ export const fingerprintOf = (request: unknown) =>
 
 export function keyOf(request: FastifyRequest): string | undefined {
   const { data, error } = idempotencyKey.optional().safeParse(request.headers['idempotency-key']);
-  if (error) throw new ApiError(400, 'invalid', error.issues[0]?.message ?? error.message);
+  if (error) throw new RequestRefused(400, 'invalid', error.issues[0]?.message ?? error.message);
   return data;
 }
 
@@ -61,7 +61,8 @@ export async function writeOnce<Reply extends object>(
       .executeTakeFirstOrThrow();
     if (!isFirst) {
       const [earlier] = (await loadOutcomes(tx, [{ user_id: request.userId, key }])).rows;
-      if (earlier?.fingerprint !== fingerprint) throw new ApiError(422, keyReused.code, keyReused.message);
+      if (earlier?.fingerprint !== fingerprint)
+        throw new RequestRefused(422, keyReused.code, keyReused.message);
       return JSON.parse(earlier.body) as Reply;
     }
 

@@ -4,7 +4,7 @@ import type { CommandContext } from '@booth/core/commands/run';
 import type { Command } from '@booth/core/schemas/commands';
 import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
-import { accountDeleted, ApiError } from '../errors';
+import { accountDeleted, RequestRefused } from '../errors';
 import { editLockedFeeds } from './editFeeds';
 import { lockFeeds } from './lockFeeds';
 
@@ -17,7 +17,7 @@ export interface Acting {
 }
 
 /** Carries the position of the command that was refused. */
-export class CommandRefused extends ApiError {
+export class CommandRefused extends RequestRefused {
   constructor(
     readonly index: number,
     { code, message, field }: Refusal,

@@ -5,7 +5,7 @@ import type { Command } from '@booth/core/schemas/commands';
 import type { Problem } from '@booth/core/wire';
 import { readEpoch } from '../db/epoch';
 import type { Db } from '../db/tables';
-import { accountDeleted, ApiError } from '../errors';
+import { accountDeleted, RequestRefused } from '../errors';
 import { isFromBeforeRestore, type Cursor } from '../feed/cursor';
 import { editLockedFeeds } from './editFeeds';
 import type { Feed } from './feed';
@@ -35,14 +35,18 @@ export const refusedOutcome = (refusal: Refusal): Outcome => ({
 });
 
 const restored = () =>
-  new ApiError(409, 'restored', 'The server was restored from a backup. Sync first, then send this again.');
+  new RequestRefused(
+    409,
+    'restored',
+    'The server was restored from a backup. Sync first, then send this again.',
+  );
 
 /** Runs each submission whose feed is among `heads`. It is answered with an outcome for each entry, or refused whole. */
 export async function runSubmissions(
   tx: Db,
   heads: readonly FeedHead[],
   all: readonly Submission[],
-): Promise<Map<Submission, Outcome[] | ApiError>> {
+): Promise<Map<Submission, Outcome[] | RequestRefused>> {
   const locked = new Set(heads.map(({ id }) => id));
   const submissions = all.filter(({ userId }) => locked.has(userId));
   const epoch = submissions.some(({ cursor }) => cursor) ? await readEpoch(tx) : '';
@@ -67,7 +71,12 @@ export async function runSubmissions(
   return new Map(answers);
 }
 
-function answer(submission: Submission, feed: Feed, memory: KeyMemory, epoch: string): Outcome[] | ApiError {
+function answer(
+  submission: Submission,
+  feed: Feed,
+  memory: KeyMemory,
+  epoch: string,
+): Outcome[] | RequestRefused {
   const { cursor, entries } = submission;
   if (feed.closed) return accountDeleted();
   if (cursor && isFromBeforeRestore(cursor, { epoch, version: feed.head.version })) return restored();

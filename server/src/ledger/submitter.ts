@@ -1,6 +1,6 @@
 import { inGroups } from '../db/inGroups';
 import type { Write } from '../db/tables';
-import { accountDeleted, ApiError } from '../errors';
+import { accountDeleted, RequestRefused } from '../errors';
 import { lockFeeds } from './lockFeeds';
 import { runSubmissions, type Outcome, type Submission } from './submissions';
 
@@ -30,7 +30,7 @@ export function submitter(write: Write): Submit {
       (submission.entries.length <= MOST_ENTRIES_TO_GROUP ? await inGroup(submission) : undefined) ??
       (await run([submission], 'wait')).get(submission) ??
       accountDeleted();
-    if (answer instanceof ApiError) throw answer;
+    if (answer instanceof RequestRefused) throw answer;
     return answer;
   };
 }

@@ -4,7 +4,7 @@ import type { Mall, Notification, Role } from '@booth/core/mall/records';
 import { hasRole } from '@booth/core/mall/roles';
 import type { Kind, Rows } from '@booth/core/records';
 import type { Db } from '../db/tables';
-import { ApiError, notFound, refusalError } from '../errors';
+import { RequestRefused, notFound, refusalError } from '../errors';
 import { editFeed } from '../ledger/editFeeds';
 import type { Feed } from '../ledger/feed';
 import { notify, type News } from '../notifications/notify';
@@ -61,7 +61,7 @@ export async function requireRole(db: Db, mallId: string, userId: string, needed
   if (membership?.status !== 'active') throw notFound('mall');
   if (!hasRole(membership, needed)) {
     const who = needed === 'manager' ? 'a manager of the mall' : 'the mall’s staff';
-    throw new ApiError(403, 'forbidden', `Only ${who} can do this.`);
+    throw new RequestRefused(403, 'forbidden', `Only ${who} can do this.`);
   }
   return membership;
 }

@@ -2,14 +2,14 @@ import { changeOf } from '@booth/core/ledger/ledger';
 import type { PairingReply } from '@booth/core/mall/wire';
 import type { Booth, Change, Rows, Kind } from '@booth/core/records';
 import type { Db } from '../db/tables';
-import { accountDeleted, ApiError } from '../errors';
+import { accountDeleted, RequestRefused } from '../errors';
 import { Desk } from './desk';
 import { readMallRow, readMembership } from './mallRows';
 import { activeMembership } from './members';
 import { boothIdsOf, findCode } from './pairingCodes';
 
 export const unknownCode = () =>
-  new ApiError(
+  new RequestRefused(
     404,
     'not_found',
     'That code was not found. Check it, or ask your mall for a new one.',
@@ -25,9 +25,14 @@ export async function redeem(tx: Db, userId: string, typedCode: string, now: Dat
   const code = await findCode(tx, typedCode);
   if (!code) throw unknownCode();
   if (code.used_by)
-    throw new ApiError(409, 'code_used', 'That code has been used. Ask your mall for a new one.', 'code');
+    throw new RequestRefused(
+      409,
+      'code_used',
+      'That code has been used. Ask your mall for a new one.',
+      'code',
+    );
   if (code.expires_at <= desk.at)
-    throw new ApiError(422, 'code_expired', 'Code expired, ask your mall for a new one', 'code');
+    throw new RequestRefused(422, 'code_expired', 'Code expired, ask your mall for a new one', 'code');
 
   const booths: Booth[] = [];
   for (const id of boothIdsOf(code)) {
@@ -35,7 +40,7 @@ export async function redeem(tx: Db, userId: string, typedCode: string, now: Dat
     if (!booth.archived && (booth.vendorUserId ?? userId) === userId) booths.push(booth);
   }
   if (booths.length === 0) {
-    throw new ApiError(
+    throw new RequestRefused(
       409,
       'booth_taken',
       'That code is for another vendor’s booth. Ask your mall for a new one.',

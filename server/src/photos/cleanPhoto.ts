@@ -1,6 +1,6 @@
 import type { LimitFunction } from 'p-limit';
 import sharp from 'sharp';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import { PHOTO_PIXELS, photoTooLarge } from './photoLimits';
 import type { PhotoSize } from './photoStore';
 
@@ -17,7 +17,7 @@ sharp.cache(false);
 const SIGNATURES = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
 function refuseAsUnreadable(): never {
-  throw new ApiError(
+  throw new RequestRefused(
     415,
     'not_a_photo',
     'That file could not be read as a photo. Use a JPEG, PNG or WebP.',

@@ -1,11 +1,11 @@
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 
 export const PHOTO_BYTES = 10 * 1024 ** 2;
 export const PHOTO_PIXELS = 50_000_000;
 export const ACCOUNT_PHOTO_BYTES = 10 * 1024 ** 3;
 
 export const photoTooLarge = () =>
-  new ApiError(
+  new RequestRefused(
     413,
     'too_large',
     'A photo can be up to 10 MB and 50 megapixels. Choose a smaller one.',
@@ -13,7 +13,7 @@ export const photoTooLarge = () =>
   );
 
 export const noRoomForPhotos = () =>
-  new ApiError(
+  new RequestRefused(
     413,
     'over_limit',
     'An account holds up to 10 GB of photos. Remove some to make room.',

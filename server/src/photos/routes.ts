@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Routes } from '../context';
-import { ApiError, notFound } from '../errors';
+import { RequestRefused, notFound } from '../errors';
 import { mayViewPhoto } from '../ledger/photoClaims';
 import { PHOTO_BYTES, photoTooLarge } from './photoLimits';
 import { photoSizes } from './photoStore';
@@ -57,11 +57,12 @@ async function readUpload(request: FastifyRequest): Promise<{ id?: string; file:
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw photoTooLarge();
-    throw new ApiError(400, 'invalid', 'Send one photo at a time, as a multipart form.', 'file');
+    throw new RequestRefused(400, 'invalid', 'Send one photo at a time, as a multipart form.', 'file');
   }
-  if (!Buffer.isBuffer(form.file)) throw new ApiError(400, 'invalid', 'Attach the photo as "file".', 'file');
+  if (!Buffer.isBuffer(form.file))
+    throw new RequestRefused(400, 'invalid', 'Attach the photo as "file".', 'file');
   const id = photoId.optional().safeParse(form.id);
-  if (!id.success) throw new ApiError(400, 'invalid', "A photo's id is a lower-case UUID.", 'id');
+  if (!id.success) throw new RequestRefused(400, 'invalid', "A photo's id is a lower-case UUID.", 'id');
   return { id: id.data, file: form.file };
 }
 

@@ -3,7 +3,7 @@ import { photoUrlOf } from '@booth/core/photos';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
-import { accountDeleted, ApiError, notFound } from '../errors';
+import { accountDeleted, RequestRefused, notFound } from '../errors';
 import { claimPhoto } from '../ledger/photoClaims';
 import { cleanPhoto } from './cleanPhoto';
 import { ACCOUNT_PHOTO_BYTES, noRoomForPhotos } from './photoLimits';
@@ -30,7 +30,7 @@ export async function storePhoto(
     if (!(await claimPhoto(tx, userId, id))) throw notFound('photo');
     const earlier = await findPhoto(tx, id);
     if (earlier && earlier.digest !== photo.digest) {
-      throw new ApiError(
+      throw new RequestRefused(
         422,
         'photo_differs',
         'A different photo was already sent under that id. Add it again.',

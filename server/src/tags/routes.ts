@@ -1,6 +1,6 @@
 import { alignmentRequest, pdfReply, tagsReply, tagsRequest } from '@booth/core/tags/requests';
 import type { Routes } from '../context';
-import { ApiError } from '../errors';
+import { RequestRefused } from '../errors';
 import { readTagOrders } from './tagOrders';
 
 /** Each job holds its fonts in memory, so only a few run at once, and one for each account. */
@@ -12,7 +12,7 @@ export const tagRoutes: Routes = (app, { db }) => {
 
   async function inTurn<Result>(userId: string, job: () => Promise<Result>): Promise<Result> {
     if (printingFor.has(userId) || printingFor.size >= JOBS_AT_ONCE) {
-      throw new ApiError(429, 'busy', 'Other tags are still being made. Try again in a few seconds.');
+      throw new RequestRefused(429, 'busy', 'Other tags are still being made. Try again in a few seconds.');
     }
     printingFor.add(userId);
     return job().finally(() => printingFor.delete(userId));

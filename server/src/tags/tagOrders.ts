@@ -2,7 +2,7 @@ import { formatMoney } from '@booth/core/money';
 import { planTags, tagLimits, tooManyTags } from '@booth/core/tags/plan';
 import type { TagsRequest } from '@booth/core/tags/requests';
 import type { Db } from '../db/tables';
-import { ApiError, notFound } from '../errors';
+import { RequestRefused, notFound } from '../errors';
 import { readProfile, readRows, readRowsById } from '../ledger/read';
 import type { TagOrder } from './tagSheets';
 
@@ -16,9 +16,14 @@ export async function readTagOrders(db: Db, userId: string, request: TagsRequest
     itemIds.flatMap((id) => found.get(id) ?? []),
     request.onePerUnit,
   );
-  if (tagCount > tagLimits.tagsAtOnce) throw new ApiError(400, 'tooManyTags', tooManyTags, 'itemIds');
+  if (tagCount > tagLimits.tagsAtOnce) throw new RequestRefused(400, 'tooManyTags', tooManyTags, 'itemIds');
   if (tagCount === 0) {
-    throw new ApiError(422, 'nothingToTag', 'Only items in stock and with a price get tags.', 'itemIds');
+    throw new RequestRefused(
+      422,
+      'nothingToTag',
+      'Only items in stock and with a price get tags.',
+      'itemIds',
+    );
   }
 
   const { currency } = await readProfile(db, userId);

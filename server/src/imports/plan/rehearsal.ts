@@ -8,7 +8,7 @@ import type { Change, Item } from '@booth/core/records';
 import type { Command } from '@booth/core/schemas/commands';
 import { parseCommand } from '@booth/core/schemas/parseCommand';
 import { isInStock, unitsLeft } from '@booth/core/stock';
-import { ApiError } from '../../errors';
+import { RequestRefused } from '../../errors';
 import { quoted } from '../cells/text';
 import { LeftOut, type ItemFields, type Line, type SaleFields } from '../rows/line';
 
@@ -113,7 +113,9 @@ export class Rehearsal {
     const result = parsed.ok ? applyCommand(this.ledgerWithLine(), parsed.command, this.context) : parsed;
     if (!result.ok) {
       const { code, message } = result.refusal;
-      throw code === 'over_limit' ? new ApiError(422, code, message) : new LeftOut(reasonFor(result.refusal));
+      throw code === 'over_limit'
+        ? new RequestRefused(422, code, message)
+        : new LeftOut(reasonFor(result.refusal));
     }
     this.lineChanges.push(...result.changes);
     return command.id;
