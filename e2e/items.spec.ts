@@ -55,7 +55,8 @@ test('check 2, add a find: it survives a restart half filled, and its photo show
   async function uploadedShape() {
     const [item] = await vendor.rows('items');
     const headers = { authorization: `Bearer ${vendor.token}` };
-    const reply = await fetch(`${vendor.origin}${item?.photoUrl}`, { headers });
+    if (!item) return false;
+    const reply = await fetch(`${vendor.origin}${item.photoUrl}`, { headers });
     return reply.ok && sharp(await reply.arrayBuffer()).metadata();
   }
   await expect.poll(uploadedShape).toMatchObject({ width: 1200, height: 1600 });
