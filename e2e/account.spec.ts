@@ -156,14 +156,11 @@ test('Check 10, Offline sync; a sale that another phone beat is kept without its
   await openTab(page, 'Items');
   await addFind(page, 'Brass lamp');
 
-  // Chromium's offline switch can lapse across a reload, so writes are cut off as well.
-  await page.route('**/batch', (route) => route.abort());
   await page.reload();
   await openTab(page, 'Items');
   await expect(shown(page, 'Brass lamp')).toBeVisible();
   await expect(shown(page, /^Pending$/)).toBeVisible();
   await vendor.addSale({ itemId });
-  await page.unroute('**/batch');
   await goOnline(page);
   await expect(shown(page, /^Pending$/)).toBeHidden();
   expect(await vendor.rows('items')).toContainEqual(expect.objectContaining({ title: 'Brass lamp' }));

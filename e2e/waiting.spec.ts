@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { openTab } from './support/browser';
+import { goOffline, goOnline, openTab } from './support/browser';
 import { expect, test } from './support/test';
 
 const tap = (page: Page, name: string | RegExp) =>
@@ -14,7 +14,7 @@ test('refused finds are discarded, fixed and tried again, and a clashing SKU is 
   await openApp();
   await openTab(page, 'Items');
   await expect(page.getByText('Add your first find')).toBeVisible();
-  await page.route(/\/(batch|sync)/, (route) => route.abort());
+  await goOffline(page);
   for (const title of ['Crock', 'Quilt', 'Radio']) {
     await tap(page, 'Add item');
     await field(page, 'Title').fill(title);
@@ -29,8 +29,7 @@ test('refused finds are discarded, fixed and tried again, and a clashing SKU is 
 
   await vendor.addItem({ title: 'Lamp', sku: 'a-1' });
   await vendor.patch(`/booths/${vendor.boothId}`, { archived: true });
-  await page.unrouteAll();
-  await page.reload();
+  await goOnline(page);
   await tap(page, 'Waiting to sync: 3 changes not accepted');
   await expect(page.getByText('Booth 12 is archived.')).toHaveCount(3);
   await tap(page, 'Discard');

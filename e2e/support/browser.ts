@@ -47,13 +47,25 @@ export async function openSignedIn(page: Page, { origin, id, email, token }: Acc
   await page.goto(origin + path);
 }
 
+// Chromium's own offline switch can lapse during a reload, so the page's requests are cut off as well.
+const cutOffWhileOffline = `{
+  const send = fetch;
+  fetch = (...request) => localStorage.offline ? Promise.reject(new TypeError('Failed to fetch')) : send(...request);
+}`;
+
 /** Airplane mode, once the app has stored itself for it. */
 export async function goOffline(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.addInitScript(cutOffWhileOffline);
+  await page.evaluate(`${cutOffWhileOffline}; localStorage.offline = 'yes'`);
   await page.context().setOffline(true);
 }
 
-export const goOnline = (page: Page) => page.context().setOffline(false);
+export async function goOnline(page: Page) {
+  await page.evaluate(`delete localStorage.offline`);
+  await page.context().setOffline(false);
+  await page.evaluate(`dispatchEvent(new Event('online'))`);
+}
 
 export const openTab = (page: Page, name: 'Sales' | 'Items' | 'Money' | 'Schedule' | 'Mall') =>
   page.getByRole('tab', { name }).click();
