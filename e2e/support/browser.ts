@@ -50,7 +50,9 @@ export async function openSignedIn(page: Page, { origin, id, email, token }: Acc
 // Chromium's own offline switch can lapse during a reload, so the page's requests are cut off as well.
 const cutOffWhileOffline = `{
   const send = fetch;
-  fetch = (...request) => localStorage.offline ? Promise.reject(new TypeError('Failed to fetch')) : send(...request);
+  fetch = (url, options) => localStorage.offline && !/^(blob|data):/.test(url)
+    ? Promise.reject(new TypeError('Failed to fetch'))
+    : send(url, options);
 }`;
 
 /** Airplane mode, once the app has stored itself for it. */
