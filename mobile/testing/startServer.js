@@ -2,6 +2,19 @@
 const { spawn } = require('node:child_process');
 const { join } = require('node:path');
 
+/** An address has one live code, so tests that run side by side cannot each sign the manager in. */
+async function signInManager(origin) {
+  const post = (path, body) =>
+    fetch(origin + path, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify({ email: 'manager@example.com', ...body }),
+    });
+  await post('/auth/code');
+  const { token } = await (await post('/auth/verify', { code: '123456' })).json();
+  return token;
+}
+
 /** The real server as `npm run demo` runs it: in memory, on a free port, with the code 123456. */
 module.exports = async function startServer() {
   const server = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'demo'], {
@@ -17,4 +30,5 @@ module.exports = async function startServer() {
       if (origin) resolve(origin);
     });
   });
+  process.env.DEMO_MANAGER_TOKEN = await signInManager(process.env.EXPO_PUBLIC_API_URL);
 };

@@ -5,7 +5,6 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { randomUUID } from 'node:crypto';
 import { serverUrl } from '@/lib/device/serverUrl';
 import { createHttp, type Reply } from '@/services/http';
-import { requestCode, verifyCode } from '@/services/signIn';
 import { tray } from '@/testing/notifications';
 import { closeApp, installAndSignIn, openApp, tap, type } from '@/testing/phone';
 
@@ -19,11 +18,7 @@ async function accepted<Data>(request: Promise<Reply<Data>>): Promise<Data> {
 
 /** A new booth at the demo's mall, with its pairing code and a way to record its sales. */
 async function newMallBooth() {
-  const email = 'manager@example.com';
-  const signedOut = createHttp({ baseUrl: serverUrl, fetch });
-  await accepted(requestCode(signedOut, email));
-  const { token } = await accepted(verifyCode(signedOut, email, '123456'));
-  const http = createHttp({ baseUrl: serverUrl, fetch, token });
+  const http = createHttp({ baseUrl: serverUrl, fetch, token: process.env.DEMO_MANAGER_TOKEN });
   const mall = `/malls/${(await accepted(http<SyncPage>('GET', '/sync'))).memberships[0]?.mallId}`;
   const boothId = randomUUID();
   await accepted(http('POST', `${mall}/booths`, { body: { id: boothId, name: 'East' } }));
