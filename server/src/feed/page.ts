@@ -14,10 +14,14 @@ const ROWS_NOT_WORTH_WEIGHING = 100;
 /** Each kind's rows, separated by commas. */
 type Lists = Partial<Record<Kind, Buffer | string | null>>;
 
+/**
+ * The owner is checked after the limit, so that only a walk along the index can answer. Until its statistics
+ * catch up with an import, PostgreSQL would otherwise sort all of the account's rows for every page.
+ */
 const rowsAfter = (columns: string, userId: string, after: number, limit: number) => sql`(
-  select ${sql.raw(columns)} from records
-  where owner_id = ${userId} and version > ${after} order by version limit ${limit}
-) as page`;
+  select owner_id, ${sql.raw(columns)} from records
+  where (owner_id, version) > (${userId}, ${after}) order by owner_id, version limit ${limit}
+) as page where owner_id = ${userId}`;
 
 async function rowsThatFit(db: Db, userId: string, after: number, waiting: number): Promise<number> {
   let limit = Math.min(PAGE_ROWS, waiting);
