@@ -9,7 +9,7 @@ import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from '@/components/ConfirmProvider';
-import { ToastHost } from '@/components/Toast';
+import { ToastProvider } from '@/components/Toast';
 import { darkTheme, lightTheme } from '@/constants/colors';
 import { ThemeContext } from '@/hooks/useTheme';
 import { whenIdle } from '@/lib/device/idle';
@@ -41,10 +41,11 @@ export function App() {
     <Provider store={store}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeContext value={theme}>
-          <ConfirmProvider>
-            <SessionGate fontsReady={fontsLoaded || fontError !== null} />
-            <ToastHost />
-          </ConfirmProvider>
+          <ToastProvider>
+            <ConfirmProvider>
+              <SessionGate fontsReady={fontsLoaded || fontError !== null} />
+            </ConfirmProvider>
+          </ToastProvider>
         </ThemeContext>
       </SafeAreaProvider>
     </Provider>

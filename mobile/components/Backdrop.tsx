@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
 import { Overlay } from '@/lib/device/Overlay';
+import { TroubleToastSpot } from './Toast';
 
 interface BackdropProps {
   label: string;
@@ -26,6 +27,9 @@ export function Backdrop({ label, position, onClose, children }: BackdropProps) 
             onResponderRelease={onClose}
           />
           {children}
+          <View style={[styles.toast, { top: top + space.sm }]}>
+            <TroubleToastSpot />
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -35,6 +39,7 @@ export function Backdrop({ label, position, onClose, children }: BackdropProps) 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   frame: { flex: 1, alignItems: 'center' },
+  toast: { position: 'absolute', left: space.gutter, right: space.gutter, pointerEvents: 'box-none' },
   bottom: { justifyContent: 'flex-end' },
   center: { justifyContent: 'center', padding: space.lg },
 }));

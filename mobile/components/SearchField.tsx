@@ -1,4 +1,6 @@
-import { radius, touchTarget } from '@/constants/layout';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radius, space, touchTarget } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -33,7 +35,20 @@ export function SearchField({ trailing, boxStyle, ...input }: SearchFieldProps) 
   );
 }
 
+/** The top of a tab's list: its search, and beside it the way to enter many records at once. */
+export function SearchRow({ children, ...search }: SearchFieldProps & { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <SearchField placeholder="Search" boxStyle={styles.inRow} {...search} />
+      {children}
+    </View>
+  );
+}
+
 const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  inRow: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   box: {
     minHeight: touchTarget + 2,
     paddingRight: 0,

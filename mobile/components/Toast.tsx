@@ -1,8 +1,9 @@
-import { View } from 'react-native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage, type MessageOptions } from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { headerHeight, maxWidth, radius, shadow, space } from '@/constants/layout';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { maxWidth, radius, shadow, space } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
 import { announce } from '@/lib/device/announce';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -21,65 +22,94 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
+const isTrouble = ({ tone }: Toast) => tone === 'red' || tone === 'amber';
+
 export function showToast(toast: Toast) {
-  const needsTime = toast.action !== undefined || toast.tone === 'red' || toast.tone === 'amber';
+  const duration = toast.action || isTrouble(toast) ? 8000 : 3500;
+  const message: MessageOptions & Toast = { ...toast, duration };
   announce(toast.message);
-  showMessage({
-    message: toast.message,
-    duration: needsTime ? 8000 : 3500,
-    renderCustomContent: () => <ToastCard {...toast} />,
-  });
+  showMessage(message);
 }
 
-export function ToastHost() {
-  return <FlashMessage position="top" animated={false} MessageComponent={ToastContent} />;
-}
+const ShownToast = createContext<Toast | null>(null);
+const SetShownToast = createContext<(toast: Toast | null) => void>(() => {});
 
-function ToastContent({ message }: { message: MessageOptions }) {
-  return message.renderCustomContent?.(message);
-}
-
-/** Sits below the header, so that Back stays in sight. Taps pass through all but its button. */
-function ToastCard({ message, tone = 'green', action }: Toast) {
-  const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const borderLeftColor = useTheme().tones[tone].ink;
+/** Holds the toast across screens. Each screen draws it, since only the screen knows where its buttons are. */
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null);
   return (
-    <View style={[styles.frame, { paddingTop: top + headerHeight + space.xs }]}>
-      <View role="status" style={[styles.card, { borderLeftColor }]}>
-        <View style={styles.words}>
-          <Icon name={icons[tone]} tone={tone} size={22} />
-          <Text variant="label" style={styles.message}>
-            {message}
-          </Text>
-        </View>
-        {action && (
-          <Button
-            label={action.label}
-            variant="plain"
-            size="small"
-            onPress={() => {
-              hideMessage();
-              action.onPress();
-            }}
-          />
-        )}
+    <>
+      <ShownToast value={toast}>{children}</ShownToast>
+      <SetShownToast value={setToast}>
+        <FlashMessage animated={false} MessageComponent={HandOver} />
+      </SetShownToast>
+    </>
+  );
+}
+
+function HandOver({ message }: { message: Toast }) {
+  const setToast = use(SetShownToast);
+  useEffect(() => {
+    setToast(message);
+    return () => setToast(null);
+  }, [message, setToast]);
+  return null;
+}
+
+/** Where a screen shows the toast. */
+export function ToastSpot() {
+  const toast = use(ShownToast);
+  const isInNavigator = use(NavigationContext) !== undefined;
+  return toast && isInNavigator && <ToastIfFocused {...toast} />;
+}
+
+function ToastIfFocused(toast: Toast) {
+  return useIsFocused() && <ToastCard {...toast} />;
+}
+
+/** A sheet covers its screen's toast, so it repeats one that tells of a failure. */
+export function TroubleToastSpot() {
+  const toast = use(ShownToast);
+  return toast && isTrouble(toast) && <ToastCard {...toast} />;
+}
+
+/** Taps pass through all but its button. */
+function ToastCard({ message, tone = 'green', action }: Toast) {
+  const { ink, ground } = useTheme().tones[tone];
+  return (
+    <View role="status" style={[styles.card, { borderColor: ink, backgroundColor: ground }]}>
+      <View style={styles.words}>
+        <Icon name={icons[tone]} tone={tone} size={22} />
+        <Text variant="label" style={styles.message}>
+          {message}
+        </Text>
       </View>
+      {action && (
+        <Button
+          label={action.label}
+          variant="plain"
+          size="small"
+          onPress={() => {
+            hideMessage();
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  frame: { alignItems: 'center', paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+const styles = StyleSheet.create({
   card: {
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     width: '100%',
     maxWidth: maxWidth.sheet,
     minHeight: 56,
+    borderWidth: 1,
     borderLeftWidth: 5,
     borderRadius: radius.button,
-    backgroundColor: colors.card,
     boxShadow: shadow.raised,
     pointerEvents: 'box-none',
   },
@@ -92,4 +122,4 @@ const useStyles = themedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   message: { flex: 1 },
-}));
+});

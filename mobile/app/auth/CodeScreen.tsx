@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
-import { showToast } from '@/components/Toast';
+import { showToast, ToastSpot } from '@/components/Toast';
 import { SignInTrouble } from '@/features/auth/SignInTrouble';
 import { usePillStyles } from '@/features/auth/usePillStyles';
 import { useSignInStep } from '@/features/auth/useSignInStep';
@@ -72,6 +72,7 @@ export function CodeScreen({ navigation, route }: SignInProps<'Code'>) {
         <Button label="Send a new code" variant="plain" size="small" onPress={resend} />
         <Button label="Use another email" variant="plain" size="small" onPress={navigation.goBack} />
       </Stack>
+      <ToastSpot />
     </WelcomeFrame>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { Heading } from '@/components/Heading';
-import { showToast } from '@/components/Toast';
+import { showToast, ToastSpot } from '@/components/Toast';
 import { lightTheme } from '@/constants/colors';
 import { maxWidth, space } from '@/constants/layout';
 import { useReducedMotion } from '@/lib/device/motion';
@@ -49,6 +49,7 @@ export function Celebration({ sales }: { sales: Celebrated }) {
         </View>
       </ScrollView>
       <View style={styles.actions}>
+        <ToastSpot />
         <Columns minWidth={150}>
           <Button label="Share card" icon="share-outline" variant="onNavy" busy={isSharing} onPress={share} />
           <Button label="Done" variant="accent" onPress={navigation.goBack} />
@@ -71,5 +72,11 @@ const styles = StyleSheet.create({
   cheer: { paddingHorizontal: space.gutter },
   // Beneath the words, which its navy mount would otherwise swing across.
   card: { zIndex: -1, width: '100%', maxWidth: 360 },
-  actions: { alignSelf: 'center', width: '100%', maxWidth: maxWidth.dialog, padding: space.gutter },
+  actions: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: maxWidth.dialog,
+    gap: space.sm,
+    padding: space.gutter,
+  },
 });

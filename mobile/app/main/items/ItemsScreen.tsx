@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { TabProps } from '@/app/navigation/routes';
 import { EmptyState } from '@/components/EmptyState';
+import { FloatingAction } from '@/components/FloatingAction';
 import { Page } from '@/components/Page';
-import { AddButtons } from '@/features/items/list/AddButtons';
 import { FirstFind } from '@/features/items/list/FirstFind';
 import { ItemList } from '@/features/items/list/ItemList';
 import { ListTools } from '@/features/items/list/ListTools';
@@ -11,6 +11,7 @@ import { SearchAndStatus } from '@/features/items/list/SearchAndStatus';
 import { SelectionBar } from '@/features/items/list/SelectionBar';
 import { ShelfSummary } from '@/features/items/list/ShelfSummary';
 import { UnfinishedFind } from '@/features/items/list/UnfinishedFind';
+import { useAddItem } from '@/features/items/list/useAddItem';
 import { useListView } from '@/features/items/list/useListView';
 import { useSelection } from '@/features/items/list/useSelection';
 import { useShelf } from '@/features/items/list/useShelf';
@@ -22,6 +23,7 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
   const view = useListView(route.params?.filter);
   const { shelf, sorted } = useShelf(view.order, view.refinements, view.query, view.status);
   const selection = useSelection();
+  const addItem = useAddItem();
   const [isFiltering, setIsFiltering] = useState(false);
   const [actingOnIds, setActingOnIds] = useState<string[]>([]);
   const actingOn = useItemsById(actingOnIds);
@@ -56,7 +58,11 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
   );
 
   return (
-    <Page layout="fill" footer={selectionBar}>
+    <Page
+      layout="fill"
+      footer={selectionBar}
+      floating={!ids && <FloatingAction label="Add item" icon="add" onPress={addItem} />}
+    >
       <SearchAndStatus view={view} counts={shelf.counts} />
       <ItemList
         items={shelf.items}
@@ -76,7 +82,6 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
         onMenu={(itemId) => setActingOnIds([itemId])}
         onToggle={selection.toggle}
       />
-      {!ids && <AddButtons />}
       {isFiltering && <FilterSheet items={sorted} view={view} onClose={() => setIsFiltering(false)} />}
       {actingOn.length > 0 && (
         <ItemActions items={actingOn} onClose={() => setActingOnIds([])} onDone={selection.stop} />

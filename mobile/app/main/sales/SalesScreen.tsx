@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FloatingAction } from '@/components/FloatingAction';
 import { Page } from '@/components/Page';
-import { SearchField } from '@/components/SearchField';
+import { SearchRow } from '@/components/SearchField';
 import { Stack } from '@/components/Stack';
 import { space } from '@/constants/layout';
 import { PeriodChips } from '@/features/money/PeriodChips';
@@ -56,18 +56,18 @@ export default function SalesScreen() {
       onWiden={setPeriod}
     />
   );
+  const recordSale = canRecord && (
+    <FloatingAction
+      label="Record sale"
+      icon="add"
+      onPress={() => open('SaleForm', 'Which booth made the sale?')}
+    />
+  );
 
   return (
-    <Page layout="fill">
+    <Page layout="fill" floating={recordSale}>
       <View style={styles.filters}>
-        <View style={styles.searchRow}>
-          <SearchField
-            label="Search sales"
-            placeholder="Search"
-            value={typed}
-            onChangeText={setTyped}
-            boxStyle={styles.search}
-          />
+        <SearchRow label="Search sales" value={typed} onChangeText={setTyped}>
           {canRecord && (
             <Button
               label="Statement"
@@ -78,23 +78,14 @@ export default function SalesScreen() {
               onPress={() => open('Statement', 'Which booth is the statement for?')}
             />
           )}
-        </View>
+        </SearchRow>
         <PeriodChips period={period} today={today} onChange={setPeriod} />
       </View>
       <SaleList list={list} namesBooths={listed.length > 1} header={header} empty={empty} />
-      {canRecord && (
-        <FloatingAction
-          label="Record sale"
-          icon="add"
-          onPress={() => open('SaleForm', 'Which booth made the sale?')}
-        />
-      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   filters: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md },
-  searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

@@ -2,10 +2,11 @@ import type { Shelf, StatusChoice } from '@booth/core/inventory/filter';
 import { itemStatuses } from '@booth/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
 import type { Choice } from '@/components/Chip';
 import { ChipRow } from '@/components/ChoiceChips';
 import { IconButton } from '@/components/IconButton';
-import { SearchField } from '@/components/SearchField';
+import { SearchRow } from '@/components/SearchField';
 import { space } from '@/constants/layout';
 import { statusLooks } from '../StatusPill';
 import type { ListView } from './useListView';
@@ -20,19 +21,28 @@ export function SearchAndStatus({ view, counts }: { view: ListView; counts: Shel
   ];
   return (
     <View style={styles.bar}>
-      <SearchField
+      <SearchRow
         label="Search items"
-        placeholder="Search title, tag or SKU"
         value={view.query}
         onChangeText={view.setQuery}
         trailing={
-          <IconButton
-            icon="barcode-outline"
-            label="Scan a tag"
-            onPress={() => navigation.navigate('ScanTag')}
-          />
+          view.query === '' && (
+            <IconButton
+              icon="barcode-outline"
+              label="Scan a tag"
+              onPress={() => navigation.navigate('ScanTag')}
+            />
+          )
         }
-      />
+      >
+        <Button
+          label="Quick add"
+          icon="flash-outline"
+          variant="outline"
+          size="small"
+          onPress={() => navigation.navigate('QuickAdd')}
+        />
+      </SearchRow>
       <ChipRow label="Status" options={options} value={view.status} onChange={view.setStatus} />
     </View>
   );
