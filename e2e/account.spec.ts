@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
+import { field, shown, tap, tapInSheet } from './support/controls';
 import { expect, test } from './support/test';
-
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function addFind(page: Page, title: string) {
   await tap(page, 'Add item');
   await field(page, 'Title').fill(title);
   await field(page, 'Price').fill('25');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await tap(page, 'Save');
   await expect(page.getByRole('tab', { name: 'Items' })).toBeVisible();
 }
 
@@ -31,19 +28,19 @@ test('Check 1, New independent account; then its settings, and deleting it', asy
   await goOffline(page);
   await field(page, 'Email').fill(email);
   await tap(page, 'Send code');
-  await expect(shown(page, 'Sign-in needs a connection')).toBeVisible();
+  await expect(shown(page, /^Sign-in needs a connection/)).toBeVisible();
   await goOnline(page);
   await tap(page, 'Try again');
 
   await field(page, '6-digit code').waitFor();
   await clock.set(new Date(clock.now().getTime() + 11 * 60_000));
   await field(page, '6-digit code').fill(site.inbox.codeFor(email));
-  await expect(shown(page, 'Code expired')).toBeVisible();
+  await expect(shown(page, /^Code expired/)).toBeVisible();
   await tap(page, 'Send a new code');
   await expect(shown(page, 'A new code is on its way')).toBeVisible();
   await field(page, '6-digit code').fill(site.inbox.codeFor(email).replace(/^.../, ' $& '));
 
-  await tap(page, 'Start independent');
+  await tap(page, /^Start independent/);
   await tap(page, 'Create booth');
   await expect(shown(page, 'Enter a booth name.')).toBeVisible();
   await field(page, 'Booth name').fill('Case 4');
@@ -52,7 +49,7 @@ test('Check 1, New independent account; then its settings, and deleting it', asy
 
   await tap(page, 'Account');
   await expect(page.getByRole('button', { name: 'Accounting sync (coming soon)' })).toBeDisabled();
-  await tap(page, 'Currency');
+  await tap(page, /^Currency/);
   await page.getByRole('radio', { name: 'Euro' }).click();
   await page.getByRole('switch', { name: 'Scheduled-day reminder' }).click();
   await page.getByRole('radio', { name: 'Same morning' }).click();
@@ -60,15 +57,15 @@ test('Check 1, New independent account; then its settings, and deleting it', asy
   await expectAccessible(page, ['light', 'dark']);
   await expect(shown(page, 'Everything is synced')).toBeVisible();
 
-  await tap(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await tap(page, /^Sign out/);
+  await tapInSheet(page, 'Sign out');
   await signIn(email);
   await tap(page, 'Account');
   await expect(shown(page, 'Euro (€)')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Same morning' })).toBeChecked();
   await expect(page.getByRole('switch', { name: 'Rent' })).not.toBeChecked();
 
-  await tap(page, 'Delete account');
+  await tap(page, /^Delete account/);
   await tap(page, 'Delete everything');
   await expect(shown(page, 'Your account has been deleted.')).toBeVisible();
   await signIn(email);
@@ -129,13 +126,13 @@ test('Check 9, Booth selection persists; booths are edited and archived', async 
   await field(page, 'Commission').fill('12,5');
   await tap(page, 'Save');
   await tap(page, /^Back wall/);
-  await tap(page, 'Archive booth');
-  await page.getByRole('button', { name: 'Archive', exact: true }).click();
+  await tap(page, /^Archive booth/);
+  await tap(page, 'Archive');
   await expect
     .poll(() => vendor.rows('booths'))
     .toContainEqual(expect.objectContaining({ name: 'Back wall', commissionPct: 12.5, archived: true }));
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await tap(page, 'Back');
   await tap(page, 'Booth: All booths');
   await expect(page.getByRole('dialog').getByRole('radio')).toHaveText([/All booths/, /Booth 12/]);
 });
@@ -189,20 +186,20 @@ test('Lost token: five waiting writes sync after sign-in, to the same account on
   await goOffline(page);
   for (const title of titles) await addFind(page, title);
   await tap(page, 'Account');
-  await tap(page, 'Sign out');
+  await tap(page, /^Sign out/);
   await expect(shown(page, '5 changes have not been sent')).toBeVisible();
   await tap(page, 'Stay signed in');
 
   await page.evaluate(() => localStorage.removeItem('token'));
   await page.reload();
-  await expect(shown(page, 'Please sign in again')).toBeVisible();
+  await expect(shown(page, /^Please sign in again/)).toBeVisible();
   await goOnline(page);
   await signIn(neighbour.email);
   await openTab(page, 'Items');
   await expect(shown(page, 'Add your first find')).toBeVisible();
   await tap(page, 'Account');
-  await tap(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await tap(page, /^Sign out/);
+  await tapInSheet(page, 'Sign out');
 
   await signIn(vendor.email);
   await expect

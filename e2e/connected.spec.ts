@@ -3,13 +3,10 @@ import type { Page } from '@playwright/test';
 import { doMallChores } from '../server/src/reminders/mallChores';
 import { expectAccessible } from './support/accessibility';
 import { openTab } from './support/browser';
+import { button, field, shown, tap } from './support/controls';
 import { openMall } from './support/mall';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const shown = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 const celebration = (page: Page) => page.getByTestId('sold-card');
 
 /** Headless Chromium has no notification tray, so this one lists them in the page, as buttons. */
@@ -52,9 +49,9 @@ test('check 8, expired pairing code; then check 6, booth destination, and check 
   await openApp(vendor);
 
   await test.step('check 8: expired pairing code', async () => {
-    await button(page, /^Connect to a mall/).click();
+    await tap(page, /^Connect to a mall/);
     await field(page, 'Pairing code').fill(stale);
-    await button(page, 'Connect').click();
+    await tap(page, 'Connect');
     await expect(shown(page, 'Code expired, ask your mall for a new one')).toBeVisible();
     expect((await vendor.get<SyncPage>('/sync')).memberships).toEqual([]);
   });
@@ -62,11 +59,11 @@ test('check 8, expired pairing code; then check 6, booth destination, and check 
   await test.step('a fresh code pairs, however it is typed and though its reply is lost', async () => {
     await field(page, 'Pairing code').fill((await mall.newCode()).toLowerCase().replace(/^.{4}/, ' $&-'));
     await page.route('**/pairing/redeem', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    await button(page, 'Connect').click();
+    await tap(page, 'Connect');
     await expect(shown(page, /^This needs a connection/)).toBeVisible();
-    await button(page, 'Connect').click();
+    await tap(page, 'Connect');
     for (const name of ['Old Mill', 'East', 'West']) await expect(shown(page, name)).toBeVisible();
-    await button(page, 'Continue').click();
+    await tap(page, 'Continue');
     await expect(shown(page, 'Add your first find')).toBeVisible();
   });
 
@@ -74,25 +71,25 @@ test('check 8, expired pairing code; then check 6, booth destination, and check 
     await button(page, 'Add item').first().click();
     await field(page, 'Title').fill('Oak stool');
     await field(page, 'Price').fill('25');
-    await button(page, 'Save').click();
+    await tap(page, 'Save');
     await expect(shown(page, 'Choose the booth that this find goes to.')).toBeVisible();
     expect(await vendor.rows('items')).toEqual([]);
     await page.getByRole('radio', { name: 'West' }).click();
-    await button(page, 'Save').click();
+    await tap(page, 'Save');
     await expect.poll(() => vendor.rows('items')).toMatchObject([{ boothId: mall.west }]);
   });
 
   await test.step('check 12: removed connected item', async () => {
-    await button(page, /^Oak stool/).click();
-    await button(page, 'More actions').click();
-    await button(page, /^Remove/).click();
+    await tap(page, /^Oak stool/);
+    await tap(page, 'More actions');
+    await tap(page, /^Remove/);
     await page
       .getByRole('dialog', { name: /^Remove/ })
       .getByRole('button', { name: 'Remove' })
       .click();
     await expect(shown(page, 'Removed').first()).toBeVisible();
     await expect(button(page, /Restore|Undo/)).toHaveCount(0);
-    await button(page, 'Back').click();
+    await tap(page, 'Back');
     await expect(page.getByRole('radio', { name: 'Removed' })).toHaveCount(0);
   });
 });
@@ -112,9 +109,9 @@ test('check 7: mall sale notification', async ({ page, site, vendor, openApp }) 
   await nextSync(page);
   await expect(button(page, /^Push: /)).toHaveText(['Push: Milk glass vase sold for $25.00 at Old Mill.']);
   await expect(celebration(page)).toBeHidden();
-  await button(page, /^Push: /).click();
+  await tap(page, /^Push: /);
   await expect(celebration(page)).toContainText('Milk glass vase');
-  await button(page, 'Done').click();
+  await tap(page, 'Done');
   await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
 
   await page.reload();
@@ -146,10 +143,10 @@ test('with push denied, a sale is listed, and celebrated at the next open', asyn
 
   await page.reload();
   await expect(celebration(page)).toContainText('Tin sign');
-  await button(page, 'Done').click();
-  await button(page, 'Notifications, 1 unread').click();
+  await tap(page, 'Done');
+  await tap(page, 'Notifications, 1 unread');
   await expect(shown(page, /^Tin sign sold/)).toBeVisible();
-  await button(page, /^Payout posted/).click();
+  await tap(page, /^Payout posted/);
   await expect(shown(page, 'Paid Mar 5, 2026')).toBeVisible();
   await expect(button(page, 'Notifications')).toBeVisible();
 });
@@ -164,10 +161,10 @@ test('check 11: scheduled-day reminder', async ({ page, site, vendor, clock, ope
   await mall.manager.patch(mall.url, { scheduleEnabled: true, workCreditsEnabled: true });
   await mall.post('/workdays', { userId: vendor.id, date: '2026-03-16', shift: '10 to 2' });
   await mall.post('/credits', { boothId: mall.east, amountCents: 1500 });
-  await button(page, /^Account/).click();
+  await tap(page, /^Account/);
   await page.getByRole('switch', { name: 'Scheduled-day reminder' }).click();
   await expect(page.getByRole('radio', { name: 'The evening before' })).toBeChecked();
-  await button(page, 'Back').click();
+  await tap(page, 'Back');
   await expect(shown(page, 'Mon, Mar 16, 2026')).toBeVisible();
   await expect(shown(page, '$15.00')).toBeVisible();
   await expect.poll(() => vendor.get('/me')).toMatchObject({ reminderEnabled: true });
@@ -226,7 +223,7 @@ test('Money holds both kinds of booth, and keeps a mall’s summaries once acces
   await openTab(page, 'Sales');
   await expect(button(page, /^Postcard/)).toBeVisible();
   await expect(button(page, /^Quilt/)).toHaveCount(0);
-  await button(page, /^Booth: /).click();
+  await tap(page, /^Booth: /);
   await expect(page.getByRole('radio', { name: 'Booth 12' })).toBeVisible();
   await expect(page.getByRole('radio', { name: 'East' })).toHaveCount(0);
 });

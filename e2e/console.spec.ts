@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { MallOverview, PairingCode } from '@booth/core/mall/wire';
 import type { SyncPage } from '@booth/core/wire';
-import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
+import { field, tap } from './support/controls';
 import { startMall } from './support/mall';
 import { expect, test } from './support/test';
-
-const tap = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('staff pick between two booths’ SKUs, and a retry records one sale', async ({
   page,

@@ -4,21 +4,19 @@ import { plainPicture } from '../server/src/photos/testing/pictures';
 import { readPages } from '../server/src/tags/testing/printedPages';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
+import { button, field, tap } from './support/controls';
 import { expect, test } from './support/test';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 async function openQuickAdd(page: Page) {
   await openTab(page, 'Items');
-  await button(page, 'Quick add').click();
+  await tap(page, 'Quick add');
 }
 
 async function actOn(page: Page, titles: string[], action: string) {
-  await button(page, 'Select').click();
+  await tap(page, 'Select');
   for (const title of titles) await page.getByRole('checkbox', { name: title }).click();
-  await button(page, 'Actions').click();
-  await button(page, action).click();
+  await tap(page, 'Actions');
+  await tap(page, action);
 }
 
 test('a lot bought with no signal is priced, tagged and put out in two booths', async ({
@@ -35,21 +33,21 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
   await goOffline(page);
 
   await test.step('at the estate sale', async () => {
-    await button(page, 'Start adding').click();
+    await tap(page, 'Start adding');
     await expect(page.getByText('Choose a booth.')).toBeVisible();
     await page.getByRole('radio', { name: 'Booth 12' }).click();
     await field(page, 'Source').fill('Elm Street');
     await field(page, 'Tags').fill('kitchen');
-    await button(page, 'Start adding').click();
+    await tap(page, 'Start adding');
 
     const camera = page.waitForEvent('filechooser');
-    await button(page, 'Take photo').click();
+    await tap(page, 'Take photo');
     await (
       await camera
     ).setFiles({ name: 'lamp.jpg', mimeType: 'image/jpeg', buffer: await plainPicture().jpeg().toBuffer() });
     await expect(field(page, 'Title')).toBeFocused();
     await page.keyboard.type('Brass lamp');
-    await button(page, 'Next find').click();
+    await tap(page, 'Next find');
     await expect(field(page, 'Title')).toHaveValue('');
     await field(page, 'Title').fill('Pyrex bowl');
     await page.keyboard.press('Enter');
@@ -57,7 +55,7 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await field(page, 'Title').fill('Étagère');
     await page.getByRole('switch', { name: 'Bought as a lot' }).click();
     await field(page, 'Total paid').fill('100');
-    await button(page, 'Split $100.00 over 2 finds').click();
+    await tap(page, 'Split $100.00 over 2 finds');
     await expect(page.getByText('Cost $50.00')).toHaveCount(2);
   });
 
@@ -65,8 +63,8 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await page.goto('/app/');
     await openQuickAdd(page);
     await expect(field(page, 'Title')).toHaveValue('Étagère');
-    await button(page, 'Next find').click();
-    await button(page, 'Split $100.00 over 3 finds').click();
+    await tap(page, 'Next find');
+    await tap(page, 'Split $100.00 over 3 finds');
     await expect(page.getByText(/^Cost /)).toHaveText(['Cost $33.33', 'Cost $33.33', 'Cost $33.34']);
   });
 
@@ -80,29 +78,29 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await field(page, 'Price of Brass lamp').fill('60');
     await expect(page.getByText('Enter an amount such as')).toBeVisible();
     await field(page, 'Price of Pyrex bowl').fill('20');
-    await button(page, 'Split $100.00 over 3 finds').click();
+    await tap(page, 'Split $100.00 over 3 finds');
     await expect(page.getByText(/^Cost /)).toHaveText(['Cost $60.00', 'Cost $10.00', 'Cost $30.00']);
     await expectAccessible(page, ['light']);
   });
 
   await test.step('tagged on a part-used sheet', async () => {
-    await button(page, 'Print tags').click();
+    await tap(page, 'Print tags');
     await page.getByRole('radio', { name: 'Label 29' }).click();
-    await button(page, 'Make 3 tags on 2 sheets').click();
+    await tap(page, 'Make 3 tags on 2 sheets');
     await expect(page.getByText('Tags need a connection')).toBeVisible();
     await expectAccessible(page, ['light']);
     await goOnline(page);
-    await button(page, 'Make 3 tags on 2 sheets').click();
+    await tap(page, 'Make 3 tags on 2 sheets');
 
     const download = page.waitForEvent('download');
-    await button(page, 'Share PDF').click();
+    await tap(page, 'Share PDF');
     const sheets = readPages(await readFile(await (await download).path(), 'base64'));
     expect(sheets.map(({ words }) => words.map(({ text }) => text))).toEqual([
       expect.arrayContaining(['lamp', '$60.00', 'bowl', '$20.00']),
       expect.arrayContaining(['Étagère', '$120.00']),
     ]);
-    await button(page, 'Done').click();
-    await button(page, 'Finish').click();
+    await tap(page, 'Done');
+    await tap(page, 'Finish');
   });
 
   await test.step('two booths restocked, and old stock marked down', async () => {
@@ -111,7 +109,7 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await page.getByRole('dialog').getByText('Annex').click();
     await actOn(page, ['Oak mirror'], 'Mark down');
     await field(page, 'Percent off').fill('25');
-    await button(page, 'Mark down 1 item').click();
+    await tap(page, 'Mark down 1 item');
   });
 
   const find = {

@@ -3,26 +3,24 @@ import sharp from 'sharp';
 import { plainPicture } from '../server/src/photos/testing/pictures';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
+import { button, field, tap, tapInSheet } from './support/controls';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
 const chip = (page: Page, name: string) => page.getByRole('radio', { name });
-const inSheet = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name });
 
 async function choosePhoto(page: Page, width: number, height: number, orientation = 1) {
   const buffer = await plainPicture(width, height).withMetadata({ orientation }).jpeg().toBuffer();
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose a photo from the library').click();
+  await tap(page, 'Choose a photo from the library');
   await (await chooser).setFiles({ name: 'find.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 async function actOnAllShown(page: Page, action: string) {
-  await button(page, 'Select').click();
-  await button(page, 'Select all').click();
-  await button(page, 'Actions').click();
-  await inSheet(page, action).click();
+  await tap(page, 'Select');
+  await tap(page, 'Select all');
+  await tap(page, 'Actions');
+  await tapInSheet(page, action);
 }
 
 test('check 2, add a find: it survives a restart half filled, and its photo shows offline', async ({
@@ -34,21 +32,21 @@ test('check 2, add a find: it survives a restart half filled, and its photo show
   await openApp();
   await openTab(page, 'Items');
   await expect(page.getByText('Add your first find')).toBeVisible();
-  await button(page, 'Add item').click();
+  await tap(page, 'Add item');
   await field(page, 'Title').fill('Lamp');
   await choosePhoto(page, 4032, 3024, 6);
   await expect(button(page, 'Cover photo')).toBeVisible();
   await field(page, 'Price').fill('12.345');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByText('Enter an amount such as 25 or 19.99.')).toBeVisible();
   await expectAccessible(page);
 
   await page.reload();
   await openTab(page, 'Items');
-  await button(page, /Finish adding your find/).click();
+  await tap(page, /Finish adding your find/);
   await expect(field(page, 'Title')).toHaveValue('Lamp');
   await field(page, 'Price').fill('25.00');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(row(page, 'Lamp')).toContainText('Available in booth');
   await expect(row(page, 'Lamp')).toContainText('$25.00');
 
@@ -79,21 +77,21 @@ test('check 5, remove and restore: by Undo, and from the Removed filter', async 
   await openApp();
   await openTab(page, 'Items');
 
-  await button(page, 'Actions for Oak stool').click();
-  await inSheet(page, 'Remove').click();
+  await tap(page, 'Actions for Oak stool');
+  await tapInSheet(page, 'Remove');
   await expect(row(page, 'Oak stool')).toBeHidden();
-  await button(page, 'Undo').click();
+  await tap(page, 'Undo');
   await expect(row(page, 'Oak stool')).toContainText('Off booth');
 
-  await button(page, 'Actions for Oak stool').click();
-  await inSheet(page, 'Remove').click();
+  await tap(page, 'Actions for Oak stool');
+  await tapInSheet(page, 'Remove');
   await chip(page, 'Removed').click();
   await row(page, 'Oak stool').click();
   await chip(page, 'Donated').click();
   await expect
     .poll(() => vendor.rows('items'))
     .toMatchObject([{ status: 'removed', removedReason: 'donated' }]);
-  await button(page, 'Restore').click();
+  await tap(page, 'Restore');
   await expect(button(page, 'Record sale')).toBeVisible();
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ status: 'available', removedReason: null }]);
 });
@@ -107,51 +105,52 @@ test('the fuller item: profit, tags, its own SKU, a chosen cover, more stock and
   await vendor.addItem({ title: 'Mixing bowl', sku: '007', tags: ['Pyrex'] });
   await openApp();
   await openTab(page, 'Items');
-  await button(page, 'Add item').click();
+  await tap(page, 'Add item');
   await choosePhoto(page, 80, 60);
   await expect(button(page, 'Cover photo')).toBeVisible();
   await field(page, 'Title').fill('Teacup');
   await field(page, 'Price').fill('25');
   await field(page, 'Cost').fill('10');
   await expect(page.getByText('Profit at this price: $12.50')).toBeVisible();
-  await button(page, /More details/).click();
-  await button(page, /Pyrex/).click();
+  await tap(page, /More details/);
+  await tap(page, /Pyrex/);
   await field(page, 'Tags').fill('half typed');
   await field(page, 'Quantity').fill('4');
   await field(page, 'SKU').fill('007');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByText('“Mixing bowl” already has SKU 007.')).toBeVisible();
   await field(page, 'SKU').fill('008');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
 
-  await button(page, 'Scan a tag').click();
+  await tap(page, 'Scan a tag');
   await field(page, 'Or type the SKU').fill('008');
-  await button(page, 'Find this SKU').click();
-  await button(page, 'More actions').click();
-  await inSheet(page, 'Add stock').click();
-  await button(page, 'One more').click();
-  await inSheet(page, 'Add stock').click();
+  await tap(page, 'Find this SKU');
+  await tap(page, 'More actions');
+  await tapInSheet(page, 'Add stock');
+  await tap(page, 'One more');
+  await tapInSheet(page, 'Add stock');
   await expect(page.getByText('6 of 6')).toBeVisible();
   await expectAccessible(page);
 
   const teacups = async () => (await vendor.rows('items')).filter(({ title }) => title === 'Teacup');
   await expect.poll(teacups).toMatchObject([{ sku: '008', tags: ['Pyrex', 'half typed'], quantity: 4 }]);
   const [{ photoUrl: firstCover } = {}] = await teacups();
-  await button(page, 'Edit').click();
+  await tap(page, 'Edit');
   await choosePhoto(page, 60, 80);
-  await button(page, 'Photo 2').click();
-  await inSheet(page, 'Make it the cover').click();
-  await button(page, 'Save').click();
+  await tap(page, 'Photo 2');
+  await tapInSheet(page, 'Make it the cover');
+  await tap(page, 'Save');
   await expect.poll(teacups).toMatchObject([{ morePhotoUrls: [firstCover] }]);
 
-  await button(page, 'Enlarge the photo of Teacup').click();
-  await button(page, 'Zoom in').click();
+  await tap(page, 'Enlarge the photo of Teacup');
+  await tap(page, 'Zoom in');
   await expect(button(page, 'Zoom out')).toBeEnabled();
-  await button(page, 'Back').click();
+  await expectAccessible(page);
+  await tap(page, 'Back');
 
-  await button(page, 'More actions').click();
-  await inSheet(page, 'Duplicate').click();
-  await button(page, 'Save').click();
+  await tap(page, 'More actions');
+  await tapInSheet(page, 'Duplicate');
+  await tap(page, 'Save');
   await expect
     .poll(teacups)
     .toMatchObject([{ sku: '008' }, { quantity: 1, costCents: 1000, morePhotoUrls: [firstCover] }]);
@@ -170,32 +169,34 @@ test('finding things, then changing many at once with no signal', async ({ page,
 
   await page.getByRole('searchbox').fill('jacket levis');
   await expect(page.getByText('1 item · $40.00 asking')).toBeVisible();
-  await button(page, 'Clear search').click();
+  await tap(page, 'Clear search');
 
   await actOnAllShown(page, 'Mark down');
   await field(page, 'Percent off').fill('25');
   await expect(page.getByText('$130.00 to $97.50')).toBeVisible();
-  await button(page, 'Mark down 2 items').click();
+  await expectAccessible(page);
+  await tap(page, 'Mark down 2 items');
   await expect(button(page, /Tin sign.*It has no price yet/)).toBeVisible();
-  await button(page, 'Done').click();
+  await tap(page, 'Done');
   await expect(row(page, 'Étagère')).toContainText('$67.50');
-  await button(page, 'Undo').click();
+  await tap(page, 'Undo');
   await expect(row(page, 'Étagère')).toContainText('$90.00');
 
-  await button(page, 'Filter').click();
+  await tap(page, 'Filter');
   await page.getByRole('checkbox', { name: 'Over 90 days 2' }).click();
-  await button(page, 'Show 2 items').click();
+  await expectAccessible(page);
+  await tap(page, 'Show 2 items');
   await actOnAllShown(page, 'Move to another booth');
-  await inSheet(page, 'Annex').click();
+  await tapInSheet(page, /^Annex/);
   await expect(button(page, /Étagère.*“Tin sign” already has SKU A1/)).toBeVisible();
-  await button(page, 'Done').click();
+  await tap(page, 'Done');
 
   await actOnAllShown(page, 'Add a tag');
   await field(page, 'Tags').fill('clearance');
-  await inSheet(page, 'Tag 2 items').click();
+  await tapInSheet(page, 'Tag 2 items');
   await actOnAllShown(page, 'Remove');
   await chip(page, 'Donated').click();
-  await inSheet(page, 'Remove').click();
+  await tapInSheet(page, 'Remove');
   await expect(page.getByText('No items match')).toBeVisible();
 
   await goOnline(page);

@@ -3,12 +3,10 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, openTab } from './support/browser';
+import { button, field, shown, tap } from './support/controls';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const total = (page: Page, label: string) => button(page, new RegExp(`^${label} (· |−?\\$)`));
-const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function expectTotals(page: Page, totals: Record<string, string>) {
   for (const [label, amount] of Object.entries(totals)) {
@@ -17,19 +15,19 @@ async function expectTotals(page: Page, totals: Record<string, string>) {
 }
 
 async function chooseBooth(page: Page, name: string) {
-  await button(page, /^Booth: /).click();
+  await tap(page, /^Booth: /);
   await page.getByRole('radio', { name }).click();
 }
 
 test('check 4: independent totals', async ({ page, vendor, openApp }) => {
   await vendor.addItem({ title: 'Brass table lamp', priceCents: 2500, costCents: 1000 });
   await openApp();
-  await button(page, 'Record sale').click();
+  await tap(page, 'Record sale');
   await field(page, 'What sold').fill('lamp');
-  await button(page, /^Brass table lamp/).click();
+  await tap(page, /^Brass table lamp/);
   await field(page, 'Fee').fill('2.50');
-  await button(page, 'Save sale').click();
-  await button(page, 'Done').click();
+  await tap(page, 'Save sale');
+  await tap(page, 'Done');
 
   await openTab(page, 'Money');
   await expectTotals(page, { Sales: '$25.00', Fees: '$2.50', 'Cost of goods': '$10.00', Net: '$12.50' });
@@ -62,7 +60,7 @@ test('a vendor’s month: two booths, a statement, a typo, a return and rent', a
 
   await test.step('the statement, with the quilt mistyped', async () => {
     await chooseBooth(page, 'Booth 12');
-    await button(page, 'Enter a statement').click();
+    await tap(page, 'Enter a statement');
     await page.getByLabel('Date', { exact: true }).fill('2026-03-07');
     const lines = [
       ['L1', '40'],
@@ -75,40 +73,40 @@ test('a vendor’s month: two booths, a statement, a typo, a return and rent', a
       await field(page, 'What sold').fill(what);
       await page.keyboard.press('Enter');
       await field(page, 'Sale price').fill(price);
-      await button(page, 'Add line').click();
+      await tap(page, 'Add line');
       await expect(field(page, 'What sold')).toHaveValue('');
     }
-    await button(page, 'Save 5 sales').click();
-    await button(page, 'Done').click();
+    await tap(page, 'Save 5 sales');
+    await tap(page, 'Done');
     await openTab(page, 'Money');
     await expectTotals(page, { Sales: '$284.00' });
   });
 
   await test.step('the typo and a return, from the sales behind the total', async () => {
     await total(page, 'Sales').click();
-    await button(page, /^Quilt/).click();
-    await button(page, 'Edit sale').click();
+    await tap(page, /^Quilt/);
+    await tap(page, 'Edit sale');
     await field(page, 'Sale price').fill('120');
     await field(page, 'Fee').fill('12');
-    await button(page, 'Save sale').click();
+    await tap(page, 'Save sale');
     await expect(button(page, 'Edit sale')).toBeVisible();
-    await button(page, 'Back').click();
-    await button(page, /^Lamp/).click();
-    await button(page, /^Record a return/).click();
+    await tap(page, 'Back');
+    await tap(page, /^Lamp/);
+    await tap(page, /^Record a return/);
     await page.getByRole('switch', { name: 'The fee came back' }).uncheck();
-    await button(page, 'Save return').click();
-    await button(page, 'Back').click();
-    await button(page, 'Back').click();
+    await tap(page, 'Save return');
+    await tap(page, 'Back');
+    await tap(page, 'Back');
   });
 
   await test.step('rent, and a cost filled in', async () => {
-    await button(page, /Add rent$/).click();
+    await tap(page, /Add rent$/);
     await field(page, 'Amount').fill('-100');
     await page.getByLabel('First charged on').fill('2026-03-01');
-    await button(page, 'Save').click();
+    await tap(page, 'Save');
     await expect(shown(page, 'An amount cannot be negative.')).toBeVisible();
     await field(page, 'Amount').fill('100');
-    await button(page, 'Save').click();
+    await tap(page, 'Save');
     await expectTotals(page, {
       Sales: '$154.00',
       Fees: '$19.40',
@@ -118,11 +116,11 @@ test('a vendor’s month: two booths, a statement, a typo, a return and rent', a
     });
     await expect(shown(page, '$10.40 to go')).toBeVisible();
 
-    await button(page, /^3 sales: cost unknown/).click();
+    await tap(page, /^3 sales: cost unknown/);
     await field(page, 'Cost: Vase').fill('8');
-    await button(page, 'Save costs').click();
+    await tap(page, 'Save costs');
     await expect(field(page, 'Cost: Vase')).toBeHidden();
-    await button(page, 'Back').click();
+    await tap(page, 'Back');
     await expect(shown(page, '2 sales: cost unknown')).toBeVisible();
   });
 
@@ -143,7 +141,7 @@ test('a vendor’s month: two booths, a statement, a typo, a return and rent', a
       .poll(() => vendor.get('/money?from=2026-03-01&to=2026-03-31'))
       .toMatchObject({ salesCents: 23_400, netCents: 13_360, afterExpensesCents: 3360, costUnknownCount: 2 });
 
-    await button(page, 'February 2026, $120.00').click();
+    await tap(page, 'February 2026, $120.00');
     await expectTotals(page, { Net: '$120.00', 'After rent and expenses': '$50.00' });
     await expect(shown(page, 'Rent covered')).toBeVisible();
   });
@@ -165,13 +163,13 @@ test('offline: rent is raised and ended, the year is shared, and old stock leads
   await expectTotals(page, { Expenses: '$100.00' });
   await goOffline(page);
 
-  await button(page, 'Set its last month').click();
+  await tap(page, 'Set its last month');
   await field(page, 'Amount').fill('120');
-  await button(page, 'New amount starts in: earlier').click();
+  await tap(page, 'New amount starts in: earlier');
   await page.getByRole('switch', { name: 'Set a last month' }).check();
-  await button(page, 'Last month charged: earlier').click();
+  await tap(page, 'Last month charged: earlier');
   await expectAccessible(page);
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expectTotals(page, { Expenses: '$0.00' });
   await page.getByRole('radio', { name: 'This year' }).click();
   await total(page, 'Expenses').click();
@@ -179,18 +177,20 @@ test('offline: rent is raised and ended, the year is shared, and old stock leads
     /Feb 1, 2026.*\$120\.00.*Pending/s,
     /Jan 1, 2026.*\$100\.00/s,
   ]);
-  await button(page, 'Back').click();
+  await tap(page, 'Back');
 
-  await button(page, /^Year summary/).click();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Share as CSV').click()]);
+  await tap(page, /^Year summary/);
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Share as CSV')]);
   const csv = await readFile(await download.path(), 'utf8');
   expect(csv).toContain('2026,Rent and expenses,Rent,220.00,');
   expect(csv).toContain('2026,Stock at cost,Closing stock,30.00,1');
-  await button(page, 'Back').click();
+  await expectAccessible(page);
+  await tap(page, 'Back');
 
-  await button(page, /^What sells, what sits/).click();
+  await tap(page, /^What sells, what sits/);
   await page.getByRole('radio', { name: 'What sits' }).click();
-  await button(page, 'Mark down: Over 180 days').click();
+  await expectAccessible(page);
+  await tap(page, 'Mark down: Over 180 days');
   await expect(shown(page, 'Oak trunk')).toBeVisible();
   await expect(shown(page, 'Tin sign')).toBeHidden();
 });

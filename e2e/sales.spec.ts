@@ -3,16 +3,15 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline } from './support/browser';
+import { button, field, tap } from './support/controls';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const dayHeading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 async function sell(page: Page, title: RegExp) {
-  await button(page, 'Record sale').click();
-  await button(page, title).click();
-  await button(page, 'Save sale').click();
+  await tap(page, 'Record sale');
+  await tap(page, title);
+  await tap(page, 'Save sale');
   await button(page, 'Done').waitFor();
 }
 
@@ -49,9 +48,9 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   const lampId = await vendor.addItem({ title: 'Brass table lamp', priceCents: 2500, costCents: 1000 });
   await openApp();
 
-  await button(page, 'Record sale').click();
+  await tap(page, 'Record sale');
   await field(page, 'What sold').fill('lamp brass');
-  await button(page, /^Brass table lamp/).click();
+  await tap(page, /^Brass table lamp/);
   await expect(field(page, 'Sale price')).toHaveValue('25.00');
   await field(page, 'Fee').fill('2.50');
   await expect(page.getByText('$12.50')).toBeVisible();
@@ -65,12 +64,12 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   );
   await expect(page.getByTestId('sold-card')).not.toContainText(/10\.00|2\.50/);
   const download = page.waitForEvent('download');
-  await button(page, 'Share card').click();
+  await tap(page, 'Share card');
   const picture = sharp(await (await download).path());
   expect((await picture.metadata()).format).toBe('png');
   expect((await picture.stats()).entropy, 'The card is not blank').toBeGreaterThan(1);
 
-  await button(page, 'Done').click();
+  await tap(page, 'Done');
   await expect(button(page, /^Brass table lamp \$25\.00 Self Fee \$2\.50$/)).toBeVisible();
   expect(await vendor.rows('sales')).toMatchObject([{ itemId: lampId, priceCents: 2500, feeCents: 250 }]);
   expect((await vendor.rows('items')).find(({ id }) => id === lampId)?.status).toBe('sold');
@@ -81,6 +80,7 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   await expect(page.getByRole('heading', { level: 1 })).not.toHaveText(firstCheer);
   await expect(page.getByTestId('confetti')).toHaveCount(0);
   await expect(page.getByText('Your first sale')).toHaveCount(0);
+  await expectAccessible(page);
 });
 
 test('a refused sale says why at the field and loses nothing; then it is returned, linked and deleted', async ({
@@ -98,22 +98,22 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   });
   await openApp();
   async function expectRefusal(message: string | RegExp) {
-    await button(page, 'Save sale').click();
+    await tap(page, 'Save sale');
     await expect(page.getByRole('alert').filter({ hasText: message })).toBeVisible();
   }
 
-  await button(page, 'Record sale').click();
+  await tap(page, 'Record sale');
   await holdUpTag(page, 'MUG-7');
-  await button(page, 'Scan a tag').click();
+  await tap(page, 'Scan a tag');
   await button(page, 'Change item').waitFor();
   await field(page, 'Quantity').fill('4');
   await expectRefusal('Only 3 of “Jadeite mug” left.');
-  await button(page, 'One fewer').click();
+  await tap(page, 'One fewer');
   await page.getByRole('switch', { name: 'Paid by card' }).click();
   await expect(field(page, 'Sale price')).toHaveValue('19.95');
   await expect(field(page, 'Fee')).toHaveValue('2.60');
 
-  await button(page, 'Change item').click();
+  await tap(page, 'Change item');
   await field(page, 'What sold').fill('Green cups');
   await field(page, 'Sale price').fill('-5');
   await expectRefusal('An amount cannot be negative.');
@@ -121,37 +121,39 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   await field(page, 'Sale price').fill('20');
   await field(page, 'Fee').fill('21');
   await expectRefusal('The fee cannot be more than the price.');
-  await button(page, /^Use the usual fee/).click();
+  await tap(page, /^Use the usual fee/);
   await page.getByLabel('Date', { exact: true }).fill('2026-03-16');
   await expectRefusal('Choose today or an earlier day.');
   await expectAccessible(page);
   await page.getByLabel('Date', { exact: true }).fill('2026-03-10');
-  await button(page, 'Save sale').click();
-  await button(page, 'Done').click();
+  await tap(page, 'Save sale');
+  await tap(page, 'Done');
 
-  await button(page, /^3 × Green cups \$20\.00/).click();
-  await button(page, /^Link to an item/).click();
+  await tap(page, /^3 × Green cups \$20\.00/);
+  await tap(page, /^Link to an item/);
   await field(page, 'What sold').fill('jade');
-  await button(page, /^Jadeite mug/).click();
-  await button(page, 'Save sale').click();
+  await tap(page, /^Jadeite mug/);
+  await tap(page, 'Save sale');
   await expect(page.getByText('$14.40')).toBeVisible();
 
-  await button(page, /^Record a return/).click();
-  await button(page, 'Save return').click();
+  await tap(page, /^Record a return/);
+  await tap(page, 'Save return');
   await expect(page.getByText('Returned on Mar 15, 2026. The fee did not come back.')).toBeVisible();
-  await button(page, 'Back').click();
+  await expectAccessible(page);
+  await tap(page, 'Back');
   await expect(dayHeading(page, 'Today, Mar 15, 2026: −$20.00')).toBeVisible();
   await expect(dayHeading(page, 'Tue, Mar 10, 2026: $20.00')).toBeVisible();
+  await expectAccessible(page);
   await page.getByRole('searchbox', { name: 'Search sales' }).fill('teapot');
   await expect(page.getByText('No sales match')).toBeVisible();
   await page.getByRole('searchbox', { name: 'Search sales' }).fill('JADEITE');
 
-  await button(page, /^3 × Jadeite mug −\$20\.00 Return/).click();
-  await button(page, /^Take the return back/).click();
+  await tap(page, /^3 × Jadeite mug −\$20\.00 Return/);
+  await tap(page, /^Take the return back/);
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ id: itemId, status: 'sold' }]);
-  await button(page, /^Delete sale/).click();
-  await button(page, 'Delete').click();
-  await button(page, 'Clear search').click();
+  await tap(page, /^Delete sale/);
+  await tap(page, 'Delete');
+  await tap(page, 'Clear search');
   await expect(page.getByText('No sales yet')).toBeVisible();
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ id: itemId, status: 'available' }]);
 });
@@ -171,7 +173,7 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
     }
   }
 
-  await button(page, 'Enter a statement').click();
+  await tap(page, 'Enter a statement');
   await page.getByLabel('Date', { exact: true }).fill('2026-03-07');
   await field(page, 'Statement total').fill('41');
   await field(page, 'What sold').fill('brass table lamp');
@@ -179,7 +181,7 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await expect(field(page, 'Sale price')).toHaveValue('25.00');
   await page.keyboard.press('Enter');
   await type('Postcard', '2', 'Postcard', '2');
-  await button(page, 'Next day').click();
+  await tap(page, 'Next day');
   await field(page, 'What sold').focus();
   await type('Tin sign', '21');
   await expect(field(page, 'What sold')).toBeFocused();
@@ -190,28 +192,28 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await expect(
     page.getByRole('alert').filter({ hasText: '“Brass table lamp” is already on line 1.' }),
   ).toBeVisible();
-  await button(page, 'Change item').click();
+  await tap(page, 'Change item');
   await field(page, 'What sold').clear();
-  await button(page, /^4 Tin sign/).click();
+  await tap(page, /^4 Tin sign/);
   await field(page, 'Sale price').fill('12');
-  await button(page, 'Update line').click();
+  await tap(page, 'Update line');
   await expectAccessible(page);
 
   await vendor.addSale({ itemId: lampId, priceCents: 100 });
   await page.reload();
   await expect(button(page, /^Brass table lamp \$1\.00/)).toBeVisible();
-  await button(page, 'Enter a statement').click();
+  await tap(page, 'Enter a statement');
   await expect(page.getByText('Matches', { exact: true })).toBeVisible();
-  await button(page, 'Save 4 sales').click();
+  await tap(page, 'Save 4 sales');
   await expect(page.getByRole('heading', { name: 'Line 1' })).toBeVisible();
   await expect(page.getByRole('alert').filter({ hasText: 'already sold' })).toBeVisible();
-  await button(page, 'Change item').click();
+  await tap(page, 'Change item');
   await field(page, 'What sold').fill('Other lamp');
-  await button(page, 'Update line').click();
-  await button(page, 'Save 4 sales').click();
+  await tap(page, 'Update line');
+  await tap(page, 'Save 4 sales');
 
   await expect(page.getByTestId('sold-card')).toContainText('4 sales$41.00');
-  await button(page, 'Done').click();
+  await tap(page, 'Done');
   await expect(dayHeading(page, 'Sun, Mar 8, 2026: $12.00')).toBeVisible();
   await expect(dayHeading(page, 'Sat, Mar 7, 2026: $29.00')).toBeVisible();
   const fees = async () => (await vendor.rows('sales')).map(({ feeCents }) => feeCents);
@@ -231,16 +233,16 @@ test('two phones sell the last unit offline, and the later sale is kept without 
     await button(phone, 'Record sale').waitFor();
     await goOffline(phone);
     await sell(phone, /^Oak mirror/);
-    await button(phone, 'Done').click();
+    await tap(phone, 'Done');
     await expect(button(phone, /^Oak mirror.*Pending/)).toBeVisible();
   }
 
   await goOnline(page);
   await expect(button(page, /^Oak mirror \$60\.00 Self No fee/)).toBeVisible();
   await goOnline(other);
-  await button(other, /^Oak mirror.*Failed/).click();
+  await tap(other, /^Oak mirror.*Failed/);
   await expect(other.getByText('“Oak mirror” is already sold.')).toBeVisible();
-  await button(other, 'Keep as a sale without the item').click();
+  await tap(other, 'Keep as a sale without the item');
 
   await expect
     .poll(() => vendor.rows('sales'))
@@ -248,6 +250,6 @@ test('two phones sell the last unit offline, and the later sale is kept without 
       { itemId, priceCents: 6000 },
       { itemId: null, freeTitle: 'Oak mirror', priceCents: 6000, costCents: 2000 },
     ]);
-  await button(other, 'Back').click();
+  await tap(other, 'Back');
   await expect(dayHeading(other, 'Today, Mar 15, 2026: $120.00')).toBeVisible();
 });

@@ -1,10 +1,6 @@
-import type { Page } from '@playwright/test';
 import { goOffline, goOnline, openTab } from './support/browser';
+import { button, field, tap } from './support/controls';
 import { expect, test } from './support/test';
-
-const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 test('refused finds are discarded, fixed and tried again, and a clashing SKU is replaced', async ({
   page,
@@ -32,12 +28,12 @@ test('refused finds are discarded, fixed and tried again, and a clashing SKU is 
   await goOnline(page);
   await tap(page, 'Waiting to sync: 3 changes not accepted');
   await expect(page.getByText('Booth 12 is archived.')).toHaveCount(3);
-  await tap(page, 'Discard');
+  await button(page, 'Discard').last().click();
   await tap(page, 'Discard change');
   await expect(page.getByText('Booth 12 is archived.')).toHaveCount(2);
 
   await vendor.patch(`/booths/${vendor.boothId}`, { archived: false });
-  await tap(page, 'Fix');
+  await button(page, 'Fix').last().click();
   await field(page, 'Price').fill('80');
   await tap(page, 'Save');
   await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(1);
