@@ -13,6 +13,7 @@ class Table<K extends Kind> {
     const previous = this.byId.get(row.id);
     this.byId.set(row.id, row);
     this.liveCount += Number(!row.deletedAt) - Number(previous !== undefined && !previous.deletedAt);
+    if (!this.byLookup) return;
     if (previous) this.unindex(previous);
     this.index(row);
   }
@@ -63,6 +64,11 @@ export class MemoryLedger implements Ledger {
 
   put({ kind, row }: Change): void {
     this.table(kind).put(row);
+  }
+
+  putAll<K extends Kind>(kind: K, rows: readonly Rows[K][]): void {
+    const table = this.table(kind);
+    for (const row of rows) table.put(row);
   }
 
   private table<K extends Kind>(kind: K): Table<K> {

@@ -1,12 +1,13 @@
 /**
- * The rows the server has confirmed. Each row keeps the chunk it first arrived in, so a pull rewrites
- * only the chunks it touches, however large the account. The bookmark is stored after the rows it covers.
+ * The rows the server has confirmed. A chunk holds one kind, and each row keeps the chunk it first arrived in,
+ * so a pull rewrites only the chunks it touches, however large the account.
+ * The bookmark is stored after the rows it covers.
  */
 import type { Instant } from '@booth/core/calendar';
-import { changeOf } from '@booth/core/ledger/ledger';
 import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
-import { kinds, type Change } from '@booth/core/records';
+import { kinds, type Kind, type Rows } from '@booth/core/records';
 import type { SyncPage } from '@booth/core/wire';
+import { packRows, unpackRows, type PackedRows } from './packedRows';
 import { readJson, removeAll, writeJson, type Storage } from './storage';
 
 // Android cannot read a value over 2 MB, which this many of the longest rows stay under.
@@ -21,6 +22,13 @@ interface Bookmark {
   syncedAt: Instant | null;
 }
 
+interface Chunk {
+  kind: Kind;
+  rows: Rows[Kind][];
+}
+
+type StoredChunk = PackedRows & Pick<Chunk, 'kind'>;
+
 const beginning: Bookmark = { cursor: '', chunkCount: 0, syncedAt: null };
 
 export class RowCache {
@@ -28,7 +36,7 @@ export class RowCache {
   /** Some rows could not be read. The rest still show, until everything can be pulled again. */
   isDamaged = false;
   bookmark = beginning;
-  private chunks: Change[][] = [];
+  private chunks: Chunk[] = [];
   // Built at the first pull that brings rows, to keep it out of start-up.
   private chunkOfRow: Map<string, number> | undefined;
 
@@ -38,39 +46,39 @@ export class RowCache {
     const cache = new RowCache(storage);
     const [bookmark = beginning] = await readJson<Bookmark>(storage, [bookmarkKey]);
     const keys = Array.from({ length: bookmark.chunkCount }, (_, index) => chunkPrefix + index);
-    const chunks = await readJson<Change[]>(storage, keys);
+    const stored = await readJson<StoredChunk>(storage, keys);
     cache.bookmark = bookmark;
-    cache.isDamaged = chunks.includes(undefined);
-    cache.chunks = chunks.map((chunk) => chunk ?? []);
-    for (const chunk of cache.chunks) for (const change of chunk) cache.ledger.put(change);
+    cache.chunks = stored.flatMap((chunk) => (chunk?.kind ? { kind: chunk.kind, rows: unpackRows(chunk) } : []));
+    cache.isDamaged = cache.chunks.length < keys.length;
+    for (const { kind, rows } of cache.chunks) cache.ledger.putAll(kind, rows);
     return cache;
   }
 
-  /** Nothing changes in memory unless all of it was stored. */
-  async store(page: SyncPage, now: Instant): Promise<Change[]> {
-    const changes = kinds.flatMap((kind) => page[kind].map((row) => changeOf(kind, row)));
-    const rewritten = this.chunksWith(changes);
+  /** Returns the kinds that the page changed. Nothing changes in memory unless all of it was stored. */
+  async store(page: SyncPage, now: Instant): Promise<Kind[]> {
+    const changedKinds = kinds.filter((kind) => page[kind].length > 0);
+    const chunks = [...this.chunks];
+    for (const kind of changedKinds) this.place(kind, page[kind], chunks);
+    const rewritten = [...chunks.entries()].filter(([index, chunk]) => chunk !== this.chunks[index]);
     const bookmark = {
       cursor: page.cursor,
-      chunkCount: Math.max(this.chunks.length, ...[...rewritten.keys()].map((index) => index + 1)),
+      chunkCount: chunks.length,
       syncedAt: page.more ? this.bookmark.syncedAt : now,
     };
 
-    if (rewritten.size > 0) {
+    if (rewritten.length > 0) {
       await writeJson(
         this.storage,
-        [...rewritten].map(([index, chunk]) => [chunkPrefix + index, chunk]),
+        rewritten.map(([index, { kind, rows }]) => [chunkPrefix + index, { kind, ...packRows(rows) }]),
       );
     }
     await writeJson(this.storage, [[bookmarkKey, bookmark]]);
 
     this.bookmark = bookmark;
-    for (const [index, chunk] of rewritten) {
-      this.chunks[index] = chunk;
-      for (const { row } of chunk) this.chunkOfRow?.set(row.id, index);
-    }
-    for (const change of changes) this.ledger.put(change);
-    return changes;
+    this.chunks = chunks;
+    for (const [index, { rows }] of rewritten) for (const { id } of rows) this.chunkOfRow?.set(id, index);
+    for (const kind of changedKinds) this.ledger.putAll(kind, page[kind]);
+    return changedKinds;
   }
 
   async clear(): Promise<void> {
@@ -83,32 +91,30 @@ export class RowCache {
     await removeAll(this.storage, chunkPrefix);
   }
 
-  /** Copies of the chunks that these rows belong in, by index. */
-  private chunksWith(changes: Change[]): Map<number, Change[]> {
-    const rewritten = new Map<number, Change[]>();
-    const copyOf = (index: number) => {
-      const chunk = rewritten.get(index) ?? [...(this.chunks[index] ?? [])];
-      rewritten.set(index, chunk);
-      return chunk;
+  /** Puts the rows in `chunks`, copying each stored chunk before it is changed. */
+  private place(kind: Kind, rows: readonly Rows[Kind][], chunks: Chunk[]): void {
+    const rowsToChange = (index: number) => {
+      const chunk = chunks[index];
+      if (chunk && chunk !== this.chunks[index]) return chunk.rows;
+      return (chunks[index] = { kind, rows: [...(chunk?.rows ?? [])] }).rows;
     };
 
-    let last = Math.max(0, this.chunks.length - 1);
-    for (const change of changes) {
-      const index = this.indexRows().get(change.row.id);
+    let last = chunks.map((chunk) => chunk.kind).lastIndexOf(kind);
+    for (const row of rows) {
+      const index = this.indexRows().get(row.id);
       if (index === undefined) {
-        if ((rewritten.get(last) ?? this.chunks[last] ?? []).length >= rowsPerChunk) last += 1;
-        copyOf(last).push(change);
+        if ((chunks[last]?.rows.length ?? rowsPerChunk) === rowsPerChunk) last = chunks.length;
+        rowsToChange(last).push(row);
       } else {
-        const chunk = copyOf(index);
-        chunk[chunk.findIndex(({ row }) => row.id === change.row.id)] = change;
+        const held = rowsToChange(index);
+        held[held.findIndex(({ id }) => id === row.id)] = row;
       }
     }
-    return rewritten;
   }
 
   private indexRows(): Map<string, number> {
     return (this.chunkOfRow ??= new Map(
-      this.chunks.flatMap((chunk, index) => chunk.map(({ row }) => [row.id, index] as const)),
+      this.chunks.flatMap(({ rows }, index) => rows.map(({ id }) => [id, index] as const)),
     ));
   }
 }

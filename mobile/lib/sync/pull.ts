@@ -23,8 +23,8 @@ export async function pullFeed(replica: Replica, http: Http, tools: PullTools): 
     } else if (cache.isDamaged) {
       await startAgain(replica);
     } else {
-      const changes = await cache.store(page, tools.now().toISOString());
-      if (changes.length > 0) replica.refresh([...new Set(changes.map(({ kind }) => kind))]);
+      const changedKinds = await cache.store(page, tools.now().toISOString());
+      if (changedKinds.length > 0) replica.refresh(changedKinds);
       if (page.more) {
         tools.onProgress(page.version / page.latestVersion);
         continue;
