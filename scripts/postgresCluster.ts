@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { freePort } from './freePort';
 import { findPostgres } from './programs.js';
+
+const PORTS_TRIED = 5;
 
 export interface PostgresCluster {
   url: string;
@@ -29,9 +31,20 @@ export async function startPostgres({ durable = false } = {}): Promise<PostgresC
     execFileSync(join(programs, program), ['-D', folder, ...args], { cwd: folder, stdio: 'pipe', ...user });
 
   run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
-  const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable}`;
-  run('pg_ctl', 'start', '--wait', '--log', join(folder, 'server.log'), '--options', options);
+
+  /** Another program can take a free port before PostgreSQL binds it. */
+  async function listen(attempt = 1): Promise<number> {
+    const [port, log] = [await freePort(), join(folder, `server-${attempt}.log`)];
+    const options = `-p ${port} -h 127.0.0.1 -k ${folder} -c max_connections=300 -c fsync=${durable}`;
+    try {
+      run('pg_ctl', 'start', '--wait', '--log', log, '--options', options);
+      return port;
+    } catch (error) {
+      if (attempt === PORTS_TRIED || !readFileSync(log, 'utf8').includes('could not bind')) throw error;
+      return listen(attempt + 1);
+    }
+  }
+  const port = await listen();
 
   function remove() {
     process.off('exit', remove);

@@ -23,30 +23,26 @@ describe('barcodes', () => {
   const longestReadable = { avery5160: 18, avery5167: 10, roll: 15 };
   const tagCounts = { avery5160: 31, avery5167: 80, roll: 8 };
 
-  it.each(TAG_STOCK_IDS)(
-    'all scan at 300 dpi on %s, and the rest print as text',
-    async (stock) => {
-      const letters = (count: number) => 'ABCDEFGHIJKLMNOPQRST'.slice(0, count);
-      const unreadable = [letters(longestReadable[stock] + 1), 'Ж-12'];
-      const readable = ['007', 'a^b "c"', '123456789012', letters(longestReadable[stock])];
-      while (readable.length + unreadable.length < tagCounts[stock])
-        readable.push(generatedSku('find', readable.length));
-      const vendor = await vendorWith(
-        await startServer(),
-        [...readable, ...unreadable].map((sku) => ({ sku })),
-      );
+  it.each(TAG_STOCK_IDS)('all scan at 300 dpi on %s, and the rest print as text', async (stock) => {
+    const letters = (count: number) => 'ABCDEFGHIJKLMNOPQRST'.slice(0, count);
+    const unreadable = [letters(longestReadable[stock] + 1), 'Ж-12'];
+    const readable = ['007', 'a^b "c"', '123456789012', letters(longestReadable[stock])];
+    while (readable.length + unreadable.length < tagCounts[stock])
+      readable.push(generatedSku('find', readable.length));
+    const vendor = await vendorWith(
+      await startServer(),
+      [...readable, ...unreadable].map((sku) => ({ sku })),
+    );
 
-      const { pdfBase64, printed } = await vendor.print({ stock });
+    const { pdfBase64, printed } = await vendor.print({ stock });
 
-      const expected = [...readable, null, null];
-      for (const dotsPerInch of new Set([300, TAG_STOCKS[stock].dotsPerInch])) {
-        expect(await scanLabels(pdfBase64, TAG_STOCKS[stock], printed.length, dotsPerInch)).toEqual(expected);
-      }
-      expect(printed.map((tag) => tag.hasBarcode)).toEqual(expected.map(Boolean));
-      expect(textOf(pdfBase64)).toEqual(expect.arrayContaining(unreadable));
-    },
-    30_000,
-  );
+    const expected = [...readable, null, null];
+    for (const dotsPerInch of new Set([300, TAG_STOCKS[stock].dotsPerInch])) {
+      expect(await scanLabels(pdfBase64, TAG_STOCKS[stock], printed.length, dotsPerInch)).toEqual(expected);
+    }
+    expect(printed.map((tag) => tag.hasBarcode)).toEqual(expected.map(Boolean));
+    expect(textOf(pdfBase64)).toEqual(expect.arrayContaining(unreadable));
+  });
 });
 
 describe('sheets', () => {
