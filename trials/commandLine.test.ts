@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { request, type IncomingMessage } from 'node:http';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { clientAt } from '../e2e/support/client';
 import { builtProgram, launch, newInstallation, startProcess } from './support/serverProcess';
@@ -49,12 +50,14 @@ test('a mistake is answered with advice and no stack', async () => {
     launch({ ...settings, PORT: 'eighty' }).ended,
     launch({ DATA_DIR: builtProgram[1] ?? '' }).ended,
     launch(settings, [...builtProgram, 'serv']).ended,
+    launch(settings, [...builtProgram, 'backup', join(settings.DATA_DIR, 'backup')]).ended,
   ]);
-  expect(attempts.map(({ exitCode }) => exitCode)).toEqual([1, 1, 1]);
+  expect(attempts.map(({ exitCode }) => exitCode)).toEqual([1, 1, 1, 1]);
   expect(attempts.map(({ printed }) => printed)).toEqual([
     expect.stringContaining('PORT must be a whole number'),
     expect.stringContaining('DATA_DIR must be a folder'),
     expect.stringContaining('There is no command "serv"'),
+    expect.stringMatching(/booths\.sqlite.*no accounts/s),
   ]);
   expect(attempts.map(({ printed }) => printed).join('')).not.toMatch(/^\s+at /m);
 });

@@ -27,3 +27,6 @@ export async function findOrCreateUser(tx: Db, email: string, now: Date): Promis
     .executeTakeFirstOrThrow();
   return readProfile(tx, id);
 }
+
+export const hasAccounts = async (db: Db) =>
+  (await db.selectFrom('users').select('id').limit(1).execute()).length > 0;

@@ -6,9 +6,11 @@ import { OperatorError } from '../settings';
 import { backupAt } from './backupFolder';
 import { copyPhotos, type OnProgress, type PhotoCount } from './copyPhotos';
 import { copyTables, tablesOf } from './copyTables';
+import { requireAccounts } from './requireAccounts';
 
 /** Reads one snapshot of the records without holding up any write, then the photos that it lists. */
 export async function backUp(context: Context, folder: string, onProgress?: OnProgress): Promise<PhotoCount> {
+  await requireAccounts(context.db);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0)
     throw new OperatorError(`${folder} is not empty. Name a new folder.`);

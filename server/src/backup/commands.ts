@@ -5,6 +5,7 @@ import { markRestored } from '../recovery/marks';
 import { OperatorError } from '../settings';
 import { backUp } from './backUp';
 import type { OnProgress, PhotoCount } from './copyPhotos';
+import { requireAccounts } from './requireAccounts';
 import { restore } from './restore';
 
 const showProgress: OnProgress = (done, total) => {
@@ -52,7 +53,10 @@ export const backupCommands: Command[] = [
     summary: 'Run this, before starting the server, after restoring the database with any other tool.',
     async run(args) {
       parseArgs({ args });
-      await withContext((context) => context.write(markRestored));
+      await withContext(async ({ db, write }) => {
+        await requireAccounts(db);
+        await write(markRestored);
+      });
       console.log(`The database is marked as restored. ${phonesFollow}`);
     },
   },

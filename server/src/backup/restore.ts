@@ -3,6 +3,7 @@ import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { hasAccounts } from '../account/users';
 import type { Context } from '../context';
 import { openDatabase } from '../db/open';
 import type { Database, Db } from '../db/tables';
@@ -31,9 +32,6 @@ async function withCopyOf<Result>(records: string, work: (backup: Database) => P
 
 const damaged = (records: string) =>
   new OperatorError(`${records} is damaged. Nothing was changed. Restore another backup.`);
-
-const hasAccounts = async (db: Db) =>
-  (await db.selectFrom('users').select('id').limit(1).execute()).length > 0;
 
 async function isSound(db: Db): Promise<boolean> {
   const check = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(db).catch(() => undefined);

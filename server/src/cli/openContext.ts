@@ -10,8 +10,10 @@ import { diskPhotoStore } from '../photos/diskPhotoStore';
 import { s3PhotoStore } from '../photos/s3PhotoStore';
 import { OperatorError, readSettings, type Settings } from '../settings';
 
-export const sqliteFileOf = ({ dataDir }: Settings) => join(dataDir, 'booths.sqlite');
+const sqliteFileOf = ({ dataDir }: Settings) => join(dataDir, 'booths.sqlite');
 export const photoFolderOf = ({ dataDir }: Settings) => join(dataDir, 'photos');
+export const recordsLine = (settings: Settings) =>
+  `Records: ${settings.databaseUrl ? 'PostgreSQL' : sqliteFileOf(settings)}`;
 
 /** Turns a failure to reach something into advice that names its setting. */
 const explain = (advice: string) => (error: NodeJS.ErrnoException) => {
@@ -58,5 +60,6 @@ export async function checkPhotoStore({ photos }: Context, settings: Settings): 
 export async function withContext<Result>(work: (context: Context, settings: Settings) => Promise<Result>) {
   const settings = readSettings(process.env);
   const context = await openContext(settings);
+  console.log(recordsLine(settings));
   return work(context, settings).finally(() => context.db.destroy());
 }

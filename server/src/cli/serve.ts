@@ -3,7 +3,7 @@ import { readSettings, type Settings } from '../settings';
 import { builtWebFolder } from './builtWebFolder';
 import type { Command } from './command';
 import { listen, stopOnSignal } from './listen';
-import { checkPhotoStore, openContext, photoFolderOf, sqliteFileOf } from './openContext';
+import { checkPhotoStore, openContext, photoFolderOf, recordsLine } from './openContext';
 
 export const serveCommand: Command = {
   name: 'serve',
@@ -23,7 +23,7 @@ export const serveCommand: Command = {
 function describe(settings: Settings): string[] {
   const { databaseUrl, s3Url, smtp, secretKey } = settings;
   const lines = [
-    `Records: ${databaseUrl ? 'PostgreSQL' : sqliteFileOf(settings)}`,
+    recordsLine(settings),
     `Photos:  ${s3Url ? 'the S3 store' : photoFolderOf(settings)}`,
     `Mail:    ${smtp ? 'sent by SMTP' : 'SMTP_URL is not set, so sign-in codes and other mail are printed here'}`,
   ];

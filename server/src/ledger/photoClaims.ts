@@ -13,9 +13,20 @@ const putClaims = bulk<Tables['photo_claims']>(
     on conflict (id) do update set owner_id = excluded.owner_id where photo_claims.owner_id = excluded.owner_id`,
 );
 
+/** A restore keeps the files of an account newer than the backup, whose vendor comes back under a new id. */
+const adoptFiles = bulk<Tables['photo_claims']>(
+  { id: 'text', owner_id: 'text' },
+  (given) => `
+    update photos set owner_id = given.owner_id, unnamed_since = null from ${given}
+    where photos.id = given.id and not exists (select 1 from users where users.id = photos.owner_id)`,
+);
+
 /** False if any of them is another account's. */
-export const claimPhotos = async (tx: Db, claims: readonly Tables['photo_claims'][]) =>
-  (await putClaims(tx, claims)).changed === claims.length;
+export async function claimPhotos(tx: Db, claims: readonly Tables['photo_claims'][]): Promise<boolean> {
+  if ((await putClaims(tx, claims)).changed !== claims.length) return false;
+  await adoptFiles(tx, claims);
+  return true;
+}
 
 export const claimPhoto = (tx: Db, userId: string, id: string) => claimPhotos(tx, [{ id, owner_id: userId }]);
 

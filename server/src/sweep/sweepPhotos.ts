@@ -11,9 +11,10 @@ const GRACE_DAYS = 30;
 /** Removes the photos that no item has named for a month, and any that a deleted account left behind. */
 export async function sweepPhotos(context: Context, stopping?: AbortSignal): Promise<void> {
   const owners = await context.db
-    .selectFrom('users')
-    .select(['id', 'deleted_at'])
-    .where('id', 'in', (query) => query.selectFrom('photos').select('owner_id'))
+    .selectFrom((query) => query.selectFrom('photos').select('owner_id').distinct().as('owners'))
+    // After a restore, an owner may have no account at all.
+    .leftJoin('users', 'users.id', 'owners.owner_id')
+    .select(['owner_id as id', 'deleted_at'])
     .execute();
   for (const { id, deleted_at } of owners) {
     if (stopping?.aborted) return;
