@@ -3,6 +3,9 @@ import { unitsLeft, withStockStatus } from '../stock';
 import { requireIndependent } from './booths';
 import type { Run } from './run';
 
+export const requireRestorable = (run: Run, booth: Booth): void =>
+  requireIndependent(run, booth, 'Items removed from a mall booth cannot be restored. Add the find again.');
+
 /** The moves a vendor makes by hand. Only a sale moves an item to or from Sold. */
 export function withStatus(
   run: Run,
@@ -19,7 +22,7 @@ export function withStatus(
   }
 
   if (item.status === 'removed') {
-    requireIndependent(run, booth, 'Items removed from a mall booth cannot be restored. Add the find again.');
+    requireRestorable(run, booth);
     if (status !== 'available') {
       run.refuse('not_allowed', `“${item.title}” is removed. Restore it first.`, 'status');
       return item;

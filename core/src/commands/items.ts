@@ -7,7 +7,7 @@ import { unitsLeft, withStockStatus } from '../stock';
 import { openBooth, ownBooth, requireIndependent } from './booths';
 import { withCover, withPhotos } from './itemPhotos';
 import { withUniqueSku } from './itemSku';
-import { withStatus } from './itemStatus';
+import { requireRestorable, withStatus } from './itemStatus';
 import { patched, type Run } from './run';
 
 function distinctTags(tags: string[]): string[] {
@@ -27,6 +27,7 @@ function withStockChecked(run: Run, item: Item, field: string): Item {
   if (left > limits.quantity) {
     run.refuse('over_limit', `An item can have up to ${groupThousands(limits.quantity)} in stock.`, field);
   }
+  if (item.status === 'removed' && left > 0) requireRestorable(run, ownBooth(run, item.boothId));
   return withStockStatus(item);
 }
 

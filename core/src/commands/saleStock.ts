@@ -13,6 +13,13 @@ function refuseShortage(run: Run, item: Item): void {
   }
 }
 
+/** Whether its last units went by being removed, so that Restore should bring them back. */
+function wasRemovedLast({ removals, restocks }: Item, sales: readonly Sale[]): boolean {
+  const removal = removals[removals.length - 1];
+  const days = [...sales.map(({ soldOn }) => soldOn), ...restocks.map(({ addedOn }) => addedOn)];
+  return removal !== undefined && days.every((day) => day <= removal.removedOn);
+}
+
 /** Recounts an item as it stands once this sale is stored. No sale may take it below zero. */
 export function recountStock(run: Run, itemId: string, sale: Sale): void {
   const item = run.ledger.row('items', itemId);
@@ -23,5 +30,8 @@ export function recountStock(run: Run, itemId: string, sale: Sale): void {
 
   const recounted = withSalesCounted(item, sales);
   if (recounted.unitsSold > item.unitsSold && unitsLeft(recounted) < 0) refuseShortage(run, item);
-  if (recounted !== item) run.put('items', recounted);
+  if (recounted === item) return;
+  const isReturnTakenBack = !sale.returnedOn && run.ledger.row('sales', sale.id)?.returnedOn;
+  const isRemovedAgain = isReturnTakenBack && recounted.status === 'sold' && wasRemovedLast(item, sales);
+  run.put('items', isRemovedAgain ? { ...recounted, status: 'removed', removedAt: run.now } : recounted);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Command } from '@booth/core/schemas/commands';
+import { unitsLeft } from '@booth/core/stock';
 import type { BatchReply } from '@booth/core/wire';
 import { expect, it } from 'vitest';
 import { accepted, addBooth, addItem, addSale, create, pull, saleOf, sendBatch } from '../testing/books';
@@ -179,6 +180,18 @@ describeOnEachEngine('writing', (start) => {
       [413, { message: expect.stringContaining('512 KB') }],
       [400, { code: 'invalid' }],
     ]);
+  });
+
+  it('can restore removed units after a return is recorded and taken back', async () => {
+    const { vendor, boothId } = await withBooth();
+    const itemId = await addItem(vendor, boothId, { quantity: 3 });
+    const sale = `/sales/${await addSale(vendor, boothId, itemId)}`;
+    await accepted(vendor.patch(`/items/${itemId}`, { status: 'removed' }));
+    for (const returnedOn of ['2026-03-15', null]) await accepted(vendor.patch(sale, { returnedOn }));
+    expect((await pull(vendor)).items).toMatchObject([{ status: 'removed' }]);
+
+    await accepted(vendor.patch(`/items/${itemId}`, { status: 'available' }));
+    expect((await pull(vendor)).items.map(unitsLeft)).toEqual([2]);
   });
 
   it('stores none of a long run of commands when one is refused', async () => {

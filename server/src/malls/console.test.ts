@@ -4,7 +4,7 @@ import type { BoothAccount, MallItem, MallOverview, NotificationsReply } from '@
 import { expect, it } from 'vitest';
 import { photoForm, plainPicture } from '../photos/testing/pictures';
 import { doMallChores } from '../reminders/mallChores';
-import { accepted, addBooth, addItem, addSale, create, pull, saleOf } from '../testing/books';
+import { accepted, addBooth, addItem, addSale, create, pull, saleOf, sendBatch } from '../testing/books';
 import { openMall } from '../testing/mall';
 import { describeOnEachEngine, type TestUser } from '../testing/server';
 
@@ -43,7 +43,52 @@ describeOnEachEngine('the mall console', (start) => {
     const { vendor, boothId } = await openMall(await start());
     const item = `/items/${await addItem(vendor, boothId)}`;
     await accepted(vendor.patch(item, { status: 'removed' }));
-    expect((await vendor.patch(item, { status: 'available' })).statusCode).toBe(403);
+    const attempts = [
+      await vendor.patch(item, { status: 'available' }),
+      await vendor.patch(item, { quantity: 2 }),
+      await vendor.post(`${item}/restocks`, { restockId: randomUUID(), units: 1 }),
+    ];
+    expect(attempts.map(({ statusCode }) => statusCode)).toEqual([403, 403, 403]);
+  });
+
+  it('takes a sale up to the mall’s midnight, and none after it', async () => {
+    const { staff, boothId } = await openMall(await start());
+    await addSale(staff, boothId, null, { soldAt: '2026-03-16T04:59:00Z' });
+    for (const soldAt of ['2026-03-16T05:00:00Z', '9999-12-31T23:00:00-12:00']) {
+      const reply = await staff.post('/sales', { id: randomUUID(), ...saleOf(boothId, null, { soldAt }) });
+      expect(reply.json()).toMatchObject({ field: 'soldAt', message: 'Choose today or an earlier day.' });
+    }
+  });
+
+  it('finds a SKU behind any number of an archived booth’s', async () => {
+    const { url, manager, vendor, boothId, pairedBooth } = await openMall(await start());
+    const find = { type: 'item.create', boothId, title: 'Spoon', priceCents: 100 };
+    await sendBatch(
+      vendor,
+      Array.from({ length: 60 }, (_, index) => ({ ...find, id: randomUUID(), sku: `${1000 + index}` })),
+    );
+    await addItem(vendor, await pairedBooth(vendor), { sku: '1075' });
+    await accepted(manager.patch(`${url}/booths/${boothId}`, { archived: true }));
+    expect(await accepted(manager.get(`${url}/items?sku=10`))).toMatchObject({
+      items: [{ sku: '1075', boothName: 'Booth 7' }],
+    });
+  });
+
+  it('counts rent that credits cover as paid, until something is owed again', async () => {
+    const { url, manager, boothId } = await openMall(await start());
+    const march = { boothId, periodMonth: '2026-03', amountCents: 9000, dueDate: '2026-03-01' };
+    const setRent = (amountCents: number) =>
+      accepted<Rent>(manager.post(`${url}/rents`, { ...march, amountCents }));
+    const { id, status } = await setRent(0);
+    const change = async (fields: object) => (await manager.patch(`${url}/rents/${id}`, fields)).json();
+    await create(manager, `${url}/credits`, { boothId, amountCents: 9000 });
+
+    expect([status, (await setRent(9000)).status]).toEqual(['paid', 'overdue']);
+    expect(await change({ creditsAppliedCents: 9000 })).toMatchObject({ status: 'paid' });
+    expect(await change({ paid: false })).toMatchObject({ code: 'not_allowed' });
+    expect(await change({ creditsAppliedCents: 8000 })).toMatchObject({ status: 'overdue' });
+    await change({ paid: true });
+    expect(await change({ creditsAppliedCents: 7000 })).toMatchObject({ status: 'paid' });
   });
 
   it('finds a SKU in every booth that has it, and nothing of a vendor’s independent booth', async () => {

@@ -3,7 +3,7 @@ import type { DayRange } from '@booth/core/calendar';
 import { creditBalance } from '@booth/core/mall/credits';
 import type { Membership } from '@booth/core/mall/records';
 import type { BoothAccount, MallItem, MallOverview, MallSale } from '@booth/core/mall/wire';
-import type { Booth, Item, Sale } from '@booth/core/records';
+import type { Item, Sale } from '@booth/core/records';
 import { mallSummaries } from '@booth/core/reports/mallSummaries';
 import { foldSku } from '@booth/core/sku';
 import { unitsLeft } from '@booth/core/stock';
@@ -37,14 +37,12 @@ export async function overview(db: Db, { mall, role }: Membership, now: Date): P
 /** Items in stock in the mall's open booths. Every exact match is listed, since many vendors have a SKU "1". */
 export async function itemsBySku(db: Db, mallId: string, typed: string): Promise<MallItem[]> {
   const sku = foldSku(typed);
-  const inStock = db
-    .selectFrom('records as item')
-    .select(({ selectFrom }) => [
-      'item.body',
-      selectFrom('records').select('body').whereRef('id', '=', 'item.mall_booth_id').as('booth'),
-    ])
-    .where('item.mall_id', '=', mallId)
-    .where('item.kind', '=', 'items');
+  const booths = await readMallRows(db, mallId, 'booths');
+  const boothNames = new Map(booths.map(({ id, name }) => [id, name]));
+  const archivedIds = booths.filter(({ archived }) => archived).map(({ id }) => id);
+  const inStock = mallRecords(db, mallId, 'items').$if(archivedIds.length > 0, (query) =>
+    query.where('mall_booth_id', 'not in', archivedIds),
+  );
   const exact = await inStock.where('mall_key', '=', sku).execute();
   const longer = await inStock
     .where('mall_key', '>', sku)
@@ -53,13 +51,12 @@ export async function itemsBySku(db: Db, mallId: string, typed: string): Promise
     .limit(MOST_ITEMS)
     .execute();
 
-  return [...exact, ...longer].flatMap((record, index): MallItem[] => {
+  return [...exact, ...longer].map((record, index): MallItem => {
     const item = JSON.parse(record.body) as Item;
-    const booth = JSON.parse(record.booth as string) as Booth;
-    if (booth.archived) return [];
     const { id, boothId, sku, title, priceCents, photoUrl, status } = item;
     const shown = { id, boothId, sku, title, priceCents, photoUrl, status };
-    return [{ ...shown, boothName: booth.name, unitsLeft: unitsLeft(item), exact: index < exact.length }];
+    const boothName = boothNames.get(boothId) ?? '';
+    return { ...shown, boothName, unitsLeft: unitsLeft(item), exact: index < exact.length };
   });
 }
 

@@ -16,9 +16,15 @@ function requireCredits({ mall }: Desk): void {
     throw notAllowed('Work credits are off. Turn them on in the mall’s settings first.');
 }
 
-function saveRent(desk: Desk, booth: Booth, rent: Rent, paid = rent.status === 'paid'): Promise<Rent> {
+const owedOn = (rent: Rent) => rent.amountCents - rent.creditsAppliedCents;
+
+/** Rent with nothing owed is paid without anyone saying so, and falls due again if that changes. */
+const wasMarkedPaid = (rent: Rent | undefined) => rent?.status === 'paid' && owedOn(rent) > 0;
+
+function saveRent(desk: Desk, booth: Booth, rent: Rent, isMarkedPaid: boolean): Promise<Rent> {
+  const owedCents = owedOn(rent);
+  const paid = isMarkedPaid || owedCents === 0;
   const status = paid ? 'paid' : rent.dueDate < desk.today ? 'overdue' : 'due';
-  const owedCents = rent.amountCents - rent.creditsAppliedCents;
   const when = paid ? '' : `, due ${formatDay(rent.dueDate)}`;
   return desk.save(
     feedIdOf(booth),
@@ -53,7 +59,7 @@ export async function setRent(desk: Desk, input: z.infer<typeof rentSchema>): Pr
       'amountCents',
     );
   }
-  return saveRent(desk, booth, rent);
+  return saveRent(desk, booth, rent, wasMarkedPaid(earlier));
 }
 
 /** With no change given, it only brings the status up to today. */
@@ -78,7 +84,10 @@ export async function changeRent(
       throw notAllowed(`Apply up to ${plainAmount(most)}, which is ${reason}.`, 'creditsAppliedCents');
     }
   }
-  return saveRent(desk, booth, { ...rent, creditsAppliedCents }, paid);
+  const changed = { ...rent, creditsAppliedCents };
+  if (paid === false && owedOn(changed) === 0)
+    throw notAllowed('Nothing is owed on this rent. Change its amount or its credits first.', 'paid');
+  return saveRent(desk, booth, changed, paid ?? wasMarkedPaid(rent));
 }
 
 export async function grantCredit(desk: Desk, input: z.infer<typeof newCreditSchema>): Promise<WorkCredit> {

@@ -39,6 +39,7 @@ export async function runAtTill(
 ) {
   const { tx, mall, now } = desk;
   const isNew = command.type === 'sale.create';
+  // The rules compare days as text, which fails for one that the mall's zone takes past the year 9999.
   if (isNew && differenceInDays(command.soldAt, now) > 1)
     throw notAllowed('Choose today or an earlier day.', 'soldAt');
   const { boothId } = isNew ? command : await readMallRow(tx, mall.id, 'sales', command.id);
@@ -57,6 +58,7 @@ export async function runAtTill(
     }
     const refusal = feed.run(command, {
       ...commandContext({ userId, now }),
+      latestDay: desk.today,
       mall: {
         role: role === 'manager' ? role : 'staff',
         feePct: mall.defaultFeePct,
