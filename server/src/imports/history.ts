@@ -81,6 +81,18 @@ export const listImports = (db: Db, userId: string): Promise<PastImport[]> =>
     ])
     .execute();
 
+const readMade = ({ made }: { made: string }) => JSON.parse(made) as [id: string, fingerprint: string][];
+
+/** What the remembered imports into a booth made, wherever it is now. */
+export async function idsImportedInto(db: Db, userId: string, boothId: string): Promise<Set<string>> {
+  const imports = await newestOf(db, userId)
+    .select('made')
+    .where('booth_id', '=', boothId)
+    .where('items', '>', 0)
+    .execute();
+  return new Set(imports.flatMap((past) => readMade(past).map(([id]) => id)));
+}
+
 function planUndo(made: Map<string, string>, books: { items: Item[]; sales: Sale[] }) {
   const kept: UndoResult['kept'] = [];
   const titles = new Map(books.items.map((item) => [item.id, item.title]));
@@ -121,7 +133,7 @@ export async function draftUndo(db: Db, acting: Acting, importId: string) {
   // Refused by the write, so that a retry of an undo that succeeded gets its first answer.
   if (!imported) return () => Promise.reject<UndoResult>(notFound('import'));
 
-  const made = new Map(JSON.parse(imported.made) as [string, string][]);
+  const made = new Map(readMade(imported));
   const context = commandContext(acting);
   const draft = await draftChange(db, userId, async (feed, books) => {
     const { items, sales, kept } = planUndo(made, books);

@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import type { ImportResult, PastImport, UndoResult } from '@booth/core/imports/wire';
 import { expect, it } from 'vitest';
 import { accepted, addBooth, addSale, pull } from '../testing/books';
@@ -93,4 +94,21 @@ it('refuses open questions, bad fields and files past the limits, and stores not
     /^422 .*not an Excel workbook/,
   );
   expect(await liveRows(vendor)).toEqual({ items: [], sales: [] });
+});
+
+it('refuses a fourth import at once from one account, and frees each turn however it ends', async () => {
+  const vendor = await (await startServer()).signIn('a@example.com');
+  const uploads = Array.from({ length: 4 }, () => new PassThrough());
+  const replies = uploads.map((upload) =>
+    vendor.post('/imports', upload, { 'content-type': 'multipart/form-data; boundary=x' }),
+  );
+  // Those with a turn wait for their bodies, so only the refusal can come.
+  const first = await Promise.race(replies);
+  expect([first.statusCode, first.json().code]).toEqual([429, 'busy']);
+
+  for (const upload of uploads) upload.end('--x--\r\n');
+  expect((await Promise.all(replies)).map(({ statusCode }) => statusCode).sort()).toEqual([
+    400, 400, 400, 429,
+  ]);
+  expect((await vendor.post('/imports', importForm(stock, {}))).statusCode).toBe(400);
 });

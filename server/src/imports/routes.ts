@@ -2,12 +2,17 @@ import * as field from '@booth/core/schemas/fields';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { writeOnce } from '../ledger/outcomes';
+import { Turns } from '../turns';
 import { draftUndo, listImports } from './history';
 import type { ReaderPool } from './readerPool';
-import { Turns } from './turns';
 
 export const importRoutes: Routes = (app, context) => {
-  const turns = new Turns();
+  // A turn starts before the upload, since that is held in memory too.
+  const turns = new Turns({
+    atOnce: 6,
+    perAccount: 3,
+    refusal: 'Other files are being imported just now. Try again in a moment.',
+  });
   // Loaded on first use: most servers go days without an import.
   let readers: Promise<ReaderPool> | undefined;
   app.addHook('onClose', async () => (await readers)?.close());

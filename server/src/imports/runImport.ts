@@ -10,7 +10,7 @@ import { draftChange } from '../ledger/drafts';
 import { writeOnce } from '../ledger/outcomes';
 import { readRowsById } from '../ledger/read';
 import { commandContext } from '../ledger/run';
-import { describeMade, rememberImport } from './history';
+import { describeMade, idsImportedInto, rememberImport } from './history';
 import { planImport } from './plan/planImport';
 import type { ReaderPool } from './readerPool';
 import { readUpload } from './upload';
@@ -40,6 +40,7 @@ export async function runImport(
   const rules = commandContext({ userId, now: context.now(), at });
   importableBooth(await readRowsById(context.db, userId, 'booths', [boothId]), boothId);
   const file = await readers.read({ bytes, kind, mapping, answers, today: dayOf(rules.at) });
+  const importedHere = kind === 'items' ? await idsImportedInto(context.db, userId, boothId) : undefined;
 
   const draft = await draftChange(context.db, userId, async (ledger, books) => {
     const booth = importableBooth(books.booths, boothId);
@@ -47,6 +48,7 @@ export async function runImport(
       booth,
       books,
       ledger,
+      importedHere,
       answers,
       context: rules,
     });

@@ -1,22 +1,16 @@
 import { alignmentRequest, pdfReply, tagsReply, tagsRequest } from '@booth/core/tags/requests';
 import type { Routes } from '../context';
-import { RequestRefused } from '../errors';
+import { Turns } from '../turns';
 import { readTagOrders } from './tagOrders';
-
-/** Each job holds its fonts in memory, so only a few run at once, and one for each account. */
-const JOBS_AT_ONCE = 4;
 
 /** The drawing code is imported on first use: pdfkit and bwip-js are slow to load and large. */
 export const tagRoutes: Routes = (app, { db }) => {
-  const printingFor = new Set<string>();
-
-  async function inTurn<Result>(userId: string, job: () => Promise<Result>): Promise<Result> {
-    if (printingFor.has(userId) || printingFor.size >= JOBS_AT_ONCE) {
-      throw new RequestRefused(429, 'busy', 'Other tags are still being made. Try again in a few seconds.');
-    }
-    printingFor.add(userId);
-    return job().finally(() => printingFor.delete(userId));
-  }
+  // Each job holds its fonts in memory.
+  const turns = new Turns({
+    atOnce: 4,
+    perAccount: 1,
+    refusal: 'Other tags are still being made. Try again in a few seconds.',
+  });
 
   app.post(
     '/tags',
@@ -24,7 +18,7 @@ export const tagRoutes: Routes = (app, { db }) => {
     async ({ userId, body }) => {
       const orders = await readTagOrders(db, userId, body);
       const { makeTagSheets } = await import('./tagSheets');
-      return inTurn(userId, () => makeTagSheets(orders, body));
+      return turns.take(userId, () => makeTagSheets(orders, body));
     },
   );
 
@@ -39,7 +33,7 @@ export const tagRoutes: Routes = (app, { db }) => {
     },
     async ({ userId, body }) => {
       const { makeAlignmentPage } = await import('./alignmentPage');
-      const pdf = await inTurn(userId, () => makeAlignmentPage(body.stock, body.offset));
+      const pdf = await turns.take(userId, () => makeAlignmentPage(body.stock, body.offset));
       return { pdfBase64: pdf.toString('base64') };
     },
   );

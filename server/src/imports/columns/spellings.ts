@@ -16,6 +16,8 @@ const sku = `((variant|lineitem|item|product|seller|custom|vendor) )?sku( ${numb
   (variant )?barcode`;
 const soldOn = `(date|day) sold, (sold|sale|sales) (date|on|day), date of sale, sold at, when sold`;
 const soldPrice = `(sold|final) (price|amount), (price|amount) sold, sale (price|amount), sales price`;
+/** Of one unit on a row of stock, and of the whole line on a sale's. */
+const costOfGoods = 'cost of goods( sold)?, cogs?';
 const notMyFee =
   'shipping|delivery|postage|buyer|tax|vat|refund|refunded|adjusted|recycling|disposal|net|after|less|before|rent|type|details|description|reason';
 const feeWords = 'fees?|commissions?|comm|mall (cut|share)|store (cut|share)|cc charge|card charges?';
@@ -26,7 +28,7 @@ const either: Spellings = {
   sku,
   totalCost: 'total cost, cost total, lot cost, total paid, extended cost',
   cost: `cost, (my|item|unit|our|default unit|purchase|original|acquisition) cost, cost (per item|per unit|each|price|basis|of item),
-    cost of goods( sold)?, cogs?, (purchase|purchased|buy|bought|buying|wholesale) price, (price|amount|i|what i) paid,
+    (purchase|purchased|buy|bought|buying|wholesale) price, (price|amount|i|what i) paid,
     (bought|purchased) for`,
   feeRate: `(?!.*\\b(${notMyFee})\\b)(.* )?(${feeWords}) (.* )?(percent|percentage|pct|rate)`,
   fee: `total (selling )?fees?|fees? total, (?!.*\\b(${notMyFee}|percent|percentage|pct|rate)\\b)(.* )?(${feeWords})( .*)?`,
@@ -42,7 +44,7 @@ const spellings: Record<ImportKind, Spellings> = {
     sku: `${sku}, ticket ${number}, ref(erence)?( ${number})?, ${number}`,
     price: `(asking|tag|booth|my|list|listing|listed|current|variant|item|unit) price, price( each| per item| per unit)?,
       asking, ask, sell(ing)? price, retail( price)?, (buy it now|start|sticker|ticket) price, priced at, sale price, value, amount`,
-    cost: `${either.cost}, paid`,
+    cost: `${either.cost}, ${costOfGoods}, paid`,
     description: `description, (item|product|long) description, body( html)?, desc, details, notes?, comments?, condition notes`,
     tags: `tags?, keywords, labels, (item |product )?categor(y|ies), (item |product )?type, department, collection,
       option ?\\d value, variation name`,
@@ -68,6 +70,7 @@ const spellings: Record<ImportKind, Spellings> = {
     lineTotal: `line (total|amount), item (sub)?total, (ext|extended)( price| amount)?, gross sales?, sub ?total, order value,
       (total sales?|sales? total), amount, amt, sales?, gross( amount| transaction amount)?, total( price| amount| collected)?,
       order total, revenue, sold`,
+    totalCost: `${either.totalCost}, ${costOfGoods}`,
     unitPrice: 'lineitem price, unit price, price (each|per unit|per item|ea), each, item price, sold for',
     soldPrice: `${soldPrice}, selling price, order price, sold at`,
     price: 'price, (tag|retail|list|ticket) price, retail',

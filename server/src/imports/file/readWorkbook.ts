@@ -1,7 +1,9 @@
+import { text as readAll } from 'node:stream/consumers';
 import { dayOf } from '@booth/core/calendar';
 import { importLimits } from '@booth/core/imports/fields';
 import readXlsxFile from 'read-excel-file/universal';
-import { fromBufferPromise } from 'yauzl';
+import { fromBufferPromise, type Entry } from 'yauzl';
+import { showPercentages, type ReadPart } from './percentCells';
 import {
   FileRefused,
   headerSearchRows,
@@ -36,15 +38,21 @@ async function checkExtent(xml: AsyncIterable<Buffer>): Promise<void> {
 }
 
 /** The reader unpacks everything at once, so sizes are proved first. yauzl stops at a part that lies about its own. */
-async function checkSizes(bytes: Uint8Array): Promise<void> {
+async function openChecked(bytes: Uint8Array): Promise<ReadPart> {
   const zip = await fromBufferPromise(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
   if (zip.entryCount > mostParts) throw tooLargeUnpacked();
+  const parts = new Map<string, Entry>();
   let unpackedBytes = 0;
   for await (const part of zip.eachEntry()) {
     unpackedBytes += part.uncompressedSize;
     if (unpackedBytes > importLimits.unpackedBytes) throw tooLargeUnpacked();
     await checkExtent(await zip.openReadStreamPromise(part));
+    parts.set(part.fileName, part);
   }
+  return async (path) => {
+    const part = parts.get(path);
+    return part ? readAll(await zip.openReadStreamPromise(part)) : '';
+  };
 }
 
 function cellOf(value: unknown): Cell {
@@ -55,9 +63,14 @@ function cellOf(value: unknown): Cell {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    await checkSizes(bytes);
-    const sheets = await readXlsxFile(new Uint8Array(bytes).buffer);
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(cellOf)) }));
+    const readPart = await openChecked(bytes);
+    const found = await readXlsxFile(new Uint8Array(bytes).buffer);
+    const sheets = found.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.map((row) => row.map(cellOf)),
+    }));
+    await showPercentages(sheets, readPart);
+    return sheets;
   } catch (error) {
     if (error instanceof FileRefused) throw error;
     throw new FileRefused(

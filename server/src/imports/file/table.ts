@@ -1,7 +1,7 @@
 import { importLimits } from '@booth/core/imports/fields';
 import { groupThousands } from '@booth/core/money';
 
-/** Only a workbook has numbers. Its dates arrive as `YYYY-MM-DD`, and an empty cell as ''. */
+/** Only a workbook has numbers. Its dates arrive as `YYYY-MM-DD`, its percentages as `10%`, and an empty cell as ''. */
 export type Cell = string | number;
 
 export interface Sheet {

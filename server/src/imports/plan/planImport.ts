@@ -8,9 +8,10 @@ import { quoted } from '../cells/text';
 import { Questions } from '../questions';
 import { LeftOut, type Line, type ReadFile } from '../rows/line';
 import { inTurns } from './inTurns';
-import { recordedSales, type SaleLine } from './recordedSales';
+import { newlySold } from './newlySold';
+import { areWordedAlike, recordedSales, type SaleLine } from './recordedSales';
 import { Rehearsal, type WritableLedger } from './rehearsal';
-import { StockIndex } from './stockIndex';
+import { StockIndex, titleKey } from './stockIndex';
 import { sampleOf, totalsOf, type SavedLine } from './summary';
 
 export interface Plan {
@@ -25,15 +26,20 @@ export interface Planning {
   books: Books;
   /** The same books, which take the import's rows. */
   ledger: WritableLedger;
+  /** The ids that earlier imports into this booth made. */
+  importedHere?: ReadonlySet<string>;
   answers: ImportAnswers;
   context: CommandContext;
 }
 
 const sampleSize = 5;
 
-function compare(lines: readonly Line[], { booth, books }: Planning) {
+function compare(lines: readonly Line[], { booth, books, importedHere }: Planning) {
   const stock = new StockIndex(booth.id, books.booths, books.items);
-  const knownItems = stock.repeatsIn(lines.filter((line) => line.item));
+  const knownItems = stock.repeatsIn(
+    lines.filter((line) => line.item),
+    importedHere,
+  );
   const saleLines = lines.flatMap((line): SaleLine[] => {
     const known = knownItems.get(line);
     const match = line.item
@@ -44,6 +50,27 @@ function compare(lines: readonly Line[], { booth, books }: Planning) {
   const matches = new Map(saleLines.map(({ line, match }) => [line, match?.item]));
   return { knownItems, matches, knownSales: recordedSales(saleLines, booth.id, books) };
 }
+
+function repeatReason(
+  line: Line,
+  item: Item | undefined,
+  sale: Sale | undefined,
+  { booth, books }: Planning,
+) {
+  if (sale) return `Already recorded, on ${formatDay(sale.soldOn)}.`;
+  if (!item) return undefined;
+  // A known item that the sheet now marks sold needs only its sale, but another sheet may reuse its number.
+  if (line.sale && (titleKey(line.title) === titleKey(item.title) || areWordedAlike(line.title, item.title)))
+    return undefined;
+  const where =
+    item.boothId === booth.id ? 'this booth' : books.booths.find(({ id }) => id === item.boothId)?.name;
+  return `Already in ${where}, as ${quoted(item.title)} (SKU ${item.sku}).`;
+}
+
+const soldBeforeReason = ({ title, status, unitsSold }: Item) =>
+  status === 'sold'
+    ? `${quoted(title)} is already in your books, and sold.`
+    : `${quoted(title)} already has ${unitsSold} sold. Record any later sales by hand, or from a sales file.`;
 
 function feeOf({ sale }: Line, booth: Booth, questions: Questions): number | undefined {
   if (sale?.feeCents !== null) return sale?.feeCents;
@@ -79,23 +106,20 @@ export async function planImport(file: ReadFile, planning: Planning): Promise<Pl
 
   await inTurns(file.lines, (written) => {
     const [knownItem, knownSale] = [knownItems.get(written), knownSales.get(written)];
-    const line = { ...written, changes: [...written.changes] };
-    const { row, title } = line;
-    const repeated = line.sale
-      ? knownSale && `Already recorded, on ${formatDay(knownSale.soldOn)}.`
-      : knownItem && `Already in this booth, as ${quoted(knownItem.title)} (SKU ${knownItem.sku}).`;
-    if (repeated && !wantsRepeats(questions)) {
-      repeats.push({ row, title, reason: repeated });
-      return;
-    }
-    // A known item that the sheet now marks sold needs only its sale, unless that sale is in the books too.
-    if (knownItem?.status === 'sold' && !repeated && !wantsRepeats(questions)) {
-      repeats.push({ row, title, reason: `${quoted(knownItem.title)} is already in this booth, and sold.` });
+    const { row, title } = written;
+    const repeated = repeatReason(written, knownItem, knownSale, planning);
+    const soldItem = repeated ? undefined : knownItem;
+    const unrecorded = soldItem ? newlySold(written, soldItem, ledger.rowsAt('sales', soldItem.id)) : written;
+    const doubt = soldItem && !unrecorded ? soldBeforeReason(soldItem) : repeated;
+    if (doubt && !wantsRepeats(questions)) {
+      repeats.push({ row, title, reason: doubt });
       return;
     }
 
+    const line = { ...(unrecorded ?? written) };
+    line.changes = [...line.changes];
     const add = (): SavedLine => {
-      const itemId = line.item && (!knownItem || repeated) ? rehearsal.addItem(line, line.item) : undefined;
+      const itemId = line.item && !soldItem ? rehearsal.addItem(line, line.item) : undefined;
       // This app's items file holds only what is left, so its sales take nothing more from stock.
       const soldId = itemId ?? (line.appId ? undefined : matches.get(written)?.id);
       const saleId = line.sale && rehearsal.addSale(line, line.sale, soldId, feeOf(line, booth, questions));

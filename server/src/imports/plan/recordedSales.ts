@@ -29,6 +29,9 @@ function isShorterWording(title: string, other: string): boolean {
   return words.length > 0 && words.every((word) => otherWords.includes(word));
 }
 
+export const areWordedAlike = (title: string, other: string): boolean =>
+  isShorterWording(title, other) || isShorterWording(other, title);
+
 export function recordedSales(
   saleLines: readonly SaleLine[],
   boothId: string,
@@ -89,10 +92,7 @@ export function recordedSales(
   pair(
     (sale) => inBooth(sale, figures(sale)),
     ({ sale }) => figures(sale),
-    (sale, saleLine) =>
-      mayBeSameItem(sale, saleLine) &&
-      (isShorterWording(titleOf(sale), saleLine.line.title) ||
-        isShorterWording(saleLine.line.title, titleOf(sale))),
+    (sale, saleLine) => mayBeSameItem(sale, saleLine) && areWordedAlike(titleOf(sale), saleLine.line.title),
   );
   return recorded;
 }

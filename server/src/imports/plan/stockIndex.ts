@@ -20,7 +20,7 @@ export interface StockMatch {
 
 /** The items of a vendor's independent booths, as they were before the import. */
 export class StockIndex {
-  private readonly here: Item[];
+  private readonly own: Item[];
   private readonly bySku: Map<string, Item[]>;
   private readonly byTitle = new Map<string, Item | undefined>();
 
@@ -31,7 +31,7 @@ export class StockIndex {
   ) {
     const independent = new Set(booths.filter((booth) => !booth.mallId).map((booth) => booth.id));
     const own = items.filter((item) => independent.has(item.boothId));
-    this.here = own.filter((item) => item.boothId === boothId);
+    this.own = own;
     this.bySku = groupedBy(own, (item) => unpadded(item.sku));
     for (const [title, titled] of groupedBy(own, (item) => titleKey(item.title))) {
       const nearest = this.nearest(titled);
@@ -47,10 +47,12 @@ export class StockIndex {
     return byTitle && { item: byTitle, by: 'title' };
   }
 
-  /** The item in this booth that each row of stock repeats, one for one. */
-  repeatsIn(lines: readonly Line[]): Map<Line, Item> {
+  /** The item that each row of stock repeats, one for one: in this booth, or imported here and since moved. */
+  repeatsIn(lines: readonly Line[], importedHere?: ReadonlySet<string>): Map<Line, Item> {
     const repeats = new Map<Line, Item>();
-    const unclaimed = new Set(this.here);
+    const unclaimed = new Set(
+      this.own.filter(({ id, boothId }) => boothId === this.boothId || importedHere?.has(id)),
+    );
     const claim = (line: Line, item: Item | undefined) =>
       item && unclaimed.delete(item) && repeats.set(line, item);
     if (unclaimed.size === 0) return repeats;
@@ -61,7 +63,8 @@ export class StockIndex {
       const { sku, title } = line;
       if (!sku || rowsBySku.get(foldSku(sku))?.[0] !== line) return true;
       const isSame = (item: Item) =>
-        foldSku(item.sku) === foldSku(sku) || titleKey(item.title) === titleKey(title);
+        unclaimed.has(item) &&
+        (foldSku(item.sku) === foldSku(sku) || titleKey(item.title) === titleKey(title));
       claim(line, this.withSku(sku).find(isSame));
       return false;
     });

@@ -136,13 +136,21 @@ export function readItem(reader: RowReader, fullTitle: string, dayAbove: Day | n
   const gone = statuses.find((status) => goneWords.test(status));
   if (gone) throw new LeftOut(`Its status is ${quoted(gone)}, so it is no longer in stock.`);
 
-  const askingCents = reader.cents('price');
+  const isPricedSold = soldWords.test(reader.text('price'));
+  if (isPricedSold && reader.cents('soldPrice') === null) {
+    throw new LeftOut(
+      `Its price says ${quoted(reader.text('price'))}, but it has no sold price. Add one to import its sale.`,
+    );
+  }
+  const askingCents = isPricedSold ? null : reader.cents('price');
   const isVariant = reader.leader !== undefined && !reader.text('title');
-  if (isVariant && askingCents === null) throw new LeftOut('Only a further picture of the product above.');
+  if (isVariant && askingCents === null && !isPricedSold)
+    throw new LeftOut('Only a further picture of the product above.');
 
-  const { sale, units } = isSold(reader, statuses)
-    ? readItemSale(reader, askingCents, dayAbove)
-    : { sale: undefined, units: unitsInStock(reader) };
+  const { sale, units } =
+    isPricedSold || isSold(reader, statuses)
+      ? readItemSale(reader, askingCents, dayAbove)
+      : { sale: undefined, units: unitsInStock(reader) };
   const priceCents = askingCents ?? (sale ? Math.round(sale.priceCents / sale.quantity) : 0);
   if (askingCents === null && !sale) reader.note('No price, so it comes in as “Needs price”.');
   const originalCents = reader.cents('originalPrice') ?? 0;

@@ -11,7 +11,7 @@ function amountOff(reader: RowReader, column: number, priceCents: number): numbe
   const text = reader.textAt(column);
   const isRate = text.endsWith('%') || reader.table.columnsOf('feeRate').includes(column);
   if (!isRate) return Math.abs(reader.centsAt(column) ?? 0);
-  // A workbook holds 10% as 0.1.
+  // A workbook's rate may be 0.1 for 10% even where it is not formatted as a percentage.
   const cell = reader.row.cells[column];
   const isFraction = typeof cell === 'number' && cell < 1;
   const percent = Math.abs(isFraction ? cell * 100 : Number(text.replace('%', '').replace(',', '.')));
