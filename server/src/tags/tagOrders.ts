@@ -16,11 +16,11 @@ export async function readTagOrders(db: Db, userId: string, request: TagsRequest
     itemIds.flatMap((id) => found.get(id) ?? []),
     request.onePerUnit,
   );
-  if (tagCount > tagLimits.tagsAtOnce) throw new RequestRefused(400, 'tooManyTags', tooManyTags, 'itemIds');
+  if (tagCount > tagLimits.tagsAtOnce) throw new RequestRefused(422, 'over_limit', tooManyTags, 'itemIds');
   if (tagCount === 0) {
     throw new RequestRefused(
       422,
-      'nothingToTag',
+      'nothing_to_tag',
       'Only items in stock and with a price get tags.',
       'itemIds',
     );

@@ -154,7 +154,7 @@ describeOnEachEngine('asking for tags', (start) => {
     expect(printed).toMatchObject([{ itemId: vendor.itemIds[1], priceCents: 850 }]);
     expect(textOf(pdfBase64)).toEqual(expect.arrayContaining(['Vase', '€8.50', 'B12']));
     expect((await vendor.ask({ itemIds: vendor.itemIds.slice(0, 1) })).json()).toMatchObject({
-      code: 'nothingToTag',
+      code: 'nothing_to_tag',
     });
   });
 
