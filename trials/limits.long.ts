@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
 import { makeCommands } from '../bench/support/books';
 import { clientAt, withBooth } from '../e2e/support/client';
+import { importForm } from '../server/src/imports/testing/uploads';
 import { photoForm, plainPicture } from '../server/src/photos/testing/pictures';
 import { newInstallation, startProcess, type ServerProcess } from './support/serverProcess';
 
@@ -87,13 +88,8 @@ test('photos', async () => {
 
 test('imports', async () => {
   const { vendor, refuses } = await startCapped();
-  function upload(file: Buffer | string) {
-    const form = new FormData();
-    for (const [name, value] of Object.entries({ boothId: vendor.boothId, kind: 'items', commit: 'true' }))
-      form.append(name, value);
-    form.append('file', new Blob([new Uint8Array(Buffer.from(file))]), 'stock');
-    return vendor.post('/imports', form);
-  }
+  const upload = (file: Buffer | string) =>
+    vendor.post('/imports', importForm(file, { boothId: vendor.boothId, kind: 'items', commit: 'true' }));
   const rows = (count: number) =>
     ['Title,Price', ...Array.from({ length: count }, (_, index) => `Lamp ${index},25`)].join('\n');
   const zip = new ZipFile();

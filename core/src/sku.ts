@@ -1,5 +1,5 @@
-// No 0, 1, I, L, O or U: a tag is often read aloud or typed at the till.
-const skuAlphabet = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+/** No 0, 1, I, L, O or U: a tag or a pairing code is often read aloud or copied from paper. */
+export const clearAlphabet = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 const generatedLength = 6;
 
 /**
@@ -14,8 +14,8 @@ export function generatedSku(itemId: string, attempt: number): string {
   let rest = hash >>> 0;
   let sku = '';
   while (sku.length < generatedLength) {
-    sku += skuAlphabet.charAt(rest % skuAlphabet.length);
-    rest = Math.floor(rest / skuAlphabet.length);
+    sku += clearAlphabet.charAt(rest % clearAlphabet.length);
+    rest = Math.floor(rest / clearAlphabet.length);
   }
   return sku;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TAG_STOCK_IDS } from '@booth/core/tags/stocks';
 import { expect, it } from 'vitest';
 import { photoForm } from './photos/testing/pictures';
-import { accessScene, importForm, PRIVATE_TITLE, SECRETS, type AccessScene } from './testing/accessScene';
+import { accessScene, PRIVATE_TITLE, privateImport, SECRETS, type AccessScene } from './testing/accessScene';
 import { saleOf } from './testing/books';
 import { describeOnEachEngine } from './testing/server';
 
@@ -77,7 +77,7 @@ function rulesFor(scene: AccessScene): Rule[] {
     ['get', `/money?${MARCH}&boothId=${mallBooth}`, VENDOR],
     ['post', '/tags', VENDOR, same({ stock, itemIds: [item] })],
     ['delete', `/imports/${scene.importId}`, VENDOR],
-    ['post', '/imports', VENDOR, () => importForm(booth)],
+    ['post', '/imports', VENDOR, () => privateImport(booth)],
     ['post', '/pairing/redeem', VENDOR, same({ code: scene.code })],
 
     ['get', url, STAFF],

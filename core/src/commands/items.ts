@@ -1,3 +1,4 @@
+import { withTags } from '../inventory/tags';
 import { limits } from '../limits';
 import { groupThousands } from '../money';
 import { photoUrlsOf } from '../photos';
@@ -9,11 +10,6 @@ import { withCover, withPhotos } from './itemPhotos';
 import { withUniqueSku } from './itemSku';
 import { requireRestorable, withStatus } from './itemStatus';
 import { patched, type Run } from './run';
-
-function distinctTags(tags: string[]): string[] {
-  const folded = tags.map((tag) => tag.toLowerCase());
-  return tags.filter((tag, index) => folded.indexOf(tag.toLowerCase()) === index);
-}
 
 function withStockChecked(run: Run, item: Item, field: string): Item {
   const left = unitsLeft(item);
@@ -51,7 +47,7 @@ export function createItem(run: Run, command: CommandOf<'item.create'>): void {
     costCents: command.costCents ?? null,
     originalPriceCents: command.originalPriceCents ?? null,
     taggedPriceCents: command.taggedPriceCents ?? null,
-    tags: distinctTags(command.tags ?? []),
+    tags: withTags([], command.tags ?? []),
     photoUrl: command.photoUrl ?? null,
     morePhotoUrls: command.morePhotoUrls ?? [],
     status: command.status ?? 'available',
@@ -74,7 +70,7 @@ export function updateItem(run: Run, command: CommandOf<'item.update'>): void {
   const booth = ownBooth(run, before.boothId);
   run.refuseFuture(command.acquiredOn, 'acquiredOn');
 
-  let item = patched(before, { ...plainFields, tags: tags && distinctTags(tags) });
+  let item = patched(before, { ...plainFields, tags: tags && withTags([], tags) });
   if (sku !== undefined && sku !== before.sku) item = { ...item, sku: sku ?? '', taggedPriceCents: null };
   if (item.boothId !== before.boothId) {
     for (const end of [booth, openBooth(run, item.boothId)]) {

@@ -1,7 +1,8 @@
 /** A vendor's books as rows for a spreadsheet. The importer reads the item and sale files back. */
 import type { Day } from '../calendar';
+import { statusLabels } from '../inventory/words';
 import { photoIdOf, photoUrlsOf } from '../photos';
-import type { Booth, Expense, Item, ItemStatus, Sale } from '../records';
+import type { Booth, Expense, Item, Sale } from '../records';
 import { chargesIn } from '../reports/expenses';
 import { saleCost } from '../reports/saleProfit';
 import { unitsLeft } from '../stock';
@@ -18,13 +19,6 @@ export const exportKinds = ['items', 'sales', 'expenses'] as const;
 export type ExportKind = (typeof exportKinds)[number];
 
 export const photoFileOf = (photoUrl: string): string => `photos/${photoIdOf(photoUrl)}.jpg`;
-
-const statusWords: Record<ItemStatus, string> = {
-  available: 'Available in booth',
-  offBooth: 'Off booth',
-  sold: 'Sold',
-  removed: 'Removed',
-};
 
 type Columns<Row> = Record<string, (row: Row) => CsvCell>;
 
@@ -47,7 +41,7 @@ function itemTable({ booths, items }: ExportedBooks) {
     {
       Title: (item) => item.title,
       SKU: (item) => item.sku,
-      Status: (item) => statusWords[item.status],
+      Status: (item) => statusLabels[item.status],
       Price: (item) => ({ cents: item.priceCents }),
       Cost: (item) => ({ cents: item.costCents }),
       Quantity: unitsLeft,

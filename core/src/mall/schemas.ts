@@ -10,7 +10,10 @@ export const redeemSchema = z.object({
   code: z
     .string('Enter the pairing code.')
     .overwrite((typed) => typed.replace(/[\s\p{Pd}]/gu, '').toUpperCase())
-    .regex(/^[A-Z0-9]{8}$/, `A pairing code has ${PAIRING_CODE_LENGTH} letters and digits.`),
+    .regex(
+      new RegExp(`^[A-Z0-9]{${PAIRING_CODE_LENGTH}}$`),
+      `A pairing code has ${PAIRING_CODE_LENGTH} letters and digits.`,
+    ),
 });
 
 export const mallSettingsSchema = z
@@ -29,9 +32,8 @@ const boothFields = z.object({
 export const newBoothSchema = boothFields.extend({ id: field.id });
 export const boothChangeSchema = boothFields.extend({ archived: z.boolean() }).partial();
 
-const emailProblem = 'Enter an email address like name@example.com.';
 export const newStaffSchema = z.object({
-  email: z.string(emailProblem).trim().toLowerCase().max(254, emailProblem).pipe(z.email(emailProblem)),
+  email: field.email,
   role: z.enum(['staff', 'manager'], 'Choose staff or manager.').default('staff'),
 });
 

@@ -42,7 +42,7 @@ function chargedMonths({ spentOn, endMonth }: Expense, { from, to }: DayRange) {
 }
 
 /** All that one expense charges in the range, days still to come included. */
-export function chargedIn(expense: Expense, range: DayRange): number {
+function chargedIn(expense: Expense, range: DayRange): number {
   if (!expense.monthly) {
     return expense.spentOn >= range.from && expense.spentOn <= range.to ? expense.amountCents : 0;
   }

@@ -1,18 +1,27 @@
 /** Each kind of input, with the message that a form and the API both show for it. */
 import { z } from 'zod';
+import { idPattern, wholeId } from '../ids';
 import { limits } from '../limits';
 import { amountProblems, groupThousands } from '../money';
 
-const uuidPattern = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
 const earliestDay = '1900-01-01';
 
-export const id = z.string().regex(new RegExp(`^${uuidPattern}$`), 'An id must be a lower-case UUID.');
+export const id = z.string().regex(wholeId, 'An id must be a lower-case UUID.');
 
-export const boothId = z.string('Choose a booth.').regex(new RegExp(`^${uuidPattern}$`), 'Choose a booth.');
+export const boothId = z.string('Choose a booth.').regex(wholeId, 'Choose a booth.');
+
+const emailProblem = 'Enter an email address like name@example.com.';
+/** One spelling for each address, so that capitals and stray spaces never make a second account. */
+export const email = z
+  .string(emailProblem)
+  .trim()
+  .toLowerCase()
+  .max(254, emailProblem)
+  .pipe(z.email(emailProblem));
 
 export const photoUrl = z
   .string()
-  .regex(new RegExp(`^/photos/${uuidPattern}$`), 'A photo must be one from this server.');
+  .regex(new RegExp(`^/photos/${idPattern}$`), 'A photo must be one from this server.');
 
 export const cents = z
   .number(amountProblems.unreadable)

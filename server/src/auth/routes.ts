@@ -1,8 +1,8 @@
+import * as field from '@booth/core/schemas/fields';
 import type { SignInReply } from '@booth/core/wire';
 import { z } from 'zod';
 import type { Routes } from '../context';
 import { clientOf } from './clientOf';
-import { emailSchema } from './emailSchema';
 import { sendCode } from './sendCode';
 import { endSession, sessionCheck } from './sessions';
 import { verifyCode } from './verifyCode';
@@ -25,7 +25,7 @@ export const authRoutes: Routes = (app, context) => {
     '/auth/code',
     {
       ...open,
-      schema: { summary: 'Email a sign-in code', security: [], body: z.object({ email: emailSchema }) },
+      schema: { summary: 'Email a sign-in code', security: [], body: z.object({ email: field.email }) },
     },
     async (request, reply) => {
       await sendCode(context, request.body.email, clientOf(request));
@@ -40,7 +40,7 @@ export const authRoutes: Routes = (app, context) => {
       schema: {
         summary: 'Exchange the code for `{ token, user }`, opening an account if there is none',
         security: [],
-        body: z.object({ email: emailSchema, code: codeSchema }),
+        body: z.object({ email: field.email, code: codeSchema }),
       },
     },
     ({ body }): Promise<SignInReply> => verifyCode(context, body.email, body.code),

@@ -4,10 +4,10 @@ import type { PastImport, UndoResult } from '@booth/core/imports/wire';
 import type { Item, Sale } from '@booth/core/records';
 import type { Command } from '@booth/core/schemas/commands';
 import type { Db } from '../db/tables';
-import { notFound } from '../errors';
+import { notFound, refusalError } from '../errors';
 import { draftChange } from '../ledger/drafts';
 import { fingerprintOf } from '../ledger/outcomes';
-import { commandContext, CommandRefused, type Acting } from '../ledger/run';
+import { commandContext, type Acting } from '../ledger/run';
 import { inTurns } from './plan/inTurns';
 
 const importsKept = 20;
@@ -141,9 +141,9 @@ export async function draftUndo(db: Db, acting: Acting, importId: string) {
       ...sales.map(({ id }): Command => ({ type: 'sale.delete', id })),
       ...items.map(({ id }): Command => ({ type: 'item.delete', id })),
     ];
-    await inTurns(commands.entries(), ([index, command]) => {
+    await inTurns(commands, (command) => {
       const result = applyAndWrite(feed, command, context);
-      if (!result.ok) throw new CommandRefused(index, result.refusal);
+      if (!result.ok) throw refusalError(result.refusal);
     });
     return { items: items.length, sales: sales.length, kept };
   });

@@ -1,10 +1,9 @@
 import { dayOf, latestDayAnywhere, type Instant } from '@booth/core/calendar';
-import { refusalStatuses, type Refusal } from '@booth/core/commands/refusal';
 import type { CommandContext } from '@booth/core/commands/run';
 import type { Command } from '@booth/core/schemas/commands';
 import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
-import { accountDeleted, RequestRefused } from '../errors';
+import { accountDeleted, refusalError } from '../errors';
 import { editLockedFeeds } from './editFeeds';
 import { lockFeeds } from './lockFeeds';
 
@@ -14,16 +13,6 @@ export interface Acting {
   /** When the user acted, with their offset. */
   at?: Instant;
   mode?: 'typed' | 'sync';
-}
-
-/** Carries the position of the command that was refused. */
-export class CommandRefused extends RequestRefused {
-  constructor(
-    readonly index: number,
-    { code, message, field }: Refusal,
-  ) {
-    super(refusalStatuses[code], code, message, field);
-  }
 }
 
 export function commandContext({ userId, now, at, mode = 'typed' }: Acting): CommandContext {
@@ -49,7 +38,6 @@ export function* idsNamedBy(commands: Iterable<Command>): Generator<string> {
 export async function runCommands(tx: Db, acting: Acting, commands: readonly Command[]): Promise<number> {
   const context = commandContext(acting);
   let version = 0;
-  let done = 0;
   // In parts, so that a long list never holds all of its rows at once.
   for (const part of commands.length > 0 ? chunksOf(commands) : [[]]) {
     version = await editLockedFeeds(
@@ -59,14 +47,12 @@ export async function runCommands(tx: Db, acting: Acting, commands: readonly Com
         const feed = feedOf(acting.userId);
         if (feed.closed) throw accountDeleted();
         // Every command runs even after a refusal, so that one pass notes all the rows to load.
-        const refusals = part.map((command) => feed.run(command, context));
-        const refusal = refusals.find(Boolean);
-        if (refusal) throw new CommandRefused(done + refusals.indexOf(refusal), refusal);
+        const refusal = part.map((command) => feed.run(command, context)).find(Boolean);
+        if (refusal) throw refusalError(refusal);
         return feed.version;
       },
       idsNamedBy(part),
     );
-    done += part.length;
   }
   return version;
 }

@@ -8,7 +8,7 @@ import { readMallRow, readMembership } from './mallRows';
 import { activeMembership } from './members';
 import { boothIdsOf, findCode } from './pairingCodes';
 
-export const unknownCode = () =>
+const unknownCode = () =>
   new RequestRefused(
     404,
     'not_found',

@@ -2,17 +2,16 @@ import { randomInt } from 'node:crypto';
 import { PAIRING_CODE_LENGTH } from '@booth/core/mall/schemas';
 import type { PairingCode } from '@booth/core/mall/wire';
 import type { Booth } from '@booth/core/records';
+import { clearAlphabet } from '@booth/core/sku';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Db } from '../db/tables';
 import { notAllowed, type Desk } from './desk';
 import { readMallRow } from './mallRows';
 
 const VALID_DAYS = 7;
-/** A code is read aloud or copied from paper, so nothing in it looks like anything else. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 const newCode = () =>
-  Array.from({ length: PAIRING_CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+  Array.from({ length: PAIRING_CODE_LENGTH }, () => clearAlphabet[randomInt(clearAlphabet.length)]).join('');
 
 export const boothIdsOf = ({ booth_ids }: { booth_ids: string }) => JSON.parse(booth_ids) as string[];
 

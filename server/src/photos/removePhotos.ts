@@ -1,10 +1,10 @@
 import type { Context } from '../context';
+import { chunksOf } from '../db/chunks';
 
 const AT_ONCE = 32;
 
 export async function removePhotos({ photos, write }: Context, ids: string[]): Promise<void> {
-  for (let start = 0; start < ids.length; start += AT_ONCE) {
-    const group = ids.slice(start, start + AT_ONCE);
+  for (const group of chunksOf(ids, AT_ONCE)) {
     await Promise.all(group.map((id) => photos.remove(id)));
     await write((tx) => tx.deleteFrom('photos').where('id', 'in', group).execute());
   }

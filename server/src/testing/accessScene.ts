@@ -1,4 +1,5 @@
 import type { Rent } from '@booth/core/mall/records';
+import { importForm } from '../imports/testing/uploads';
 import { photoForm, plainPicture } from '../photos/testing/pictures';
 import { accepted, addBooth, addItem, addSale, create, pull } from './books';
 import { openMall } from './mall';
@@ -8,13 +9,12 @@ import type { TestServer } from './server';
 export const SECRETS = { costCents: 7_654_321, source: 'Secret barn' };
 export const PRIVATE_TITLE = 'Private find';
 
-export function importForm(boothId: string): FormData {
-  const form = new FormData();
-  for (const [name, value] of Object.entries({ boothId, kind: 'items', commit: 'true' }))
-    form.append(name, value);
-  form.append('file', new Blob([`Title,Price\n${PRIVATE_TITLE} ${crypto.randomUUID()},5.00\n`]), 'finds.csv');
-  return form;
-}
+export const privateImport = (boothId: string) =>
+  importForm(`Title,Price\n${PRIVATE_TITLE} ${crypto.randomUUID()},5.00\n`, {
+    boothId,
+    kind: 'items',
+    commit: 'true',
+  });
 
 export type AccessScene = Awaited<ReturnType<typeof accessScene>>;
 
@@ -34,7 +34,7 @@ export async function accessScene(server: TestServer) {
   const booth = await addBooth(vendor);
   const find = { ...SECRETS, sku: 'A1', quantity: 9 };
   const mallItem = await addItem(vendor, mallBooth, { ...find, photoUrl: mallPhoto });
-  await accepted(vendor.post('/imports', importForm(booth)));
+  await accepted(vendor.post('/imports', privateImport(booth)));
   const { imports } = await accepted<{ imports: { id: string }[] }>(vendor.get('/imports'));
   const rent = { boothId: mallBooth, periodMonth: '2026-03', amountCents: 9000, dueDate: '2026-03-31' };
   const payout = { boothId: mallBooth, periodMonth: '2026-02', amountCents: 100, paidAt: '2026-03-05' };

@@ -13,7 +13,6 @@ export function callerOf(app: App, token?: string) {
     headers,
     get: (url: string, extra?: Headers) => send('GET')(url, undefined, extra),
     post: send('POST'),
-    put: send('PUT'),
     patch: send('PATCH'),
     delete: send('DELETE'),
   };

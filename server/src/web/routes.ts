@@ -13,7 +13,7 @@ export const webRoutes: Routes = async (app, { webFolder }) => {
   });
   await app.register(cors, {
     origin: THIS_MACHINE,
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     exposedHeaders: ['content-disposition'],
     maxAge: 3600,
   });

@@ -1,14 +1,11 @@
+import { groupAt } from '@booth/core/reports/rows';
+
 /** Values gathered under keys, in the order they came. */
 export function groupedBy<Value>(
   values: Iterable<Value>,
   keyOf: (value: Value) => string,
 ): Map<string, Value[]> {
   const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = keyOf(value);
-    const group = groups.get(key);
-    if (group) group.push(value);
-    else groups.set(key, [value]);
-  }
+  for (const value of values) groupAt(groups, keyOf(value), () => []).push(value);
   return groups;
 }

@@ -1,4 +1,5 @@
 import type { Day } from '@booth/core/calendar';
+import { wholeId } from '@booth/core/ids';
 import type { ImportField } from '@booth/core/imports/fields';
 import { plainAmount } from '@booth/core/money';
 import { readHundredths, type DecimalMark } from '../cells/numbers';
@@ -43,8 +44,6 @@ export class Table {
   }
 }
 
-const uuid = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
 /** One row's values. A blank is null, and a value that cannot be read leaves the row out. */
 export class RowReader {
   readonly changes: string[] = [];
@@ -57,7 +56,7 @@ export class RowReader {
     readonly leader?: RowReader,
   ) {
     const appId = this.text('appId');
-    if (uuid.test(appId)) this.appId = appId;
+    if (wholeId.test(appId)) this.appId = appId;
   }
 
   textAt(column: number): string {

@@ -3,8 +3,6 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-export type SmtpInbox = Awaited<ReturnType<typeof startSmtpInbox>>;
-
 /** A real SMTP server on loopback. It keeps what it is sent, and refuses addresses at bounce.example. */
 export async function startSmtpInbox() {
   const messages: { to: string[]; source: string }[] = [];
