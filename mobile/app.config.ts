@@ -32,8 +32,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark-plain.png',
       backgroundColor: navy,
     },
-    // The template and libraries ask for these, and the app uses none of them.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+    // The template and libraries ask for these, and the app uses neither. WRITE_EXTERNAL_STORAGE stays, because
+    // the image picker will not open the camera without it on Android 9 and earlier.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
       (name) => `android.permission.${name}`,
     ),
   },

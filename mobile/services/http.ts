@@ -16,11 +16,10 @@ export interface RequestOptions {
   /** The idempotency key. Keep it across the retries of one action. */
   key?: string;
   timeoutMs?: number;
-  expects?: 'json' | 'bytes';
 }
 
 export type Http = <Data = undefined>(
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE',
   path: string,
   options?: RequestOptions,
 ) => Promise<Reply<Data>>;
@@ -46,14 +45,10 @@ export const isPassing = ({ status }: Failure): boolean =>
 /** Whether the token has ended, which says nothing about the request itself. */
 export const endsSession = ({ status }: Failure): boolean => status === 401 || status === 410;
 
-async function readReply<Data>(response: Response, expects: RequestOptions['expects']): Promise<Reply<Data>> {
+async function readReply<Data>(response: Response): Promise<Reply<Data>> {
   if (response.headers.get('content-type')?.includes('text/html')) return unreachable;
   if (response.status === 204) return { ok: true, data: undefined as Data };
-  if (response.ok) {
-    const data: unknown =
-      expects === 'bytes' ? new Uint8Array(await response.arrayBuffer()) : await response.json();
-    return { ok: true, data: data as Data };
-  }
+  if (response.ok) return { ok: true, data: (await response.json()) as Data };
   const { code, message, field } = (await response.json()) as Partial<Problem>;
   if (typeof code !== 'string' || typeof message !== 'string') return unreachable;
   return { ok: false, kind: 'refused', status: response.status, code, message, field };
@@ -63,7 +58,7 @@ async function readReply<Data>(response: Response, expects: RequestOptions['expe
 export function createHttp(setup: { baseUrl: string; fetch: typeof fetch; token?: string }): Http {
   const { baseUrl, fetch: send, token } = setup;
 
-  return async (method, path, { body, query = {}, key, timeoutMs = 15_000, expects } = {}) => {
+  return async (method, path, { body, query = {}, key, timeoutMs = 15_000 } = {}) => {
     const isJson = body !== undefined && !(body instanceof FormData);
     const search = Object.entries(query)
       .flatMap(([name, value]) => (value === undefined ? [] : `${name}=${encodeURIComponent(value)}`))
@@ -81,7 +76,7 @@ export function createHttp(setup: { baseUrl: string; fetch: typeof fetch; token?
         },
         body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
       });
-      return await readReply(response, expects);
+      return await readReply(response);
     } catch {
       return abort.signal.aborted ? timedOut : unreachable;
     } finally {

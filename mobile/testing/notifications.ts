@@ -24,6 +24,8 @@ export const requestPermissionsAsync = getPermissionsAsync;
 export const getDevicePushTokenAsync = async () => ({ data: 'device-token' });
 export const scheduleNotificationAsync = async (request: NotificationRequestInput) =>
   tray.shown.push(request);
+export const dismissAllNotificationsAsync = async () => void tray.shown.splice(0);
+export const unregisterForNotificationsAsync = async () => {};
 export const getLastNotificationResponse = () => tray.lastTap;
 export const clearLastNotificationResponse = () => void (tray.lastTap = null);
 export const addNotificationReceivedListener = () => ({ remove() {} });

@@ -53,7 +53,7 @@ test('Check 7: a mall sale raises one notification, whose tap opens its celebrat
   await type('Title', 'Oak stool');
   await type('Price', '25');
   await tap('Save');
-  await screen.findByText('Available in booth');
+  await screen.findByRole('button', { name: /^Oak stool/ });
   await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
 
   await sell('Milk glass vase');

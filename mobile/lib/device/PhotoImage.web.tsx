@@ -25,8 +25,8 @@ async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (ph
   const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
   if (!reply.ok || !reply.headers.get('Content-Type')?.startsWith('image/')) return;
   const photo = await reply.blob();
-  show(photo);
-  await set(path, photo, seenPhotos);
+  // Stored first, so that a photo once seen shows offline. A full disk must not keep it from showing.
+  await set(path, photo, seenPhotos).finally(() => show(photo));
 }
 
 /** An image tag cannot send the bearer token, so the photo is fetched, kept for offline use and shown as a blob. */

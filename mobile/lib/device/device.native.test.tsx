@@ -6,7 +6,7 @@ import * as picker from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
 import sharp from 'sharp';
 import { cameraResult } from '@/testing/camera';
-import { moveDocumentsFolder, Paths } from '@/testing/fileSystem';
+import { Directory, moveDocumentsFolder, Paths } from '@/testing/fileSystem';
 import { tray } from '@/testing/notifications';
 import { photoFiles } from './photoFiles';
 import { PhotoImage } from './PhotoImage';
@@ -14,6 +14,7 @@ import { pickPhoto } from './pickPhoto';
 import { pushChannel } from './pushChannel';
 import { storage } from './storage';
 import { tokenStore } from './tokenStore';
+import { forgetTraces } from './traces';
 
 async function pick(result: picker.ImagePickerResult): Promise<string> {
   jest.mocked(picker.launchImageLibraryAsync).mockResolvedValueOnce(result);
@@ -101,6 +102,16 @@ test('The tap that started the app is delivered once', async () => {
   pushChannel.onOpen(opened)();
   pushChannel.onOpen(opened)();
   expect(opened.mock.calls).toEqual([[event]]);
+});
+
+test('Signing out leaves no export, picked file or notification behind', async () => {
+  const folders = ['outgoing', 'ImagePicker', 'DocumentPicker'].map(
+    (name) => new Directory(Paths.cache, name),
+  );
+  for (const folder of folders) folder.create();
+  await pushChannel.raise(event, words);
+  await forgetTraces();
+  expect([folders.filter((folder) => folder.exists), tray.shown]).toEqual([[], []]);
 });
 
 test('With notifications denied there is no token, and nothing is raised', async () => {

@@ -14,11 +14,12 @@ export interface Download extends Omit<OutgoingFile, 'contents'> {
   path: string;
   token: string;
   onProgress?: (bytes: number) => void;
-  signal?: AbortSignal;
 }
 
+export const outgoingFolder = () => new Directory(Paths.cache, 'outgoing');
+
 function outgoing(name: string): File {
-  const folder = new Directory(Paths.cache, 'outgoing');
+  const folder = outgoingFolder();
   folder.create({ idempotent: true });
   return new File(folder, name);
 }
@@ -36,19 +37,11 @@ export async function shareFile({ name, mimeType, contents }: OutgoingFile): Pro
 }
 
 /** Streams to disk, so a large export never sits in memory. Rejects when the server refuses. */
-export async function shareDownload({
-  path,
-  token,
-  name,
-  mimeType,
-  onProgress,
-  signal,
-}: Download): Promise<void> {
+export async function shareDownload({ path, token, name, mimeType, onProgress }: Download): Promise<void> {
   const file = await File.downloadFileAsync(serverUrl + path, outgoing(name), {
     headers: { Authorization: `Bearer ${token}` },
     idempotent: true,
     onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
-    signal,
   });
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

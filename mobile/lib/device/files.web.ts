@@ -16,14 +16,8 @@ function save(name: string, blob: Blob) {
 export const shareFile: typeof native.shareFile = async ({ name, mimeType, contents }) =>
   save(name, new Blob([contents], { type: mimeType }));
 
-export const shareDownload: typeof native.shareDownload = async ({
-  path,
-  token,
-  name,
-  onProgress,
-  signal,
-}) => {
-  const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
+export const shareDownload: typeof native.shareDownload = async ({ path, token, name, onProgress }) => {
+  const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` } });
   if (!reply.ok || !reply.body) throw new Error(`The download failed with status ${reply.status}.`);
   let received = 0;
   const counter = new TransformStream<Uint8Array, Uint8Array>({

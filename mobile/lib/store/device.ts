@@ -10,6 +10,7 @@ export interface Device {
   storage: Storage;
   tokenStore: { read(): Promise<string | null>; write(token: string): Promise<void>; clear(): Promise<void> };
   photoFiles: PhotoFiles & { discard(id: string): Promise<void>; clear(): Promise<void> };
+  forgetTraces(): Promise<void>;
   now(): Date;
   newId(): string;
   recordError(error: unknown): void;

@@ -6,6 +6,7 @@ import { photoFiles } from '@/lib/device/photoFiles';
 import { serverUrl } from '@/lib/device/serverUrl';
 import { storage } from '@/lib/device/storage';
 import { tokenStore } from '@/lib/device/tokenStore';
+import { forgetTraces } from '@/lib/device/traces';
 import { createAppStore, type AppStore } from './store';
 
 /** The store, wired to this device. */
@@ -16,6 +17,7 @@ export const createPhoneStore = (): AppStore =>
     storage,
     tokenStore,
     photoFiles,
+    forgetTraces,
     now: () => new Date(),
     newId,
     recordError: crashReports.record,

@@ -94,8 +94,11 @@ it('offers to upload the books of an account that is newer than the restored bac
   await phone.store.dispatch(save({ type: 'profile.update', id, currency: 'GBP' }));
   await phone.addBooth('Synced');
   await phone.sync();
+  // Or the sync that follows a save could hear of the restore, and sign out, before the next save.
+  phone.device.isOnline = false;
   await world.restore();
   await phone.addBooth('Unsent');
+  phone.device.isOnline = true;
   await phone.sync();
   expect(phone.session().phase).toBe('signedOut');
 

@@ -40,6 +40,7 @@ const clearDevice =
       await removeAll(folders.folderOf(device.storage, email));
       await folders.forgetCurrentAccount(device.storage);
       if (!(await folders.holdsOtherAccounts(device.storage, email))) await device.photoFiles.clear();
+      await device.forgetTraces();
     } finally {
       dispatch(sessionChanged({ phase: 'signedOut', reason }));
     }

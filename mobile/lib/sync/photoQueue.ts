@@ -22,7 +22,7 @@ export interface WaitingPhoto {
   problem?: string;
 }
 
-export function photosAmong(items: Iterable<Item>, photoIds: readonly string[]): WaitingPhoto[] {
+function photosAmong(items: Iterable<Item>, photoIds: readonly string[]): WaitingPhoto[] {
   const wanted = new Set(photoIds);
   const found = new Map<string, WaitingPhoto>();
   for (const item of wanted.size > 0 ? items : []) {

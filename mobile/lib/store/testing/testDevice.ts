@@ -30,6 +30,7 @@ export function testDevice(deliver: Deliver, disk: Disk) {
       discard: async () => {},
       clear: async () => {},
     },
+    forgetTraces: async () => {},
     now: () => new Date('2026-03-15T18:00:00Z'),
     newId: randomUUID,
     recordError: () => {},
