@@ -33,6 +33,8 @@ test('check 4: independent totals', async ({ page, vendor, openApp }) => {
   await expectTotals(page, { Sales: '$25.00', Fees: '$2.50', 'Cost of goods': '$10.00', Net: '$12.50' });
   await expect(button(page, 'March 2026, $12.50')).toBeVisible();
   await expectAccessible(page);
+  await total(page, 'Fees').click();
+  await expect(shown(page, '1 sale · $25.00 in sales')).toBeVisible();
 });
 
 test('a vendor’s month: two booths, a statement, a typo, a return and rent', async ({

@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { fieldHeight, radius, space, touchTarget } from '@/constants/layout';
+import { barTextScale, fieldHeight, radius, space, touchTarget } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -58,7 +58,13 @@ export function Button(props: ButtonProps) {
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <Text variant={size === 'small' ? 'label' : 'strong'} color={ink} align="center" style={styles.label}>
+      <Text
+        variant={size === 'small' ? 'label' : 'strong'}
+        color={ink}
+        align="center"
+        maxFontSizeMultiplier={variant === 'onNavy' && size === 'small' ? barTextScale : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

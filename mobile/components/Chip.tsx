@@ -76,5 +76,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

@@ -1,8 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { radius, space } from '@/constants/layout';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { Text } from './Text';
+
+const padding = 20;
+const heroDigitWidth = 20;
 
 interface HeroCardProps {
   label: string;
@@ -14,6 +18,8 @@ interface HeroCardProps {
 export function HeroCard({ label, figure, children }: HeroCardProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsLarge = figure.length * heroDigitWidth * fontScale <= width - 2 * (space.gutter + padding);
   return (
     <LinearGradient
       colors={[colors.header, colors.heroEnd]}
@@ -24,7 +30,7 @@ export function HeroCard({ label, figure, children }: HeroCardProps) {
       <Text variant="label" color="onNavyMuted">
         {label}
       </Text>
-      <Text variant={figure.length > 12 ? 'figure' : 'hero'} color="onNavy">
+      <Text variant={fitsLarge ? 'hero' : 'figure'} color="onNavy">
         {figure}
       </Text>
       {children}
@@ -33,5 +39,5 @@ export function HeroCard({ label, figure, children }: HeroCardProps) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  hero: { gap: space.xs, padding: 20, borderRadius: radius.card, backgroundColor: colors.header },
+  hero: { gap: space.xs, padding, borderRadius: radius.card, backgroundColor: colors.header },
 }));

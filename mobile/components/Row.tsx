@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { Hint } from './Hint';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -27,11 +28,7 @@ export function Row({ title, hint, icon, tone, trailing, onPress, disabled }: Ro
         <Text variant="strong" color={tone === 'red' && onPress ? 'danger' : 'text'}>
           {title}
         </Text>
-        {hint ? (
-          <Text variant="hint" color="muted">
-            {hint}
-          </Text>
-        ) : null}
+        <Hint text={hint} />
       </View>
       {trailing ? (
         <View style={styles.trailing}>{trailing}</View>

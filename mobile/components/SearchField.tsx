@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radius, space, touchTarget } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
 import { Icon } from './Icon';
@@ -38,9 +38,14 @@ export function SearchField({ trailing, boxStyle, ...input }: SearchFieldProps) 
 /** The top of a tab's list: its search, and beside it the way to enter many records at once. */
 export function SearchRow({ children, ...search }: SearchFieldProps & { children: ReactNode }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <SearchField placeholder="Search" boxStyle={styles.inRow} {...search} />
+      <SearchField
+        placeholder="Search"
+        boxStyle={[styles.inRow, { flexBasis: 150 * fontScale }]}
+        {...search}
+      />
       {children}
     </View>
   );
@@ -48,7 +53,7 @@ export function SearchRow({ children, ...search }: SearchFieldProps & { children
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  inRow: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  inRow: { flexGrow: 1, flexShrink: 1 },
   box: {
     minHeight: touchTarget + 2,
     paddingRight: 0,

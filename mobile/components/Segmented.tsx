@@ -40,6 +40,7 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
 const useStyles = themedStyles(({ colors }) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderWidth: 1,
     borderRadius: radius.button,
     borderColor: colors.border,
@@ -52,7 +53,7 @@ const useStyles = themedStyles(({ colors }) => ({
     justifyContent: 'center',
     minWidth: touchTarget,
     minHeight: touchTarget,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     borderRadius: radius.button - 1,
   },
   selected: { backgroundColor: colors.primary },

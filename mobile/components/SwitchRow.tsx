@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { radius, space, touchTarget } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
+import { Hint } from './Hint';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,14 +28,10 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
     >
       <View style={styles.words}>
         <Text>{label}</Text>
-        {hint ? (
-          <Text variant="hint" color="muted">
-            {hint}
-          </Text>
-        ) : null}
+        <Hint text={hint} />
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
+        <View style={[styles.thumb, value && styles.thumbOn]} />
       </View>
     </Touchable>
   );
@@ -43,7 +40,22 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: SwitchRowP
 const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: touchTarget },
   words: { flex: 1 },
-  track: { width: 50, padding: 3, borderRadius: radius.round, backgroundColor: colors.fieldBorder },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 24, height: 24, borderRadius: radius.round, backgroundColor: colors.card },
+  track: {
+    justifyContent: 'center',
+    width: 50,
+    height: 30,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  trackOn: { alignItems: 'flex-end', borderColor: colors.primary, backgroundColor: colors.primary },
+  thumb: {
+    width: 16,
+    height: 16,
+    margin: 5,
+    borderRadius: radius.round,
+    backgroundColor: colors.fieldBorder,
+  },
+  thumbOn: { width: 24, height: 24, margin: 1, backgroundColor: colors.card },
 }));

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { Card } from './Card';
+import { Hint } from './Hint';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
@@ -27,11 +28,7 @@ export function Tile({ icon, tone, figure, label, hint, onPress }: TileProps) {
       </View>
       <View>
         <Text variant={figure.length > 10 ? 'strong' : 'title'}>{figure}</Text>
-        {hint ? (
-          <Text variant="hint" color="muted">
-            {hint}
-          </Text>
-        ) : null}
+        <Hint text={hint} />
       </View>
     </Card>
   );

@@ -1,24 +1,27 @@
 import { useState } from 'react';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
-import { showToast, ToastSpot } from '@/components/Toast';
 import { SignInTrouble } from '@/features/auth/SignInTrouble';
 import { usePillStyles } from '@/features/auth/usePillStyles';
 import { useSignInStep } from '@/features/auth/useSignInStep';
 import { WelcomeFrame } from '@/features/auth/WelcomeFrame';
 import { useHttp } from '@/hooks/useHttp';
 import { useAppDispatch } from '@/hooks/useStore';
+import { announce } from '@/lib/device/announce';
 import { signIn } from '@/lib/store/session';
 import { requestCode, verifyCode } from '@/services/signIn';
 import type { SignInProps } from './routes';
 
 const codeLength = 6;
+const resent = 'A new code is on its way';
 
 export function CodeScreen({ navigation, route }: SignInProps<'Code'>) {
   const { email } = route.params;
   const [code, setCode] = useState('');
   const [tooShort, setTooShort] = useState(false);
+  const [isResent, setIsResent] = useState(false);
   const { run, busy, failure, retry } = useSignInStep();
   const http = useHttp();
   const dispatch = useAppDispatch();
@@ -41,11 +44,13 @@ export function CodeScreen({ navigation, route }: SignInProps<'Code'>) {
   }
 
   function resend() {
+    setIsResent(false);
     void run(
       () => requestCode(http, email),
       () => {
         setCode('');
-        showToast({ message: 'A new code is on its way' });
+        setIsResent(true);
+        announce(resent);
       },
     );
   }
@@ -67,12 +72,12 @@ export function CodeScreen({ navigation, route }: SignInProps<'Code'>) {
         style={pill.digits}
       />
       {failure && !wrongCode && <SignInTrouble failure={failure} onRetry={retry} />}
+      {isResent && !failure && <Notice tone="green" message={resent} />}
       <Button label="Sign in" busy={busy} onPress={() => verify(code)} style={pill.button} />
       <Stack gap="xs">
         <Button label="Send a new code" variant="plain" size="small" onPress={resend} />
         <Button label="Use another email" variant="plain" size="small" onPress={navigation.goBack} />
       </Stack>
-      <ToastSpot />
     </WelcomeFrame>
   );
 }

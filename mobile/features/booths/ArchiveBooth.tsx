@@ -1,12 +1,16 @@
+import { itemCount } from '@booth/core/inventory/words';
 import type { Booth } from '@booth/core/records';
+import { isInStock } from '@booth/core/stock';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { showToast } from '@/components/Toast';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSave } from '@/hooks/useSave';
+import { useAppStore } from '@/hooks/useStore';
 
 export function ArchiveBooth({ booth, onDone }: { booth: Booth; onDone: () => void }) {
   const save = useSave();
+  const store = useAppStore();
   const confirm = useConfirm();
 
   async function setArchived(archived: boolean) {
@@ -17,9 +21,12 @@ export function ArchiveBooth({ booth, onDone }: { booth: Booth; onDone: () => vo
   }
 
   async function archive() {
+    const items = store.getState().sync.books.list('items');
+    const unsold = items.filter((item) => item.boothId === booth.id && isInStock(item)).length;
+    const stock = unsold > 0 ? `It still has ${itemCount(unsold)} in stock. ` : '';
     const agreed = await confirm({
       title: `Archive ${booth.name}?`,
-      message: 'It takes no new items or sales. Its past stays in “All booths”, and you can bring it back.',
+      message: `${stock}Once archived, it takes no new items or sales. Its past stays in “All booths”, and you can bring it back.`,
       confirmLabel: 'Archive',
       icon: 'archive-outline',
     });

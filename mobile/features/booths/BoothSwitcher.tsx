@@ -9,6 +9,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { barTextScale, space, touchTarget } from '@/constants/layout';
+import { useRows } from '@/hooks/useBooks';
 import { useBoothScope, useSelectBooth } from '@/hooks/useBoothScope';
 import { useBoothLook } from './useBoothLook';
 
@@ -21,9 +22,13 @@ export function BoothSwitcher() {
   const navigation = useNavigation();
   const [choosing, setChoosing] = useState(false);
 
+  const archivedCount = useRows('booths').filter(({ archived }) => archived).length;
   const allBooths = {
     title: 'All booths',
-    hint: boothCounts[open.length] ?? `${open.length} booths together`,
+    hint:
+      archivedCount > 0
+        ? `${open.length} open, ${archivedCount} archived`
+        : (boothCounts[open.length] ?? `${open.length} booths together`),
   };
   const { title, hint } = selected ? lookOf(selected) : allBooths;
 

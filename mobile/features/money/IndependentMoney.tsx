@@ -2,6 +2,7 @@ import type { Booth } from '@booth/core/records';
 import { periodReport } from '@booth/core/reports/periodReport';
 import { periodOfMonth, rangeOf, wholeMonthOf, type Period } from '@booth/core/reports/periods';
 import { useNavigation } from '@react-navigation/native';
+import type { SalesFigure } from '@/features/sales/list/SalesHero';
 import { useToday } from '@/hooks/useToday';
 import { ArchivedRentNotices } from '../expenses/ArchivedRentNotices';
 import { BoothComparison } from './BoothComparison';
@@ -28,7 +29,7 @@ export function IndependentMoney({ booths, period, onOpenPeriod }: IndependentMo
   const month = wholeMonthOf(range);
   const openSales = useOpenSalesBehind(range);
   const links = {
-    onOpenSales: (title: string) => openSales(title, booths),
+    onOpenSales: (figure: SalesFigure) => openSales('Sales and returns', booths, figure),
     onOpenExpenses: () => navigation.navigate('Expenses', { period }),
   };
   return (

@@ -28,7 +28,7 @@ export function NetHero({ rows, range, report, onOpenSales, onOpenExpenses }: Ne
   const hasExpenses = rows.expenses.length > 0;
   return (
     <View style={styles.stack}>
-      <Touchable onPress={() => onOpenSales('Net')}>
+      <Touchable onPress={() => onOpenSales('netCents')}>
         <HeroCard label={`Net · ${formatRange(range)}`} figure={money(report.netCents)}>
           {change ? (
             <NetChange {...change} />

@@ -1,11 +1,12 @@
 import type { PeriodReport } from '@booth/core/reports/periodReport';
 import { Columns } from '@/components/Columns';
 import { Tile } from '@/components/Tile';
+import type { SalesFigure } from '@/features/sales/list/SalesHero';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { countOf } from '@booth/core/countOf';
 
 export interface TotalLinks {
-  onOpenSales: (title: string) => void;
+  onOpenSales: (figure: SalesFigure) => void;
   onOpenExpenses: () => void;
 }
 
@@ -22,7 +23,7 @@ export function TotalTiles({ report, onOpenSales, onOpenExpenses }: TotalLinks &
           label="Sales"
           figure={money(report.salesCents)}
           hint={countOf(saleCount, 'sale') + returns}
-          onPress={() => onOpenSales('Sales')}
+          onPress={() => onOpenSales('salesCents')}
         />
         <Tile
           icon="card-outline"
@@ -34,7 +35,7 @@ export function TotalTiles({ report, onOpenSales, onOpenExpenses }: TotalLinks &
               ? `${Math.round((100 * report.feeCents) / report.salesCents)}% of sales`
               : undefined
           }
-          onPress={() => onOpenSales('Fees')}
+          onPress={() => onOpenSales('feeCents')}
         />
       </Columns>
       <Columns>
@@ -44,7 +45,7 @@ export function TotalTiles({ report, onOpenSales, onOpenExpenses }: TotalLinks &
           label="Cost of goods"
           hint="Known costs"
           figure={money(report.costCents)}
-          onPress={() => onOpenSales('Cost of goods')}
+          onPress={() => onOpenSales('costCents')}
         />
         <Tile
           icon="receipt-outline"

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/IconDisc';
 import { Pill } from '@/components/Pill';
+import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/layout';
 
@@ -26,20 +27,23 @@ export function NotificationCard({
     <Card onPress={onPress} style={styles.card}>
       <IconDisc icon={looks[type].icon} tone={readAt ? 'slate' : looks[type].tone} />
       <View style={styles.words}>
-        <Text variant="strong" color={readAt ? 'muted' : 'text'}>
-          {title}
-        </Text>
+        <Inline style={styles.heading}>
+          <Text variant="strong" color={readAt ? 'muted' : 'text'}>
+            {title}
+          </Text>
+          {!readAt && <Pill label="New" tone="accent" />}
+        </Inline>
         <Text color={readAt ? 'muted' : 'secondary'}>{message}</Text>
         <Text variant="hint" color="muted">
           {formatDay(localDay(new Date(createdAt)))}
         </Text>
       </View>
-      {!readAt && <Pill label="New" tone="accent" />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', marginBottom: space.sm, padding: space.md },
+  heading: { justifyContent: 'space-between' },
   words: { flex: 1 },
 });

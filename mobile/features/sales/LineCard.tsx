@@ -34,7 +34,7 @@ export function LineCard({
       {leading}
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.words}>
+          <Text variant="strong" numberOfLines={2} style={styles.lead}>
             {quantity > 1 ? `${quantity} × ${title}` : title}
           </Text>
           <Text variant="strong" tone={amountCents < 0 ? 'red' : 'primary'}>
@@ -42,7 +42,7 @@ export function LineCard({
           </Text>
         </View>
         <View style={styles.line}>
-          <Inline gap="xs" style={styles.words}>
+          <Inline gap="xs" style={styles.lead}>
             {children}
           </Inline>
           <Text variant="hint" color="muted">
@@ -57,5 +57,7 @@ export function LineCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingVertical: 10 },
   words: { flex: 1, minWidth: 0, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
+  // Under large text, the figure beside it drops to the next line.
+  lead: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 0 },
 });

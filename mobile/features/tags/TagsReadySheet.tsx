@@ -6,10 +6,10 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { ItemsNotice } from '@/features/items/ItemsNotice';
 import { useItemsById } from '@/features/items/useItemsById';
 import { useSave } from '@/hooks/useSave';
 import { describeRun } from './describeRun';
-import { ItemsNotice } from './ItemsNotice';
 import { PdfButtons } from './PdfButtons';
 import type { PrinterSetup } from './usePrinterSetup';
 

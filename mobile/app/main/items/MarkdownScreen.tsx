@@ -1,4 +1,5 @@
 import { itemCount } from '@booth/core/inventory/words';
+import { isInStock } from '@booth/core/stock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
@@ -6,7 +7,9 @@ import { Button } from '@/components/Button';
 import { FactRow } from '@/components/FactRow';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
 import { space } from '@/constants/layout';
+import { ItemsNotice } from '@/features/items/ItemsNotice';
 import { MarkdownControls } from '@/features/items/markdown/MarkdownControls';
 import { MarkdownLine } from '@/features/items/markdown/MarkdownLine';
 import { useMarkdown } from '@/features/items/markdown/useMarkdown';
@@ -18,7 +21,9 @@ export default function MarkdownScreen({ navigation, route }: ScreenProps<'Markd
   const money = useMoneyFormat();
   const store = useAppStore();
   // As they were on opening. Followed live, the preview would mark the new prices down again as it closes.
-  const [items] = useState(() => itemsWithIds(store.getState(), route.params.itemIds));
+  const [chosen] = useState(() => itemsWithIds(store.getState(), route.params.itemIds));
+  const items = chosen.filter(isInStock);
+  const leftOut = chosen.filter((item) => !isInStock(item));
   const { typed, setTyped, markdown, error, unticked, toggle, preview, isSaving, apply } = useMarkdown(
     items,
     navigation.goBack,
@@ -44,7 +49,16 @@ export default function MarkdownScreen({ navigation, route }: ScreenProps<'Markd
         renderItem={({ item }) => (
           <MarkdownLine item={item} markdown={markdown} ticked={!unticked.has(item.id)} onToggle={toggle} />
         )}
-        ListHeaderComponent={<MarkdownControls value={typed} error={error} onChange={setTyped} />}
+        ListHeaderComponent={
+          <Stack>
+            <MarkdownControls value={typed} error={error} onChange={setTyped} />
+            <ItemsNotice
+              title="Sold or removed, so left out"
+              advice="Only stock is marked down."
+              items={leftOut}
+            />
+          </Stack>
+        }
         contentContainerStyle={styles.content}
       />
     </Screen>

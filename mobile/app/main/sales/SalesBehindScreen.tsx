@@ -4,19 +4,27 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/layout';
 import { SaleList } from '@/features/sales/list/SaleList';
-import { SalesHero } from '@/features/sales/list/SalesHero';
+import { SalesHero, type SalesFigure } from '@/features/sales/list/SalesHero';
 import { useSalesList } from '@/features/sales/list/useSalesList';
 import type { ScreenProps } from '../../navigation/routes';
 
+const figureNames = { salesCents: 'Sales', feeCents: 'Fees', costCents: 'Cost of goods', netCents: 'Net' };
+const figures = Object.keys(figureNames) as SalesFigure[];
+
 export default function SalesBehindScreen({ route }: ScreenProps<'SalesBehind'>) {
-  const { title, range, boothIds } = route.params;
+  const { title, figure, range, boothIds } = route.params;
   const list = useSalesList(
     boothIds.map((id) => ({ id })),
     range,
   );
   const header = (
     <View style={styles.header}>
-      <SalesHero label="Sales" totals={list.totals} showsNet />
+      <SalesHero
+        label={figureNames[figure]}
+        totals={list.totals}
+        figure={figure}
+        others={figures.filter((other) => other !== figure)}
+      />
     </View>
   );
   return (

@@ -42,6 +42,8 @@ export default function SalesScreen() {
         <SalesHero
           label={`${query ? 'Matching sales' : 'Sales'}, ${formatRange(range)}`}
           totals={list.totals}
+          figure="salesCents"
+          others={['feeCents']}
         />
       )}
       {listed.some(({ mallId }) => mallId !== null) && <MallSyncNote />}

@@ -1,4 +1,5 @@
 import type { DayRange } from '@booth/core/calendar';
+import type { SalesFigure } from '@/features/sales/list/SalesHero';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 
@@ -8,7 +9,7 @@ export type SaleRoutes = {
   SaleForm: { saleId?: string; isLinking?: boolean; itemId?: string; boothId?: string } | undefined;
   SaleDetail: { saleId: string };
   Statement: { boothId: string };
-  SalesBehind: { title: string; range: DayRange; boothIds: string[] };
+  SalesBehind: { title: string; figure: SalesFigure; range: DayRange; boothIds: string[] };
   Celebration: { saleIds: string[] };
 };
 

@@ -1,31 +1,43 @@
+import { countOf } from '@booth/core/countOf';
 import type { Totals } from '@booth/core/reports/totals';
 import { HeroCard } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
-import { countOf } from '@booth/core/countOf';
 import { useMoneyFormat } from '@/hooks/useCurrency';
+
+const afterAmount = {
+  salesCents: 'in sales',
+  feeCents: 'in fees',
+  costCents: 'cost of goods',
+  netCents: 'net',
+};
+
+export type SalesFigure = keyof typeof afterAmount;
 
 interface SalesHeroProps {
   label: string;
   totals: Totals;
-  /** Adds the cost of goods and the net, for checking a figure in Money. */
-  showsNet?: boolean;
+  /** The one shown large. */
+  figure: SalesFigure;
+  /** Those in the small print. */
+  others: readonly SalesFigure[];
 }
 
-export function SalesHero({ label, totals, showsNet }: SalesHeroProps) {
+export function SalesHero({ label, totals, figure, others }: SalesHeroProps) {
   const money = useMoneyFormat();
+  const [firstOther, ...moreOthers] = others.map((other) => `${money(totals[other])} ${afterAmount[other]}`);
   const facts = [
     countOf(totals.saleCount, 'sale'),
     totals.returnCount > 0 && countOf(totals.returnCount, 'return'),
-    `${money(totals.feeCents)} in fees`,
+    firstOther,
   ];
   return (
-    <HeroCard label={label} figure={money(totals.salesCents)}>
+    <HeroCard label={label} figure={money(totals[figure])}>
       <Text variant="label" color="onNavyMuted">
         {facts.filter(Boolean).join(' · ')}
       </Text>
-      {showsNet && (
-        <Text variant="label" color="onNavy">
-          {`${money(totals.costCents)} cost of goods · ${money(totals.netCents)} net`}
+      {moreOthers.length > 0 && (
+        <Text variant="label" color="onNavyMuted">
+          {moreOthers.join(' · ')}
         </Text>
       )}
     </HeroCard>

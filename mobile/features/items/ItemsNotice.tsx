@@ -1,7 +1,7 @@
 import type { Item } from '@booth/core/records';
 import { Notice } from '@/components/Notice';
 
-const TITLES_SHOWN = 5;
+const TITLES_SHOWN = 3;
 
 interface ItemsNoticeProps {
   title: string;
