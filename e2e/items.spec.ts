@@ -214,3 +214,23 @@ test('finding things, then changing many at once with no signal', async ({ page,
       { ...removed, priceCents: 9000, boothId: vendor.boothId },
     ]);
 });
+
+test('a markdown leaves out what is sold, and follows a price changed on another phone', async ({
+  page,
+  openApp,
+  vendor,
+}) => {
+  const mirrorId = await vendor.addItem({ title: 'Oak mirror', priceCents: 8000 });
+  await vendor.addSale({ itemId: await vendor.addItem({ title: 'Crock' }) });
+  await openApp();
+  await openTab(page, 'Items');
+  await actOnAllShown(page, 'Mark down');
+  await expect(page.getByText('“Crock”. Only stock is marked down.')).toBeVisible();
+  await expect(page.getByText('$80.00 to $64.00')).toBeVisible();
+
+  await vendor.patch(`/items/${mirrorId}`, { priceCents: 20_000 });
+  await page.clock.fastForward(10_000);
+  await expect(page.getByText('$200.00 to $160.00')).toBeVisible();
+  await tap(page, 'Mark down 1 item');
+  await expect(row(page, 'Oak mirror')).toContainText('$160.00');
+});

@@ -1,6 +1,4 @@
 import { itemCount } from '@booth/core/inventory/words';
-import { isInStock } from '@booth/core/stock';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/Button';
@@ -13,21 +11,12 @@ import { ItemsNotice } from '@/features/items/ItemsNotice';
 import { MarkdownControls } from '@/features/items/markdown/MarkdownControls';
 import { MarkdownLine } from '@/features/items/markdown/MarkdownLine';
 import { useMarkdown } from '@/features/items/markdown/useMarkdown';
-import { itemsWithIds } from '@/features/items/useItemsById';
 import { useMoneyFormat } from '@/hooks/useCurrency';
-import { useAppStore } from '@/hooks/useStore';
 
 export default function MarkdownScreen({ navigation, route }: ScreenProps<'Markdown'>) {
   const money = useMoneyFormat();
-  const store = useAppStore();
-  // As they were on opening. Followed live, the preview would mark the new prices down again as it closes.
-  const [chosen] = useState(() => itemsWithIds(store.getState(), route.params.itemIds));
-  const items = chosen.filter(isInStock);
-  const leftOut = chosen.filter((item) => !isInStock(item));
-  const { typed, setTyped, markdown, error, unticked, toggle, preview, isSaving, apply } = useMarkdown(
-    items,
-    navigation.goBack,
-  );
+  const { items, leftOut, typed, setTyped, markdown, error, unticked, toggle, preview, isSaving, apply } =
+    useMarkdown(route.params.itemIds, navigation.goBack);
 
   const footer = (
     <>

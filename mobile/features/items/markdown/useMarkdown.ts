@@ -1,10 +1,11 @@
 import { markedDownPrice, planMarkdown, type Markdown } from '@booth/core/inventory/markdown';
 import type { Item } from '@booth/core/records';
-import { unitsLeft } from '@booth/core/stock';
+import { isInStock, unitsLeft } from '@booth/core/stock';
 import { useRef, useState } from 'react';
 import { FieldReader } from '@/lib/forms/fieldReader';
 import { useRunPlan } from '../actions/useRunPlan';
 import { toggled } from '../toggled';
+import { useItemsById } from '../useItemsById';
 import type { TypedMarkdown } from './MarkdownControls';
 
 function readMarkdown({ percent: text, wholeAmounts }: TypedMarkdown): Markdown | null {
@@ -25,31 +26,37 @@ function previewOf(items: readonly Item[], markdown: Markdown | null) {
   return preview;
 }
 
-export function useMarkdown(items: readonly Item[], onSaved: () => void) {
+export function useMarkdown(itemIds: readonly string[], onSaved: () => void) {
   const runPlan = useRunPlan();
   const [typed, setTyped] = useState<TypedMarkdown>({ percent: '20', wholeAmounts: false });
   const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
-  const [isSaving, setIsSaving] = useState(false);
+  const latest = useItemsById(itemIds);
+  // Prices follow other phones until the vendor confirms. After that, the preview would mark the new ones down again.
+  const [confirmed, setConfirmed] = useState<readonly Item[] | null>(null);
   // State alone would let a double tap take the percentage off twice.
   const isApplying = useRef(false);
 
+  const chosen = confirmed ?? latest;
+  const items = chosen.filter(isInStock);
   const markdown = readMarkdown(typed);
   const ticked = items.filter(({ id }) => !unticked.has(id));
 
   async function apply() {
     if (!markdown || isApplying.current) return;
     isApplying.current = true;
-    setIsSaving(true);
+    setConfirmed(chosen);
     const wasSaved = await runPlan(planMarkdown(ticked, markdown), {
       done: (what) => `Marked down ${what} by ${markdown.percent}%`,
       canUndo: true,
       onSaved,
     });
     isApplying.current = wasSaved;
-    setIsSaving(wasSaved);
+    if (!wasSaved) setConfirmed(null);
   }
 
   return {
+    items,
+    leftOut: chosen.filter((item) => !isInStock(item)),
     typed,
     setTyped,
     markdown,
@@ -57,7 +64,7 @@ export function useMarkdown(items: readonly Item[], onSaved: () => void) {
     unticked,
     toggle: (itemId: string) => setUnticked((ids) => toggled(ids, itemId)),
     preview: previewOf(ticked, markdown),
-    isSaving,
+    isSaving: confirmed !== null,
     apply,
   };
 }
