@@ -41,7 +41,7 @@ export function Page(props: PageProps & { bottomInset?: number }) {
             {children}
           </FormScroll>
         )}
-        <View style={[styles.dock, { bottom: contentInset + space.md }]}>
+        <View style={[styles.centred, styles.dock, { bottom: contentInset + space.md }]}>
           <ToastSpot />
           {floating}
         </View>
@@ -63,8 +63,8 @@ const useStyles = themedStyles(({ colors }) => ({
   content: { flexGrow: 1, gap: space.md, padding: space.gutter },
   dock: {
     position: 'absolute',
-    left: space.gutter,
-    right: space.gutter,
+    maxWidth: maxWidth.list,
+    paddingHorizontal: space.gutter,
     gap: space.sm,
     pointerEvents: 'box-none',
   },

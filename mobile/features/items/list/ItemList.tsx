@@ -9,7 +9,7 @@ import { usePullToRefresh } from '@/hooks/useSync';
 import { ItemCard, type ItemHandlers } from './ItemCard';
 import type { Layout } from './useListView';
 
-const narrowestColumn = { list: 480, grid: 200 };
+const narrowestColumn = { list: 480, grid: 240 };
 const fewestColumns = { list: 1, grid: 2 };
 
 // Every row drawn out of sight is drawn again on each keystroke of a search.
