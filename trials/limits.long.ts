@@ -4,14 +4,14 @@ import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 import { ZipFile } from 'yazl';
 import { makeCommands } from '../bench/support/books';
-import { clientAt, withBooth } from '../e2e/support/client';
+import { withBooth } from '../e2e/support/client';
 import { importForm } from '../server/src/imports/testing/uploads';
 import { photoForm, plainPicture } from '../server/src/photos/testing/pictures';
 import { newInstallation, startProcess, type ServerProcess } from './support/serverProcess';
 
 const MB = 1024 ** 2;
 const HEAP_CAP_MB = 256;
-const REPORT_HEAP_CAP_MB = 768;
+const EXPORT_HEAP_CAP_MB = 512;
 const PEAK_CAP_MB = 768;
 const REFUSAL_CAP_MS = 10_000;
 
@@ -112,13 +112,17 @@ test('a full account', async () => {
   await refuses('Item 100,001', () => vendor.addItem(), /100,000 items/);
   await refuses('Sale 200,001', () => vendor.addSale(), /200,000 sales/);
 
-  // A report holds the whole account in memory, and at this size that does not fit the cap above.
-  const roomier = await startProcess({
-    ...settings,
-    NODE_OPTIONS: `--max-old-space-size=${REPORT_HEAP_CAP_MB}`,
-  });
-  await clientAt(roomier.origin, vendor.token).get('/money?from=2000-01-01&to=2099-12-31');
-  console.log(`GET /money over the full account: the server's peak is ${peakMb(roomier)} MB`);
+  async function peakOf(path: string, heapCapMb: number) {
+    const server = await startProcess({ ...settings, NODE_OPTIONS: `--max-old-space-size=${heapCapMb}` });
+    const reply = await fetch(server.origin + path, { headers: { authorization: `Bearer ${vendor.token}` } });
+    expect(reply.status).toBe(200);
+    await reply.arrayBuffer();
+    console.log(`GET ${path} for the full account: the server's peak is ${peakMb(server)} MB`);
+    await server.kill();
+  }
+  await peakOf('/money?from=2000-01-01&to=2099-12-31', HEAP_CAP_MB);
+  // An export holds the whole account in memory.
+  await peakOf('/export', EXPORT_HEAP_CAP_MB);
 });
 
 test('codes', async () => {

@@ -8,8 +8,8 @@ export type CsvCell = string | number | { cents: number | null } | { list: strin
 // Apostrophes already in front are guarded as well, so that `unguardText` gives back exactly what was typed.
 const formulaStart = /^'*[=+\-@\t\r]/;
 
-// Without it, Excel reads UTF-8 as Windows-1252.
-const byteOrderMark = '\ufeff';
+/** Without it, Excel reads UTF-8 as Windows-1252. */
+export const byteOrderMark = '\ufeff';
 
 function cellText(cell: CsvCell): string {
   if (cell === null) return '';
@@ -23,7 +23,7 @@ function cellText(cell: CsvCell): string {
 export const unguardText = (text: string): string =>
   text.startsWith("'") && formulaStart.test(text) ? text.slice(1) : text;
 
-/** Rows that continue a file begun with `toCsv`. */
+/** Rows that follow the byte-order mark, or earlier rows. */
 export function csvLines(rows: readonly (readonly CsvCell[])[]): string {
   // Where Excel splits on semicolons or tabs, an unquoted one would start a new, unguarded cell.
   const quotes = (text: string) => /[;\t]/.test(text);

@@ -22,9 +22,10 @@ export const photoFileOf = (photoUrl: string): string => `photos/${photoIdOf(pho
 
 type Columns<Row> = Record<string, (row: Row) => CsvCell>;
 
-function tableOf<Row>(rows: readonly Row[], columns: Columns<Row>): CsvCell[][] {
+function* tableOf<Row>(rows: readonly Row[], columns: Columns<Row>): Generator<CsvCell[]> {
   const cells = Object.values(columns);
-  return [Object.keys(columns), ...rows.map((row) => cells.map((cell) => cell(row)))];
+  yield Object.keys(columns);
+  for (const row of rows) yield cells.map((cell) => cell(row));
 }
 
 const oldestFirst = <Row>(rows: readonly Row[], dayOf: (row: Row) => string): Row[] =>
@@ -94,6 +95,10 @@ function expenseTable({ booths, expenses }: ExportedBooks, today: Day) {
   });
 }
 
-export function exportTable(kind: ExportKind, books: ExportedBooks, today: Day): CsvCell[][] {
+/** The header and then each row, made when it is asked for. */
+export function exportRows(kind: ExportKind, books: ExportedBooks, today: Day): Iterable<CsvCell[]> {
   return { items: itemTable, sales: saleTable, expenses: expenseTable }[kind](books, today);
 }
+
+export const exportTable = (kind: ExportKind, books: ExportedBooks, today: Day): CsvCell[][] =>
+  Array.from(exportRows(kind, books, today));

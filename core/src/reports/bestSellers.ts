@@ -1,9 +1,8 @@
 import { daysBetween, type DayRange } from '../calendar';
 import type { Item, Sale } from '../records';
-import { saleTitle } from './rows';
+import { saleTitle, type SalesRows } from './rows';
 import { saleProfit } from './saleProfit';
 import { stockedOn } from './stockOnHand';
-import type { SalesRows } from './totals';
 
 export interface BestSale {
   sale: Sale;

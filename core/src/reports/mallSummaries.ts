@@ -1,7 +1,6 @@
 import { monthOf, type Month } from '../calendar';
 import type { Payout, Rent } from '../mall/records';
-import type { Sale } from '../records';
-import { groupAt, inBooths } from './rows';
+import { groupAt, inBooths, type CountedSale } from './rows';
 
 export interface MallSummary {
   month: Month;
@@ -14,7 +13,7 @@ export interface MallSummary {
 }
 
 export interface MallRows {
-  sales: readonly Sale[];
+  sales: readonly CountedSale[];
   payouts: readonly Payout[];
   rents: readonly Rent[];
 }

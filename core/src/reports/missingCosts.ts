@@ -1,8 +1,7 @@
 import { isWithin, type DayRange } from '../calendar';
 import type { Sale } from '../records';
-import { groupAt, saleTitle } from './rows';
+import { groupAt, saleTitle, type SalesRows } from './rows';
 import { saleCost } from './saleProfit';
-import type { SalesRows } from './totals';
 
 /** One cost to fill in: an item's, which serves all of its sales, or a free-text sale's own. */
 export interface MissingCost {

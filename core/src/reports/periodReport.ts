@@ -2,7 +2,7 @@ import type { Day, DayRange } from '../calendar';
 import type { Booth, Expense } from '../records';
 import { allKinds, expensesByKind, type ExpenseTotals } from './expenses';
 import { rangeBefore, upToToday } from './periods';
-import { groupAt, type ReportRows } from './rows';
+import { groupAt, type CountedRows, type ReportRows } from './rows';
 import { noTotals, periodTotals, totalsBy, type Totals } from './totals';
 
 /** A period's sales figures, with rent and expenses beneath them. */
@@ -14,7 +14,7 @@ export interface PeriodReport extends Totals {
 
 export type BoothReport = PeriodReport & { booth: Booth };
 
-type MoneyRows = Omit<ReportRows, 'items'>;
+type MoneyRows = CountedRows & Pick<ReportRows, 'expenses'>;
 
 function withExpenses(totals: Totals, rows: readonly Expense[], daysSoFar: DayRange): PeriodReport {
   const expenses = expensesByKind(rows, daysSoFar);

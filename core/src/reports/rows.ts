@@ -2,6 +2,27 @@ import type { Expense, Item, Sale } from '../records';
 
 export type ItemsById = Pick<ReadonlyMap<string, Item>, 'get'>;
 
+export type ItemCosts = Pick<ReadonlyMap<string, Pick<Item, 'costCents'>>, 'get'>;
+
+/** All that totals read of a sale. */
+export type CountedSale = Pick<
+  Sale,
+  | 'boothId'
+  | 'itemId'
+  | 'quantity'
+  | 'soldOn'
+  | 'returnedOn'
+  | 'priceCents'
+  | 'feeCents'
+  | 'costCents'
+  | 'feeRefunded'
+>;
+
+export interface CountedRows {
+  sales: readonly CountedSale[];
+  itemsById: ItemCosts;
+}
+
 /** What the reports read: live rows only, in any order. */
 export interface ReportRows {
   items: readonly Item[];
@@ -10,6 +31,8 @@ export interface ReportRows {
   /** The whole account's items, because a sale stays with its booth when its item moves. */
   itemsById: ItemsById;
 }
+
+export type SalesRows = Pick<ReportRows, 'sales' | 'itemsById'>;
 
 export function inBooths(booths: readonly { id: string }[]): (row: { boothId: string }) => boolean {
   const ids = new Set(booths.map(({ id }) => id));

@@ -3,8 +3,7 @@
  * plain sum, so months add up to the year and booths add up to the account.
  */
 import { monthOf, type Day, type DayRange, type Month } from '../calendar';
-import type { Sale } from '../records';
-import { groupAt, type ReportRows } from './rows';
+import { groupAt, type CountedRows, type CountedSale } from './rows';
 import { saleCost } from './saleProfit';
 
 export interface Totals {
@@ -22,8 +21,6 @@ export interface Totals {
   returnCount: number;
 }
 
-export type SalesRows = Pick<ReportRows, 'sales' | 'itemsById'>;
-
 export const noTotals = (): Totals => ({
   salesCents: 0,
   feeCents: 0,
@@ -35,7 +32,7 @@ export const noTotals = (): Totals => ({
   returnCount: 0,
 });
 
-function addSale(totals: Totals, { priceCents, feeCents }: Sale, costCents: number | null): void {
+function addSale(totals: Totals, { priceCents, feeCents }: CountedSale, costCents: number | null): void {
   totals.saleCount += 1;
   totals.salesCents += priceCents;
   totals.feeCents += feeCents;
@@ -44,7 +41,7 @@ function addSale(totals: Totals, { priceCents, feeCents }: Sale, costCents: numb
   else totals.costCents += costCents;
 }
 
-function addReturn(totals: Totals, sale: Sale, costCents: number | null): void {
+function addReturn(totals: Totals, sale: CountedSale, costCents: number | null): void {
   const refundedFeeCents = sale.feeRefunded ? sale.feeCents : 0;
   totals.returnCount += 1;
   totals.returnsCents += sale.priceCents;
@@ -55,7 +52,11 @@ function addReturn(totals: Totals, sale: Sale, costCents: number | null): void {
 }
 
 /** Adds each sale and each return in the range to the totals that `totalsFor` picks. */
-function tally(rows: SalesRows, { from, to }: DayRange, totalsFor: (sale: Sale, day: Day) => Totals): void {
+function tally(
+  rows: CountedRows,
+  { from, to }: DayRange,
+  totalsFor: (sale: CountedSale, day: Day) => Totals,
+): void {
   for (const sale of rows.sales) {
     const { soldOn, returnedOn } = sale;
     if (soldOn >= from && soldOn <= to) {
@@ -67,7 +68,7 @@ function tally(rows: SalesRows, { from, to }: DayRange, totalsFor: (sale: Sale, 
   }
 }
 
-export function periodTotals(rows: SalesRows, range: DayRange): Totals {
+export function periodTotals(rows: CountedRows, range: DayRange): Totals {
   const totals = noTotals();
   tally(rows, range, () => totals);
   return totals;
@@ -75,14 +76,14 @@ export function periodTotals(rows: SalesRows, range: DayRange): Totals {
 
 /** Totals for each key that has a sale or a return in the range. */
 export function totalsBy(
-  rows: SalesRows,
+  rows: CountedRows,
   range: DayRange,
-  keyOf: (sale: Sale, day: Day) => string,
+  keyOf: (sale: CountedSale, day: Day) => string,
 ): Map<string, Totals> {
   const groups = new Map<string, Totals>();
   tally(rows, range, (sale, day) => groupAt(groups, keyOf(sale, day), noTotals));
   return groups;
 }
 
-export const totalsByMonth = (rows: SalesRows, range: DayRange): Map<Month, Totals> =>
+export const totalsByMonth = (rows: CountedRows, range: DayRange): Map<Month, Totals> =>
   totalsBy(rows, range, (_sale, day) => monthOf(day));

@@ -1,16 +1,16 @@
 import { Readable } from 'node:stream';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Day } from '@booth/core/calendar';
-import { csvLines, toCsv, type CsvCell } from '@booth/core/exports/csv';
-import { exportKinds, exportTable, photoFileOf } from '@booth/core/exports/tables';
+import { byteOrderMark, csvLines, type CsvCell } from '@booth/core/exports/csv';
+import { exportKinds, exportRows, photoFileOf } from '@booth/core/exports/tables';
 import { photoIdOf, photoUrlsOf } from '@booth/core/photos';
 import type { RowsByKind } from '@booth/core/records';
 import { ZipFile } from 'yazl';
 import { chunksOf } from '../db/chunks';
 import type { PhotoStore } from '../photos/photoStore';
 
-async function* csvParts([header = [], ...rows]: CsvCell[][]) {
-  yield toCsv([header]);
+async function* csvParts(rows: Iterable<CsvCell[]>) {
+  yield byteOrderMark;
   for (const part of chunksOf(rows)) {
     await letOthersRun();
     yield csvLines(part);
@@ -33,7 +33,7 @@ const addWhenRead = (zip: ZipFile, name: string, parts: Iterable<unknown> | Asyn
 
 async function fill(zip: ZipFile, books: RowsByKind, photos: PhotoStore, today: Day) {
   for (const kind of exportKinds)
-    await addWhenRead(zip, `${kind}.csv`, csvParts(exportTable(kind, books, today)));
+    await addWhenRead(zip, `${kind}.csv`, csvParts(exportRows(kind, books, today)));
   await addWhenRead(zip, 'records.jsonl', jsonLines(books));
   for (const photoUrl of new Set(books.items.flatMap(photoUrlsOf))) {
     // Missing while it still waits on a phone.

@@ -1,9 +1,8 @@
 import { dayOf, latestDayAnywhere } from '@booth/core/calendar';
-import { kinds } from '@booth/core/records';
 import * as field from '@booth/core/schemas/fields';
 import { z } from 'zod';
 import type { Routes } from '../context';
-import { readBooks } from '../ledger/read';
+import { readWholeAccount } from '../ledger/inOrder';
 
 export const exportRoutes: Routes = (app, context) => {
   const schema = {
@@ -18,6 +17,6 @@ export const exportRoutes: Routes = (app, context) => {
     return reply
       .type('application/zip')
       .header('content-disposition', `attachment; filename="booth-vendor-sales-${today}.zip"`)
-      .send(archiveOf(await readBooks(context.db, userId, kinds), context.photos, today));
+      .send(archiveOf(await readWholeAccount(context.db, userId), context.photos, today));
   });
 };

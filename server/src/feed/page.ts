@@ -4,6 +4,7 @@ import { kinds, type Kind } from '@booth/core/records';
 import { sql } from 'kysely';
 import { isPostgres } from '../db/isPostgres';
 import type { Db } from '../db/tables';
+import { rowsAfter } from '../ledger/inOrder';
 import { formatCursor, isFromBeforeRestore, type Cursor } from './cursor';
 
 const PAGE_ROWS = 2_500;
@@ -13,15 +14,6 @@ const ROWS_NOT_WORTH_WEIGHING = 100;
 
 /** Each kind's rows, separated by commas. */
 type Lists = Partial<Record<Kind, Buffer | string | null>>;
-
-/**
- * The owner is checked after the limit, so that only a walk along the index can answer. Until its statistics
- * catch up with an import, PostgreSQL would otherwise sort all of the account's rows for every page.
- */
-const rowsAfter = (columns: string, userId: string, after: number, limit: number) => sql`(
-  select owner_id, ${sql.raw(columns)} from records
-  where (owner_id, version) > (${userId}, ${after}) order by owner_id, version limit ${limit}
-) as page where owner_id = ${userId}`;
 
 async function rowsThatFit(db: Db, userId: string, after: number, waiting: number): Promise<number> {
   let limit = Math.min(PAGE_ROWS, waiting);

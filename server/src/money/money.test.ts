@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { create } from '../testing/books';
+import { accepted, addBooth, addItem, addSale, create, saleOf, sendBatch } from '../testing/books';
 import { openMall } from '../testing/mall';
 import { describeOnEachEngine } from '../testing/server';
 
@@ -58,6 +59,29 @@ describeOnEachEngine('GET /money', (start) => {
       salesCents: 0,
       afterExpensesCents: -400,
       months: [],
+    });
+  });
+
+  it('counts a return of an earlier month’s sale, in an account of several pages', async () => {
+    const vendor = await (await start()).signIn('vendor@example.com');
+    const boothId = await addBooth(vendor);
+    const itemId = await addItem(vendor, boothId);
+    await addSale(vendor, boothId, itemId, { soldAt: '2026-01-05T12:00:00Z', returnedOn: '2026-03-02' });
+    await sendBatch(
+      vendor,
+      Array.from({ length: 500 }, () => ({
+        type: 'sale.create',
+        id: randomUUID(),
+        ...saleOf(boothId, null),
+      })),
+    );
+    await accepted(vendor.patch(`/items/${itemId}`, { costCents: 700 }));
+
+    expect(await accepted(vendor.get('/money?from=2026-03-01&to=2026-03-31'))).toMatchObject({
+      saleCount: 500,
+      returnCount: 1,
+      salesCents: 499 * 2500,
+      costCents: -700,
     });
   });
 
