@@ -67,10 +67,11 @@ function ToastIfFocused(toast: Toast) {
   return useIsFocused() && <ToastCard {...toast} />;
 }
 
-/** A sheet covers its screen's toast, so it repeats one that tells of a failure. */
+/** A sheet covers its screen's toast, so it repeats one that tells of a failure since it opened. */
 export function TroubleToastSpot() {
   const toast = use(ShownToast);
-  return toast && isTrouble(toast) && <ToastCard {...toast} />;
+  const [beforeOpening] = useState(toast);
+  return toast && toast !== beforeOpening && isTrouble(toast) && <ToastCard {...toast} />;
 }
 
 /** Taps pass through all but its button. */

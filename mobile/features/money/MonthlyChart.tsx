@@ -63,7 +63,7 @@ export function MonthlyChart({ rows, range, onOpenMonth }: MonthlyChartProps) {
         <MonthBars bars={bars} onOpenMonth={onOpenMonth} />
       )}
       <Text variant="hint" color="muted">
-        Twelve months to {formatMonth(lastMonth)}. Tap one to open it.
+        12 months to {formatMonth(lastMonth)}. Tap one to open it.
       </Text>
     </SectionCard>
   );

@@ -32,7 +32,7 @@ export function useRunPlan() {
     if (!first) return;
     if (changedAny || skipped.length > 1) return navigation.navigate('ItemsNotChanged', { skipped });
     const title = itemNow(first.itemId)?.title ?? 'That item';
-    showToast({ tone: 'amber', message: `“${title}” was not changed. ${first.reason}` });
+    showToast({ tone: 'amber', message: `“${title}” was left as it is. ${first.reason}` });
   }
 
   /** False if nothing could be stored. */
