@@ -29,7 +29,6 @@ export function clientAt(origin: string, token?: string) {
   return {
     get: send('GET'),
     post: send('POST'),
-    put: send('PUT'),
     patch: send('PATCH'),
     delete: send('DELETE'),
   };

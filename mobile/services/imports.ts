@@ -30,7 +30,8 @@ function formOf({ file, boothId, kind, mapping, answers }: ImportRequest, commit
   form.append('mapping', JSON.stringify(mapping));
   form.append('answers', JSON.stringify(answers));
   form.append('at', localInstant(new Date()));
-  form.append('file', file.part, file.name);
+  form.append('fileName', file.name);
+  form.append('file', file.part);
   return form;
 }
 

@@ -20,7 +20,7 @@ export const importRoutes: Routes = (app, context) => {
   const upload = {
     summary: 'Preview or commit a spreadsheet of items or sales',
     description:
-      'Multipart: `boothId`, `kind`, `commit`, `file`, and optionally `mapping`, `answers` and `at`.',
+      'Multipart: `boothId`, `kind`, `commit`, `file`, and optionally `mapping`, `answers`, `at` and `fileName`.',
     consumes: ['multipart/form-data'],
   };
   app.post('/imports', { schema: upload }, (request) =>

@@ -34,6 +34,8 @@ const uploadFields = z.object({
   ).prefault({}),
   /** When the vendor acted, with their offset. It gives "today". */
   at: field.instant.optional(),
+  /** A phone sends the file under the name of its own copy, so the name that the vendor knows comes apart. */
+  fileName: z.string().optional(),
 });
 
 export type Upload = z.infer<typeof uploadFields> & { bytes: Buffer; fileName: string };
@@ -45,10 +47,7 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
     const partLimits = { fileSize: importLimits.fileBytes, files: 1, fields: 10, fieldSize: 64 * 1024 };
     for await (const part of request.parts({ limits: partLimits })) {
       if (part.type === 'field') values.set(part.fieldname, part.value);
-      else {
-        const fileName = shortened(oneLine(tidyText(part.filename ?? '')), limits.titleLength);
-        file = { bytes: await part.toBuffer(), fileName };
-      }
+      else file = { bytes: await part.toBuffer(), fileName: part.filename ?? '' };
     }
   } catch (error) {
     if ((error as NodeJS.ErrnoException).code === 'FST_REQ_FILE_TOO_LARGE') {
@@ -70,5 +69,6 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
       String(error.issues[0]?.path[0]),
     );
   if (!file) throw new RequestRefused(400, 'invalid', 'Choose a file to import.', 'file');
-  return { ...data, ...file };
+  const fileName = shortened(oneLine(tidyText(data.fileName ?? file.fileName)), limits.titleLength);
+  return { ...data, bytes: file.bytes, fileName };
 }
