@@ -12,5 +12,12 @@ export default defineConfig({
   // Generous, because other checks run on the same cores. Speed is the benchmarks' business.
   timeout: 180_000,
   expect: { timeout: 20_000 },
-  use: { ...phone, launchOptions: systemChromium, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    ...phone,
+    // A sheet that slides between a press and its release loses the tap.
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: systemChromium,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

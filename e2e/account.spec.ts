@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
-import { goOffline, goOnline, openTab } from './support/browser';
+import { goOffline, goOnline, openTab, restart } from './support/browser';
 import { field, shown, tap, tapInSheet } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -112,7 +112,7 @@ test('Check 9, Booth selection persists; booths are edited and archived', async 
   await expect(shown(page, 'Oak mirror')).toBeHidden();
   await openTab(page, 'Money');
   await expect(page.getByRole('button', { name: 'Booth: Booth B' })).toBeVisible();
-  await page.reload();
+  await restart(page);
   await expect(page.getByRole('button', { name: 'Booth: Booth B' })).toBeVisible();
 
   await tap(page, 'Account');
@@ -153,7 +153,7 @@ test('Check 10, Offline sync; a sale that another phone beat is kept without its
   await openTab(page, 'Items');
   await addFind(page, 'Brass lamp');
 
-  await page.reload();
+  await restart(page);
   await openTab(page, 'Items');
   await expect(shown(page, 'Brass lamp')).toBeVisible();
   await expect(shown(page, /^Pending$/)).toBeVisible();
@@ -191,7 +191,7 @@ test('Lost token: five waiting writes sync after sign-in, to the same account on
   await tap(page, 'Stay signed in');
 
   await page.evaluate(() => localStorage.removeItem('token'));
-  await page.reload();
+  await restart(page);
   await expect(shown(page, /^Please sign in again/)).toBeVisible();
   await goOnline(page);
   await signIn(neighbour.email);

@@ -2,7 +2,7 @@ import type { SyncPage } from '@booth/core/wire';
 import type { Page } from '@playwright/test';
 import { doMallChores } from '../server/src/reminders/mallChores';
 import { expectAccessible } from './support/accessibility';
-import { openTab } from './support/browser';
+import { openTab, restart } from './support/browser';
 import { button, field, shown, tap } from './support/controls';
 import { openMall } from './support/mall';
 import { expect, test } from './support/test';
@@ -114,7 +114,7 @@ test('check 7: mall sale notification', async ({ page, site, vendor, openApp }) 
   await tap(page, 'Done');
   await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
 
-  await page.reload();
+  await restart(page);
   await finishOpening(page);
   await expect(celebration(page).or(button(page, /^Push: /))).toHaveCount(0);
 });
@@ -141,7 +141,7 @@ test('with push denied, a sale is listed, and celebrated at the next open', asyn
   await expect(button(page, 'Notifications, 2 unread')).toBeVisible();
   await expect(celebration(page)).toBeHidden();
 
-  await page.reload();
+  await restart(page);
   await expect(celebration(page)).toContainText('Tin sign');
   await tap(page, 'Done');
   await tap(page, 'Notifications, 1 unread');

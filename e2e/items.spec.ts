@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { plainPicture } from '../server/src/photos/testing/pictures';
 import { expectAccessible } from './support/accessibility';
-import { goOffline, goOnline, openTab } from './support/browser';
+import { goOffline, goOnline, openTab, restart } from './support/browser';
 import { button, field, tap, tapInSheet } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -41,7 +41,7 @@ test('check 2, add a find: it survives a restart half filled, and its photo show
   await expect(page.getByText('Enter an amount such as 25 or 19.99.')).toBeVisible();
   await expectAccessible(page);
 
-  await page.reload();
+  await restart(page);
   await openTab(page, 'Items');
   await tap(page, /Finish adding your find/);
   await expect(field(page, 'Title')).toHaveValue('Lamp');
@@ -63,7 +63,7 @@ test('check 2, add a find: it survives a restart half filled, and its photo show
   await openTab(tablet, 'Items');
   await expect(row(tablet, 'Lamp').locator('img')).toBeAttached();
   await goOffline(tablet);
-  await tablet.reload();
+  await restart(tablet);
   await openTab(tablet, 'Items');
   await expect(row(tablet, 'Lamp').locator('img')).toBeAttached();
 });

@@ -2,7 +2,7 @@ import { toBuffer as drawBarcode } from '@bwip-js/node';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility';
-import { goOffline, goOnline } from './support/browser';
+import { goOffline, goOnline, restart } from './support/browser';
 import { button, field, tap } from './support/controls';
 import { expect, test } from './support/test';
 
@@ -54,6 +54,7 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   await expect(field(page, 'Sale price')).toHaveValue('25.00');
   await field(page, 'Fee').fill('2.50');
   await expect(page.getByText('$12.50')).toBeVisible();
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
   await button(page, 'Save sale').dblclick();
 
   await expect(page.getByText('Your first sale')).toBeVisible();
@@ -75,7 +76,7 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   expect((await vendor.rows('items')).find(({ id }) => id === lampId)?.status).toBe('sold');
 
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await page.reload();
+  await restart(page);
   await sell(page, /^Quilt/);
   await expect(page.getByRole('heading', { level: 1 })).not.toHaveText(firstCheer);
   await expect(page.getByTestId('confetti')).toHaveCount(0);
@@ -200,7 +201,7 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await expectAccessible(page);
 
   await vendor.addSale({ itemId: lampId, priceCents: 100 });
-  await page.reload();
+  await restart(page);
   await expect(button(page, /^Brass table lamp \$1\.00/)).toBeVisible();
   await tap(page, 'Enter a statement');
   await expect(page.getByText('Matches', { exact: true })).toBeVisible();

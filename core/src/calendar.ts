@@ -35,6 +35,13 @@ export const addDays = (day: Day, days: number): Day =>
 
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / dayMs;
 
+export const weekdays = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+/** Its place in `weekdays`. */
+export const weekdayOf = (day: Day): number => new Date(day).getUTCDay();
+
+export const weekdayName = (day: Day) => weekdays[weekdayOf(day)];
+
 export function addMonths(month: Month, months: number): Month {
   const first = new Date(`${month}-01`);
   first.setUTCMonth(first.getUTCMonth() + months);

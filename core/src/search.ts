@@ -45,3 +45,17 @@ export function searchItems(items: readonly Item[], query: string): readonly Ite
   const words = searchWords(query);
   return words.length === 0 ? items : items.filter((item) => hasEveryWord(searchTextOf(item), words));
 }
+
+/** Returns a `searchItems` that remembers its last answer, so that typing on looks only through what matched so far. */
+export function itemSearcher(): typeof searchItems {
+  let last: { items: readonly Item[]; words: string[]; found: readonly Item[] } | undefined;
+  return (items, query) => {
+    const words = searchWords(query);
+    const isNarrower = last?.items === items && hasEveryWord(words.join(' '), last.words);
+    const candidates = last && isNarrower ? last.found : items;
+    const found = searchItems(candidates, query);
+    // The same list, when a key rules nothing out, leaves the screen nothing to draw.
+    last = { items, words, found: found.length === candidates.length ? candidates : found };
+    return last.found;
+  };
+}

@@ -47,6 +47,19 @@ export async function openSignedIn(page: Page, { origin, id, email, token }: Acc
   await page.goto(origin + path);
 }
 
+/** Closes the app and opens it again, once whatever it has begun to store is stored. */
+export async function restart(page: Page) {
+  await page.evaluate(() =>
+    new Promise((resolve) => {
+      const opening = indexedDB.open('booth-books');
+      // A read waits its turn behind every write.
+      opening.onsuccess = () =>
+        (opening.result.transaction('values').objectStore('values').count().onsuccess = resolve);
+    }).then(() => {}),
+  );
+  await page.reload();
+}
+
 // Chromium's own offline switch can lapse during a reload, so the page's requests are cut off as well.
 const cutOffWhileOffline = `{
   const send = fetch;

@@ -11,11 +11,11 @@ import { Provider } from 'react-redux';
 import { ConfirmProvider } from '@/components/ConfirmProvider';
 import { ToastProvider } from '@/components/Toast';
 import { darkTheme, lightTheme } from '@/constants/colors';
+import { DrawnStoreContext } from '@/hooks/useStore';
 import { ThemeContext } from '@/hooks/useTheme';
 import { whenIdle } from '@/lib/device/idle';
 import { keepAppForOffline } from '@/lib/device/offlineCopy';
 import { createPhoneStore } from '@/lib/store/phoneStore';
-import { salesTab } from './main/sales/routes';
 import { SessionGate } from './navigation/SessionGate';
 
 const fontFiles = {
@@ -31,23 +31,21 @@ export function App() {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const [fontsLoaded, fontError] = useFonts(fontFiles);
 
-  useEffect(() => {
-    // The first screen loads while the books are read. If it fails here, it tries again when shown.
-    salesTab.preload().catch(() => {});
-    return whenIdle(keepAppForOffline);
-  }, []);
+  useEffect(() => whenIdle(keepAppForOffline), []);
 
   return (
     <Provider store={store}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeContext value={theme}>
-          <ToastProvider>
-            <ConfirmProvider>
-              <SessionGate fontsReady={fontsLoaded || fontError !== null} />
-            </ConfirmProvider>
-          </ToastProvider>
-        </ThemeContext>
-      </SafeAreaProvider>
+      <Provider store={store} context={DrawnStoreContext}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeContext value={theme}>
+            <ToastProvider>
+              <ConfirmProvider>
+                <SessionGate fontsReady={fontsLoaded || fontError !== null} />
+              </ConfirmProvider>
+            </ToastProvider>
+          </ThemeContext>
+        </SafeAreaProvider>
+      </Provider>
     </Provider>
   );
 }

@@ -12,6 +12,7 @@ interface DayFieldProps extends FieldProps {
   max?: string;
 }
 
+/** Give it the full width: on iOS a whole calendar opens inside it. */
 export function DayField({ label, hint, error, ...input }: DayFieldProps) {
   const box = useFieldBoxStyles();
   const { colors, scheme } = useTheme();

@@ -1,5 +1,5 @@
-import { Icon } from './Icon';
 import { Row, type RowProps } from './Row';
+import { TickMark } from './TickMark';
 import { Touchable } from './Touchable';
 
 interface OptionRowProps extends Pick<RowProps, 'title' | 'hint' | 'icon' | 'tone'> {
@@ -9,16 +9,9 @@ interface OptionRowProps extends Pick<RowProps, 'title' | 'hint' | 'icon' | 'ton
 
 /** One of several, in a sheet. */
 export function OptionRow({ selected, onPress, ...row }: OptionRowProps) {
-  const mark = (
-    <Icon
-      name={selected ? 'checkmark-circle' : 'ellipse-outline'}
-      size={24}
-      color={selected ? 'primary' : 'fieldBorder'}
-    />
-  );
   return (
     <Touchable role="radio" aria-checked={selected} onPress={() => onPress()}>
-      <Row {...row} trailing={mark} />
+      <Row {...row} trailing={<TickMark ticked={selected} />} />
     </Touchable>
   );
 }

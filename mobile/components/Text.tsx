@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName, Tone } from '@/constants/colors';
 import { typeScale, type TextVariant } from '@/constants/typography';
-import { useTheme } from '@/hooks/useTheme';
+import { useInk } from '@/hooks/useInk';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,10 +12,15 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', tone, align, style, ...rest }: TextProps) {
-  const { colors, tones } = useTheme();
-  const ink = { color: tone ? tones[tone].ink : colors[color], textAlign: align };
-  return <NativeText {...rest} style={[variants[variant], styles.text, ink, style]} />;
+  const ink = useInk(color, tone);
+  return (
+    <NativeText {...rest} style={[variants[variant], styles.text, ink, align && styles[align], style]} />
+  );
 }
 
 const variants = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ text: { includeFontPadding: false } });
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -5,6 +5,9 @@ import { FieldReader, type FieldErrors } from '@/lib/forms/fieldReader';
 import { useKept } from './useKept';
 import { useSave } from './useSave';
 
+// Most saves are over sooner, and a spinner would only flash.
+const spinnerDelayMs = 200;
+
 interface Draft<Values> {
   /** Kept with the draft, so that a save followed by a crash cannot create the record twice. */
   id: string;
@@ -19,13 +22,17 @@ export interface DraftForm<Values> {
   isDirty: boolean;
   /** The form opened with input left from earlier. */
   wasRestored: boolean;
+  /** A save is taking long enough to notice. */
   isSaving: boolean;
   errors: FieldErrors;
   /** Resolves once the draft is stored, which matters before opening the camera. */
   change(typed: Partial<Values>): Promise<void>;
   discard(): void;
-  /** Saves what `build` returns, unless a field is at fault. True once saved. */
-  submit(build: (read: FieldReader) => Command | Command[]): Promise<boolean>;
+  /**
+   * Saves what `build` returns, unless a field is at fault. True once saved. A form that leaves in `onSaved` is
+   * never drawn blank on its way out.
+   */
+  submit(build: (read: FieldReader) => Command | Command[], onSaved?: () => void): Promise<boolean>;
 }
 
 /** A form whose input survives a restart and a refusal, and which a double tap saves once. */
@@ -45,20 +52,24 @@ export function useDraftForm<Values extends object>(name: string, initial: Value
     setErrors({});
   }
 
-  async function submit(build: (read: FieldReader) => Command | Command[]) {
+  async function submit(build: (read: FieldReader) => Command | Command[], onSaved?: () => void) {
     if (isSubmitting.current) return false;
     const read = new FieldReader();
     const commands = build(read);
-    setErrors(read.errors);
-    if (Object.keys(read.errors).length > 0) return false;
+    if (Object.keys(read.errors).length > 0) {
+      setErrors(read.errors);
+      return false;
+    }
 
     isSubmitting.current = true;
-    setIsSaving(true);
+    const spinner = setTimeout(() => setIsSaving(true), spinnerDelayMs);
     const result = await save(commands);
+    clearTimeout(spinner);
     isSubmitting.current = false;
     setIsSaving(false);
     if (result.ok) {
       discard();
+      onSaved?.();
     } else {
       const { field = 'form', message } = result.refusal;
       setErrors({ [field === 'id' ? 'form' : field]: message });

@@ -14,17 +14,32 @@ type Rows = Omit<ReportRows, 'items'>;
 
 const allTime = { from: '0000-01-01', to: '9999-12-31' };
 
+/** Each month's sales after returns. */
+type Takings = ReadonlyMap<Month, number>;
+
+// Costs play no part in a record, and looking up every sale's item would be most of the work.
+const noItems = { get: () => undefined };
+
+function withSales(takings: Takings, sales: readonly Sale[]): Takings {
+  const sums = new Map(takings);
+  for (const [month, { salesCents }] of totalsByMonth({ sales, itemsById: noItems }, allTime)) {
+    sums.set(month, (sums.get(month) ?? 0) + salesCents);
+  }
+  return sums;
+}
+
 /** The month whose sales beat every other month's, once there is another to beat. */
-function recordMonth(rows: Rows): Month | null {
-  const [best, next] = [...totalsByMonth(rows, allTime)].sort(([, a], [, b]) => b.salesCents - a.salesCents);
-  if (!best || !next || next[1].salesCents <= 0) return null;
-  return best[1].salesCents > next[1].salesCents ? best[0] : null;
+function recordMonth(takings: Takings): Month | null {
+  const [best, next] = [...takings].sort(([, a], [, b]) => b - a);
+  if (!best || !next || next[1] <= 0) return null;
+  return best[1] > next[1] ? best[0] : null;
 }
 
 function coversRent(rows: Rows, boothId: string, month: Month): boolean {
   const isHere = inBooths([{ id: boothId }]);
-  const here = { ...rows, sales: rows.sales.filter(isHere), expenses: rows.expenses.filter(isHere) };
-  return rentCovered(here, month)?.toGoCents === 0;
+  const expenses = rows.expenses.filter(isHere);
+  if (expenses.length === 0) return false;
+  return rentCovered({ ...rows, sales: rows.sales.filter(isHere), expenses }, month)?.toGoCents === 0;
 }
 
 /** Judged as the books stood when the sales were recorded, since a notification can be opened days later. */
@@ -35,12 +50,13 @@ export function milestonesOf(celebrated: readonly Sale[], account: Rows): Milest
   const recordedAt = standing.reduce((last, { createdAt }) => (createdAt > last ? createdAt : last), '');
   const earlier = account.sales.filter(({ id, createdAt }) => !ids.has(id) && createdAt <= recordedAt);
   const before = { ...account, sales: earlier };
-  const after = { ...account, sales: [...earlier, ...standing] };
+  const after = { ...account, sales: earlier.concat(standing) };
 
   const milestones: Milestone[] = earlier.length === 0 ? [{ kind: 'firstSale' }] : [];
-  const best = recordMonth(after);
-  const monthsBefore = new Set(earlier.map(({ soldOn }) => monthOf(soldOn)));
-  const isNewRecord = best !== recordMonth(before) && [...monthsBefore].some((month) => month !== best);
+  const takingsBefore = withSales(new Map(), earlier);
+  const best = recordMonth(withSales(takingsBefore, standing));
+  const isNewRecord =
+    best !== recordMonth(takingsBefore) && earlier.some(({ soldOn }) => monthOf(soldOn) !== best);
   if (best && isNewRecord && standing.some(({ soldOn }) => monthOf(soldOn) === best)) {
     milestones.push({ kind: 'bestMonth', month: best });
   }

@@ -6,12 +6,13 @@ import { accountScreens } from '../main/account/routes';
 import { MallNewsGate } from '../main/connected/MallNewsGate';
 import { connectedScreens, scheduleTab } from '../main/connected/routes';
 import { importScreens } from '../main/imports/routes';
-import { itemScreens, itemsTab } from '../main/items/routes';
-import { moneyScreens, moneyTab } from '../main/money/routes';
+import { itemScreens } from '../main/items/routes';
+import { moneyScreens } from '../main/money/routes';
 import { saleScreens } from '../main/sales/routes';
 import { tagScreens } from '../main/tags/routes';
 import { mallScreens } from '../mall/routes';
 import { CrashGuard } from './CrashGuard';
+import { HeldWhileCovered } from './HeldWhileCovered';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
@@ -36,8 +37,6 @@ async function warmUpSaving() {
 /** One at a time and most used first, so that no tap waits for code and the loading never blocks one. */
 function warmUp(): () => void {
   const loaders = [
-    itemsTab.preload,
-    moneyTab.preload,
     warmUpSaving,
     scheduleTab.preload,
     ...Object.values(screens).map((screen) => screen.preload),
@@ -59,11 +58,17 @@ export function MainStack() {
     <BoothAsker>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children, navigation, route }) => (
-          <CrashGuard onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>{children}</CrashGuard>
+        screenLayout={({ children, navigation }) => (
+          <HeldWhileCovered>
+            <CrashGuard onBack={navigation.goBack}>{children}</CrashGuard>
+          </HeldWhileCovered>
         )}
       >
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          layout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        />
         {Object.entries(screens).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as unknown as ComponentType} />
         ))}

@@ -9,6 +9,7 @@ import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { haptics } from '@/lib/device/haptics';
 import type { TabRoutes } from './routes';
 import { tabLooks } from './tabs';
+import { useTabsDrawnAhead } from './useTabsDrawnAhead';
 
 export function TabBar({
   state,
@@ -19,6 +20,7 @@ export function TabBar({
   const styles = useStyles();
   const { tones } = useTheme();
   const isSidebar = place === 'left';
+  useTabsDrawnAhead(navigation);
 
   const tabs = state.routes.map(({ key, name }, index) => {
     const { icon, activeIcon, tone } = tabLooks[name as keyof TabRoutes];

@@ -1,5 +1,7 @@
+import { worksAtMall } from '@booth/core/mall/roles';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useState, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { headerHeight, sidebarBreakpoint } from '@/constants/layout';
@@ -8,9 +10,10 @@ import type { AppState } from '@/lib/store/store';
 import { scheduleTab } from '../main/connected/routes';
 import { itemsTab } from '../main/items/routes';
 import { moneyTab } from '../main/money/routes';
-import { salesTab } from '../main/sales/routes';
+import SalesScreen from '../main/sales/SalesScreen';
 import { mallTab } from '../mall/routes';
 import { CrashGuard } from './CrashGuard';
+import { HeldWhileCovered } from './HeldWhileCovered';
 import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -22,8 +25,7 @@ const BoothSetupScreen = lazyScreen(() => import('../auth/BoothSetupScreen'));
 
 const selectHasBooth = ({ sync }: AppState) => sync.books.list('booths').length > 0;
 
-const selectWorksAtMall = ({ sync }: AppState) =>
-  sync.books.list('memberships').some(({ role, status }) => status === 'active' && role !== 'vendor');
+const selectWorksAtMall = ({ sync }: AppState) => sync.books.list('memberships').some(worksAtMall);
 
 /** A phone that must pull everything again stays usable offline, with whatever it still has. */
 const selectAwaitsBooks = (state: AppState) =>
@@ -33,12 +35,12 @@ const selectAwaitsBooks = (state: AppState) =>
 export function Tabs() {
   const awaitsBooks = useAppSelector(selectAwaitsBooks);
   const hasBooth = useAppSelector(selectHasBooth);
-  const worksAtMall = useAppSelector(selectWorksAtMall);
+  const isMallStaff = useAppSelector(selectWorksAtMall);
   const place = useWindowDimensions().width >= sidebarBreakpoint ? 'left' : 'bottom';
   const [sawSetup, setSawSetup] = useState(false);
 
   if (awaitsBooks) return <FirstSyncScreen />;
-  if (!hasBooth && !worksAtMall) {
+  if (!hasBooth && !isMallStaff) {
     if (!sawSetup) setSawSetup(true);
     return <BoothSetupScreen />;
   }
@@ -47,23 +49,33 @@ export function Tabs() {
       initialRouteName={!hasBooth ? 'Mall' : sawSetup ? 'Items' : 'Sales'}
       backBehavior="initialRoute"
       tabBar={(props) => <TabBar {...props} place={place} />}
-      screenOptions={{ tabBarPosition: place, header: ({ route }) => <TabHeader title={route.name} /> }}
+      screenOptions={{
+        tabBarPosition: place,
+        header: ({ route }) => (
+          <HeldWhileCovered>
+            <TabHeader title={route.name} />
+          </HeldWhileCovered>
+        ),
+      }}
       screenLayout={({ children }) => <TabBody>{children}</TabBody>}
     >
-      <Tab.Screen name="Sales" component={salesTab} />
+      <Tab.Screen name="Sales" component={SalesScreen} />
       <Tab.Screen name="Items" component={itemsTab} />
       <Tab.Screen name="Money" component={moneyTab} />
       <Tab.Screen name="Schedule" component={scheduleTab} />
-      {worksAtMall && <Tab.Screen name="Mall" component={mallTab} />}
+      {isMallStaff && <Tab.Screen name="Mall" component={mallTab} />}
     </Tab.Navigator>
   );
 }
 
 function TabBody({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
+  const isShown = useIsFocused();
+  // A tab drawn ahead is drawn in the background, where a tap can interrupt it.
+  const isDrawn = useDeferredValue(true, isShown) || isShown;
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top + headerHeight} style={styles.body}>
-      <CrashGuard>{children}</CrashGuard>
+      <HeldWhileCovered>{isDrawn && <CrashGuard>{children}</CrashGuard>}</HeldWhileCovered>
     </KeyboardAvoidingView>
   );
 }

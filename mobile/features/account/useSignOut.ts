@@ -1,9 +1,24 @@
 import { useConfirm, type Question } from '@/hooks/useConfirm';
 import { useAppDispatch, useAppStore } from '@/hooks/useStore';
+import { holdsDrafts } from '@/lib/store/keptSlice';
 import { signOut } from '@/lib/store/session';
 import { selectWaitingCounts } from '@/lib/store/waiting';
 
-function questionFor(unsent: number): Question {
+const signOutAnyway = {
+  confirmLabel: 'Sign out anyway',
+  cancelLabel: 'Stay signed in',
+  tone: 'red',
+} as const;
+
+function questionFor(unsent: number, hasDrafts: boolean): Question {
+  if (unsent === 0 && hasDrafts) {
+    return {
+      title: 'Something you began is not saved',
+      message:
+        'Signing out loses unfinished forms, statements and Quick add prices. Everything saved is safe.',
+      ...signOutAnyway,
+    };
+  }
   if (unsent === 0) {
     return {
       title: 'Sign out?',
@@ -16,9 +31,7 @@ function questionFor(unsent: number): Question {
     title: unsent === 1 ? '1 change has not been sent' : `${unsent} changes have not been sent`,
     message:
       'Signing out now loses what is only on this device. To keep it, stay signed in until it has synced.',
-    confirmLabel: 'Sign out anyway',
-    cancelLabel: 'Stay signed in',
-    tone: 'red',
+    ...signOutAnyway,
   };
 }
 
@@ -27,7 +40,9 @@ export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   return async () => {
-    const { pending, failed } = selectWaitingCounts(store.getState());
-    if (await confirm(questionFor(pending + failed))) await dispatch(signOut());
+    const state = store.getState();
+    const { pending, failed } = selectWaitingCounts(state);
+    const unsent = pending + failed + Number(state.sync.hasUnreadableChanges);
+    if (await confirm(questionFor(unsent, holdsDrafts(state.kept)))) await dispatch(signOut());
   };
 }

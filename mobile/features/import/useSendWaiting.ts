@@ -1,4 +1,5 @@
 import { useSyncNow } from '@/hooks/useSync';
+import { unreachable } from '@/services/http';
 
 /**
  * The server must have this phone's waiting changes before it compares a file with the books or packs them.
@@ -10,7 +11,7 @@ export function useSendWaiting(): () => Promise<string | null> {
     const link = await sync();
     if (link === 'online') return null;
     return link === 'offline'
-      ? 'This needs a connection. Check your signal and try again.'
+      ? unreachable.message
       : 'Your waiting changes could not be sent first. Try again in a moment.';
   };
 }

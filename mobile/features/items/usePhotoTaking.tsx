@@ -3,7 +3,7 @@ import { Notice } from '@/components/Notice';
 import { openSettings } from '@/lib/device/openSettings';
 import { pickPhoto, recoverPhoto, type PhotoSource, type PickedPhoto } from '@/lib/device/pickPhoto';
 
-interface PhotoTaking {
+export interface PhotoTaking {
   take(source: PhotoSource): Promise<void>;
   isBusy: boolean;
   /** Says why the last try brought no photo. Show it beside the buttons. */

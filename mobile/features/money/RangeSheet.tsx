@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { Day, DayRange } from '@booth/core/calendar';
 import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
 import { DayField } from '@/components/DayField';
 import { Sheet } from '@/components/Sheet';
 
@@ -29,10 +28,8 @@ export function RangeSheet({ initial, today, onChoose, onClose }: RangeSheetProp
         />
       }
     >
-      <Columns minWidth={160}>
-        <DayField label="First day" value={from} max={today} error={fromError} onChange={setFrom} />
-        <DayField label="Last day" value={to} error={toError} onChange={setTo} />
-      </Columns>
+      <DayField label="First day" value={from} max={today} error={fromError} onChange={setFrom} />
+      <DayField label="Last day" value={to} error={toError} onChange={setTo} />
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
 import type { Booth } from '@booth/core/records';
 import { rowsOfBooths, type ReportRows } from '@booth/core/reports/rows';
 import type { AccountRows } from '@booth/core/reports/yearSummary';
+import { useCountedBooks } from '@/hooks/useBooks';
 import { useBoothScope } from '@/hooks/useBoothScope';
-import { useWhileShown } from '@/hooks/useWhileShown';
 
 /** The whole account as the reports count it: with pending records, and without failed ones. */
 export function useAccountRows(): AccountRows {
-  const books = useWhileShown(({ sync }) => sync.countedBooks);
+  const books = useCountedBooks();
   return {
     items: books.list('items'),
     sales: books.list('sales'),

@@ -12,25 +12,23 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { Touchable } from '@/components/Touchable';
 import { radius, space } from '@/constants/layout';
-import { usePhotoTaking } from '@/features/items/usePhotoTaking';
+import type { PhotoTaking } from '@/features/items/usePhotoTaking';
 import { themedStyles } from '@/hooks/useTheme';
 import type { NextFind } from './useNextFind';
 
 interface NextFindCardProps {
   find: NextFind;
+  camera: PhotoTaking;
   titleRef: RefObject<InputHandle | null>;
   onNext: () => void;
 }
 
-export function NextFindCard({ find, titleRef, onNext }: NextFindCardProps) {
+export function NextFindCard({ find, camera, titleRef, onNext }: NextFindCardProps) {
   const styles = useStyles();
   const { values, change } = find;
   const { title: titleError, priceCents: priceError, ...otherErrors } = find.errors;
   const [otherError] = Object.values(otherErrors);
-  const { take, isBusy, notice } = usePhotoTaking((photoUrl) => {
-    void change({ photoUrl });
-    titleRef.current?.focus();
-  });
+  const { take, isBusy, notice } = camera;
 
   async function openCamera() {
     await change({ title: values.title });

@@ -8,6 +8,7 @@ import type { InputHandle } from '@/components/InputBox';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/Toast';
 import { useItemsById } from '@/features/items/useItemsById';
+import { usePhotoTaking } from '@/features/items/usePhotoTaking';
 import { countOf } from '@booth/core/countOf';
 import { useRow } from '@/hooks/useBooks';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -34,11 +35,17 @@ export function RunInProgress({ run, change, onFinished }: RunInProgressProps) {
   const titleRef = useRef<InputHandle>(null);
   const boothName = useRow('booths', run.boothId)?.name ?? 'No booth';
   const nextFind = useNextFind(run, change);
+  const camera = usePhotoTaking((photoUrl) => {
+    void nextFind.change({ photoUrl });
+    titleRef.current?.focus();
+  });
   const prices = useRunPrices(useItemsById(run.itemIds), run.typedPrices, change);
   const { finds } = prices;
   const lot = useLot(run.lot, finds, change);
 
   async function addFind() {
+    // A photo still on its way would land on the find after this one.
+    if (camera.isBusy) return;
     scrollRef.current?.scrollTo({ y: 0 });
     titleRef.current?.focus();
     if (await nextFind.add()) haptics.success();
@@ -71,8 +78,8 @@ export function RunInProgress({ run, change, onFinished }: RunInProgressProps) {
 
   const footer = (
     <Columns minWidth={120}>
-      <Button label="Finish" variant="outline" onPress={finish} />
-      <Button label="Next find" icon="add" onPress={addFind} />
+      <Button label="Finish" variant="outline" disabled={camera.isBusy} onPress={finish} />
+      <Button label="Next find" icon="add" busy={camera.isBusy} onPress={addFind} />
     </Columns>
   );
 
@@ -83,7 +90,7 @@ export function RunInProgress({ run, change, onFinished }: RunInProgressProps) {
       scrollRef={scrollRef}
       footer={footer}
     >
-      <NextFindCard find={nextFind} titleRef={titleRef} onNext={addFind} />
+      <NextFindCard find={nextFind} camera={camera} titleRef={titleRef} onNext={addFind} />
       <RunSummary run={run} boothName={boothName} change={change} />
       <LotCard form={lot} />
       {finds.length > 0 ? (

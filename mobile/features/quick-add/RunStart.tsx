@@ -9,11 +9,10 @@ import { CarriedOverFields } from './CarriedOverFields';
 import type { CarriedOver, Run } from './run';
 
 export function RunStart({ onStart }: { onStart: (run: Run) => void }) {
-  const { open, selected } = useBoothScope();
+  const { open, selected, hasMallBooth } = useBoothScope();
   const [triedToStart, setTriedToStart] = useState(false);
   const { values, change, discard } = useDraftForm<CarriedOver>('quickAdd/start', {
-    // An account with a mall booth always says where its finds go.
-    boothId: open.some(({ mallId }) => mallId !== null) ? null : (selected?.id ?? null),
+    boothId: hasMallBooth ? null : (selected?.id ?? null),
     source: '',
     acquiredOn: useToday(),
     tags: noTags,

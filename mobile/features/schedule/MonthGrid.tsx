@@ -1,15 +1,18 @@
-import { addDays, daysBetween, monthOf, monthRange, type Day, type Month } from '@booth/core/calendar';
+import {
+  addDays,
+  daysBetween,
+  monthOf,
+  monthRange,
+  weekdayOf,
+  weekdays,
+  type Day,
+  type Month,
+} from '@booth/core/calendar';
 import { groupsOf } from '@booth/core/groups';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { barTextScale, radius } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
-
-const weekdays = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-
-const weekdayOf = (day: Day) => new Date(day).getUTCDay();
-
-export const weekdayName = (day: Day) => weekdays[weekdayOf(day)];
 
 function weeksOf(month: Month): Day[][] {
   const { from, to } = monthRange(month);

@@ -1,4 +1,4 @@
-import { addMonths, monthOf, type Month } from '@booth/core/calendar';
+import { addMonths, monthOf, type Month, weekdayName } from '@booth/core/calendar';
 import { formatDay, formatMonth, monthName } from '@booth/core/localTime';
 import type { Mall } from '@booth/core/mall/records';
 import { useState } from 'react';
@@ -11,7 +11,7 @@ import { Inline } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useRows } from '@/hooks/useBooks';
 import { useToday } from '@/hooks/useToday';
-import { MonthGrid, weekdayName } from './MonthGrid';
+import { MonthGrid } from './MonthGrid';
 
 export function WorkdayCalendar({ malls }: { malls: readonly Mall[] }) {
   const today = useToday();

@@ -1,7 +1,6 @@
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { FoldingSection } from '@/components/SectionCard';
-import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useHttp } from '@/hooks/useHttp';
 import { makeAlignmentPage } from '@/services/tags';
@@ -12,7 +11,11 @@ import type { PrinterSetup } from './usePrinterSetup';
 
 export function AlignmentSection({ setup: { stock, offset, change } }: { setup: PrinterSetup }) {
   const http = useHttp();
-  const page = usePdfRequest(() => makeAlignmentPage(http, { stock, offset }));
+  const setting = JSON.stringify([stock, offset]);
+  const page = usePdfRequest(async () => {
+    const reply = await makeAlignmentPage(http, { stock, offset });
+    return reply.ok ? { ...reply, data: { ...reply.data, madeFor: setting } } : reply;
+  });
   const isMoved = offset.rightMm !== 0 || offset.downMm !== 0;
   return (
     <FoldingSection
@@ -35,23 +38,21 @@ export function AlignmentSection({ setup: { stock, offset, change } }: { setup: 
         onChange={(downMm) => change({ offset: { ...offset, downMm } })}
       />
       {page.problem && <Notice tone="red" message={page.problem} />}
-      <Button
-        label="Make alignment page"
-        icon="grid-outline"
-        variant="outline"
-        busy={page.isBusy}
-        onPress={page.request}
-      />
-      {page.pdf && (
-        <Sheet
-          title="Alignment page"
-          onClose={page.putAway}
-          footer={<PdfButtons fileName="Alignment page.pdf" pdfBase64={page.pdf.pdfBase64} />}
-        >
+      {page.pdf?.madeFor === setting ? (
+        <>
           <Text color="secondary">
             Print it at 100%. For sheets, use plain paper and hold it to the light over a sheet of labels.
           </Text>
-        </Sheet>
+          <PdfButtons fileName="Alignment page.pdf" pdfBase64={page.pdf.pdfBase64} />
+        </>
+      ) : (
+        <Button
+          label="Make alignment page"
+          icon="grid-outline"
+          variant="outline"
+          busy={page.isBusy}
+          onPress={page.request}
+        />
       )}
     </FoldingSection>
   );

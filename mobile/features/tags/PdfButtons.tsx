@@ -10,6 +10,7 @@ interface PdfButtonsProps {
   onSent?: () => void;
 }
 
+/** Never in a sheet: on iOS the share and print dialogs would open beneath it. */
 export function PdfButtons({ fileName, pdfBase64, onSent }: PdfButtonsProps) {
   const [problem, setProblem] = useState<string>();
 

@@ -31,7 +31,7 @@ const icons = {
   expense: 'card-outline',
 } as const satisfies Record<string, IconName>;
 
-export const subjectOf = (command: Command) => command.type.split('.')[0] as keyof typeof icons;
+const subjectOf = (command: Command) => command.type.split('.')[0] as keyof typeof icons;
 
 function nameOf(command: Command, books: Books): string | null | undefined {
   switch (subjectOf(command)) {

@@ -1,31 +1,53 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import type { ActiveTab } from './activeTab';
 
 const lockName = 'booth-books';
 const patienceMs = 1000;
 
 /** Two tabs would each write their own cache and outbox over the other's, so a lock lets in one at a time. */
-export function useActiveTab(): ActiveTab {
-  const [state, setState] = useState<ActiveTab['state']>(isSecureContext ? 'asking' : 'insecure');
-  const [stealing, setStealing] = useState(false);
+function queueForBooks() {
+  let tab: ActiveTab = { state: isSecureContext ? 'asking' : 'insecure' };
+  const listeners = new Set<() => void>();
+  const queued = new AbortController();
 
-  useEffect(() => {
-    if (!isSecureContext) return;
-    const queued = new AbortController();
-    const timer = setTimeout(() => setState('elsewhere'), patienceMs);
+  function become(next: ActiveTab) {
+    tab = next;
+    for (const listener of listeners) listener();
+  }
+
+  function request(options: LockOptions) {
     navigator.locks
-      .request(lockName, stealing ? { steal: true } : { signal: queued.signal }, () => {
-        clearTimeout(timer);
-        setState('active');
+      .request(lockName, options, () => {
+        become({ state: 'active' });
         return new Promise(() => {});
       })
       // Another tab took over. Reloading stops this one's syncing and puts it in the queue.
-      .catch(() => queued.signal.aborted || location.reload());
-    return () => {
-      clearTimeout(timer);
-      queued.abort();
-    };
-  }, [stealing]);
+      .catch(() => options.signal?.aborted || location.reload());
+  }
 
-  return state === 'elsewhere' ? { state, takeOver: () => setStealing(true) } : { state };
+  function takeOver() {
+    queued.abort();
+    request({ steal: true });
+  }
+
+  if (isSecureContext) request({ signal: queued.signal });
+  return {
+    current: () => tab,
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      const timer = setTimeout(
+        () => tab.state === 'asking' && become({ state: 'elsewhere', takeOver }),
+        patienceMs,
+      );
+      return () => {
+        clearTimeout(timer);
+        listeners.delete(listener);
+      };
+    },
+  };
 }
+
+// Asked as the page starts, so that the browser's answer is in by the time the app has loaded.
+const books = queueForBooks();
+
+export const useActiveTab = (): ActiveTab => useSyncExternalStore(books.subscribe, books.current);

@@ -25,16 +25,15 @@ async function keep(result: ImagePicker.ImagePickerResult): Promise<PickedPhoto>
   return { outcome: 'picked', photoUrl: photoUrlOf(id) };
 }
 
-/** Android may end the app while the camera is open, so store the form's draft before calling this. */
-export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto> {
+async function launch(source: PhotoSource): Promise<PickedPhoto> {
   // The system's library picker hands over only the chosen photo, and needs no permission.
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
-    return { outcome: 'denied' };
-  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  return launch({ mediaTypes: 'images' })
-    .then(keep)
-    .catch(() => failed);
+  if (source === 'library') return keep(await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }));
+  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return { outcome: 'denied' };
+  return keep(await ImagePicker.launchCameraAsync({ mediaTypes: 'images' }));
 }
+
+/** Android may end the app while the camera is open, so store the form's draft before calling this. */
+export const pickPhoto = (source: PhotoSource): Promise<PickedPhoto> => launch(source).catch(() => failed);
 
 /** The photo that was being taken when Android ended the app. `cancelled` when there is none. */
 export async function recoverPhoto(): Promise<PickedPhoto> {

@@ -7,6 +7,10 @@ export const selectedBoothName = 'selectedBooth';
 export interface BoothScope {
   /** What the switcher lists: neither archived nor at a mall that has revoked access. */
   open: readonly Booth[];
+  /** Every booth but those at a mall that has revoked access. */
+  reachable: readonly Booth[];
+  /** Such an account always says where a new find goes, since a mall booth's items cannot move. */
+  hasMallBooth: boolean;
   /** Null under "All booths". */
   selected: Booth | null;
   /** The booths whose items and sales are listed. */
@@ -31,8 +35,9 @@ export const selectBoothScope = createSelector(
     // Until the vendor chooses, their only booth is the selected one.
     const selected =
       choice === undefined && all.length === 1 ? open[0] : open.find(({ id }) => id === choice);
+    const hasMallBooth = open.some(({ mallId }) => mallId !== null);
     return selected
-      ? { open, selected, listed: [selected], reported: [selected] }
-      : { open, selected: null, listed: reachable, reported: all };
+      ? { open, reachable, hasMallBooth, selected, listed: [selected], reported: [selected] }
+      : { open, reachable, hasMallBooth, selected: null, listed: reachable, reported: all };
   },
 );

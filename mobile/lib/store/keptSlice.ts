@@ -21,6 +21,10 @@ const slice = createSlice({
 export const { keptValuesLoaded } = slice.actions;
 export const keptReducer = slice.reducer;
 
+/** Whatever is typed but not yet saved is kept under a name that starts with `draft/`. */
+export const holdsDrafts = (kept: KeptValues): boolean =>
+  Object.entries(kept).some(([name, value]) => name.startsWith('draft/') && value !== undefined);
+
 export async function readKeptValues(storage: Storage): Promise<KeptValues> {
   const keys = await storage.keys(prefix);
   const values = await readJson(storage, keys);

@@ -48,7 +48,9 @@ export class RowCache {
     const keys = Array.from({ length: bookmark.chunkCount }, (_, index) => chunkPrefix + index);
     const stored = await readJson<StoredChunk>(storage, keys);
     cache.bookmark = bookmark;
-    cache.chunks = stored.flatMap((chunk) => (chunk?.kind ? { kind: chunk.kind, rows: unpackRows(chunk) } : []));
+    cache.chunks = stored.flatMap((chunk) =>
+      chunk?.kind ? { kind: chunk.kind, rows: unpackRows(chunk) } : [],
+    );
     cache.isDamaged = cache.chunks.length < keys.length;
     for (const { kind, rows } of cache.chunks) cache.ledger.putAll(kind, rows);
     return cache;

@@ -28,6 +28,7 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
   const [actingOnIds, setActingOnIds] = useState<string[]>([]);
   const actingOn = useItemsById(actingOnIds);
   const { ids } = selection;
+  const { show } = view;
   useEffect(() => preloadSheets(), []);
 
   if (sorted.length === 0) return <FirstFind />;
@@ -75,7 +76,7 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
             icon="search-outline"
             title="No items match"
             hint="Try fewer words, or another filter."
-            action={{ label: 'Show all items', onPress: () => view.show({}) }}
+            action={{ label: 'Show all items', onPress: () => show({}) }}
           />
         }
         onOpen={(itemId) => navigation.navigate('ItemDetail', { itemId })}

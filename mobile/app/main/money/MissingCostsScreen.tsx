@@ -12,7 +12,7 @@ import type { ScreenProps } from '../../navigation/routes';
 
 export default function MissingCostsScreen({ navigation, route }: ScreenProps<'MissingCosts'>) {
   const { range, boothIds } = route.params;
-  const { missing, form, typedCount, problem, save } = useMissingCosts(range, boothIds);
+  const { missing, hasLocked, form, typedCount, problem, save } = useMissingCosts(range, boothIds);
   const footer = (
     <>
       {problem && <Notice tone="red" message={problem} />}
@@ -29,8 +29,12 @@ export default function MissingCostsScreen({ navigation, route }: ScreenProps<'M
       {missing.length === 0 ? (
         <EmptyState
           icon="checkmark-circle-outline"
-          title="Every cost is known"
-          hint="Your net now counts what each of these sales cost you."
+          title={hasLocked ? 'Nothing more to fill in' : 'Every cost is known'}
+          hint={
+            hasLocked
+              ? 'The rest were recorded by a mall without an item, or at a mall you have left, so they take no cost.'
+              : 'Your net now counts what each of these sales cost you.'
+          }
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       ) : (

@@ -14,16 +14,15 @@ import { NoSales } from '@/features/sales/list/NoSales';
 import { SaleList } from '@/features/sales/list/SaleList';
 import { SalesHero } from '@/features/sales/list/SalesHero';
 import { useSalesList } from '@/features/sales/list/useSalesList';
-import { useWhileShown } from '@/hooks/useWhileShown';
 import { useAskBooth } from '@/hooks/useAskBooth';
+import { useBoothScope } from '@/hooks/useBoothScope';
 import { useToday } from '@/hooks/useToday';
-import { selectBoothScope } from '@/lib/store/boothScope';
 
 export default function SalesScreen() {
   const navigation = useNavigation();
   const askBooth = useAskBooth();
   const today = useToday();
-  const { listed } = useWhileShown(selectBoothScope);
+  const { listed } = useBoothScope();
   const [period, setPeriod] = useState<Period>('thisMonth');
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();

@@ -2,7 +2,6 @@ import { parseAmount } from '@booth/core/money';
 import { useEffect, useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
-import { Columns } from '@/components/Columns';
 import { DayField } from '@/components/DayField';
 import { IconButton } from '@/components/IconButton';
 import { MoneyField } from '@/components/MoneyField';
@@ -56,22 +55,20 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>) {
       footer={<StatementFooter statement={statement} />}
     >
       <Card>
-        <Columns>
-          <DayField
-            label="Date"
-            value={entry.sold}
-            max={statement.today}
-            onChange={(sold) => statement.change({ sold })}
-            error={errors.soldAt}
-          />
-          <MoneyField
-            label="Statement total"
-            placeholder="Optional"
-            value={statement.printedTotal}
-            onChangeText={statement.setPrintedTotal}
-            error={printed.ok ? undefined : printed.message}
-          />
-        </Columns>
+        <DayField
+          label="Date"
+          value={entry.sold}
+          max={statement.today}
+          onChange={(sold) => statement.change({ sold })}
+          error={errors.soldAt}
+        />
+        <MoneyField
+          label="Statement total"
+          placeholder="Optional"
+          value={statement.printedTotal}
+          onChangeText={statement.setPrintedTotal}
+          error={printed.ok ? undefined : printed.message}
+        />
       </Card>
       <View onLayout={({ nativeEvent }) => (editorTop.current = nativeEvent.layout.y)}>
         <LineEditor statement={statement} />

@@ -13,8 +13,6 @@ export type SaleRoutes = {
   Celebration: { saleIds: string[] };
 };
 
-export const salesTab = lazyScreen(() => import('./SalesScreen'));
-
 export const saleScreens: Screens<SaleRoutes> = {
   SaleForm: lazyScreen(() => import('./SaleFormScreen')),
   SaleDetail: lazyScreen(() => import('./SaleDetailScreen')),

@@ -17,7 +17,7 @@ import { AlignmentSection } from '@/features/tags/AlignmentSection';
 import { describeRun } from '@/features/tags/describeRun';
 import { LabelsSection } from '@/features/tags/LabelsSection';
 import { StartingLabelPicker } from '@/features/tags/StartingLabelPicker';
-import { TagsReadySheet } from '@/features/tags/TagsReadySheet';
+import { TagsReady } from '@/features/tags/TagsReady';
 import { usePrinterSetup } from '@/features/tags/usePrinterSetup';
 import { useTagsRequest } from '@/features/tags/useTagsRequest';
 
@@ -35,6 +35,8 @@ export default function PrintTagsScreen({ route, navigation }: ScreenProps<'Prin
     tagged.map(({ item }) => item.id),
     onePerUnit,
   );
+
+  if (tags.pdf) return <TagsReady {...tags.pdf} onClose={tags.putAway} onDone={navigation.goBack} />;
 
   const problem = isTooMany ? tooManyTags : tags.problem;
   const footer = (
@@ -81,7 +83,6 @@ export default function PrintTagsScreen({ route, navigation }: ScreenProps<'Prin
         </SectionCard>
       )}
       <AlignmentSection setup={setup} />
-      {tags.pdf && <TagsReadySheet {...tags.pdf} onClose={tags.putAway} onDone={navigation.goBack} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { RunStart } from '@/features/quick-add/RunStart';
 import { useKept } from '@/hooks/useKept';
 
 export default function QuickAddScreen({ navigation }: ScreenProps<'QuickAdd'>) {
-  const [run, keepRun] = useKept<Run>('quickAdd/run');
+  const [run, keepRun] = useKept<Run>('draft/quickAdd/run');
 
   const change: ChangeRun = (changes) =>
     keepRun(

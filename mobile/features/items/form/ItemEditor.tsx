@@ -14,12 +14,14 @@ import { BoothDestination } from '../BoothDestination';
 import { MainFields, mainFieldNames } from './MainFields';
 import { MoreFields, moreFieldNames } from './MoreFields';
 import { useItemForm, type ItemFormSubject } from './useItemForm';
+import { useItemPhotos } from './useItemPhotos';
 
 export function ItemEditor(subject: ItemFormSubject) {
   const { item, original } = subject;
   const navigation = useNavigation();
   const { form, asksForBooth, save } = useItemForm(subject);
   const { values, errors } = form;
+  const photos = useItemPhotos(form, item);
   const booth = useRow('booths', values.boothId);
   const refusal = useRefusalOf(item?.id);
   const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
@@ -41,11 +43,11 @@ export function ItemEditor(subject: ItemFormSubject) {
   const hasTopFault = faults.some((name) => topFields.includes(name));
   const page = useRef<ScrollView>(null);
 
-  async function saveAndLeave() {
-    if (!(await save())) return;
-    leave();
-    showToast({ message: `${item ? 'Saved' : 'Added'} “${values.title.trim()}”` });
-  }
+  const saveAndLeave = () =>
+    save(() => {
+      leave();
+      showToast({ message: `${item ? 'Saved' : 'Added'} “${values.title.trim()}”` });
+    });
 
   useEffect(() => {
     if (hasTopFault) page.current?.scrollTo({ y: 0 });
@@ -68,7 +70,7 @@ export function ItemEditor(subject: ItemFormSubject) {
               }
             />
           )}
-          <Button label="Save" busy={form.isSaving} onPress={saveAndLeave} />
+          <Button label="Save" busy={form.isSaving || photos.isBusy} onPress={saveAndLeave} />
         </>
       }
     >
@@ -86,7 +88,7 @@ export function ItemEditor(subject: ItemFormSubject) {
           onChange={(boothId) => form.change({ boothId })}
         />
       )}
-      <MainFields form={form} item={item} />
+      <MainFields form={form} item={item} photos={photos} />
       <MoreFields form={form} item={item} />
       {item && isInStock(item) && (
         <Button

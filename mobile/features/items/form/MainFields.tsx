@@ -13,19 +13,26 @@ import { TextField } from '@/components/TextField';
 import { ProfitAtPrice } from '../ProfitAtPrice';
 import { PhotoEditor } from './PhotoEditor';
 import type { ItemForm } from './useItemForm';
+import type { ItemPhotos } from './useItemPhotos';
 
 const statuses = (['available', 'offBooth'] as const).map((value) => ({ value, label: statusLabels[value] }));
 
 export const mainFieldNames = ['photoUrl', 'title', 'priceCents', 'costCents'];
 
-export function MainFields({ form, item }: { form: ItemForm; item: Item | undefined }) {
+interface MainFieldsProps {
+  form: ItemForm;
+  item: Item | undefined;
+  photos: ItemPhotos;
+}
+
+export function MainFields({ form, item, photos }: MainFieldsProps) {
   const { values, errors, change } = form;
   const priceField = useRef<InputHandle>(null);
   const price = parseAmount(values.price);
   const cost = parseAmount(values.cost);
   return (
     <SectionCard title="The find" tone="purple">
-      <PhotoEditor form={form} item={item} />
+      <PhotoEditor photos={photos} />
       <TextField
         label="Title"
         placeholder="What is it?"

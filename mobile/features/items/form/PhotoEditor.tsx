@@ -1,5 +1,4 @@
 import { limits } from '@booth/core/limits';
-import type { Item } from '@booth/core/records';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '@/components/ActionSheet';
@@ -11,28 +10,16 @@ import { Pill } from '@/components/Pill';
 import { Inline } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/layout';
-import type { PhotoSource } from '@/lib/device/pickPhoto';
-import { usePhotoTaking } from '../usePhotoTaking';
-import { photosWith, type PhotoChanges } from './itemValues';
-import type { ItemForm } from './useItemForm';
+import type { ItemPhotos } from './useItemPhotos';
 
-export function PhotoEditor({ form, item }: { form: ItemForm; item: Item | undefined }) {
-  const { photo } = form.values;
-  const urls = photosWith(item, photo);
+export function PhotoEditor({ photos }: { photos: ItemPhotos }) {
+  const { urls, error, isBusy, notice, add } = photos;
   const [openUrl, setOpenUrl] = useState<string | null>(null);
-  const change = (changed: Partial<PhotoChanges>) => form.change({ photo: { ...photo, ...changed } });
-  const { take, isBusy, notice } = usePhotoTaking((url) => change({ added: [...photo.added, url] }));
-
-  async function add(source: PhotoSource) {
-    // Android may end the app while the camera is open.
-    if (form.isDirty) await form.change({});
-    await take(source);
-  }
 
   return (
     <Field
       label={urls.length > 0 ? `Photos (${urls.length} of ${limits.photosPerItem})` : 'Photos'}
-      error={form.errors.photoUrl}
+      error={error}
     >
       {urls.length > 0 && (
         <Inline style={styles.photos}>
@@ -82,13 +69,13 @@ export function PhotoEditor({ form, item }: { form: ItemForm; item: Item | undef
               title: 'Make it the cover',
               icon: 'star-outline',
               tone: 'accent',
-              onPress: () => change({ cover: openUrl }),
+              onPress: () => photos.makeCover(openUrl),
             },
             {
               title: 'Delete photo',
               icon: 'trash-outline',
               tone: 'red',
-              onPress: () => change({ dropped: [...photo.dropped, openUrl] }),
+              onPress: () => photos.drop(openUrl),
             },
           ]}
         >

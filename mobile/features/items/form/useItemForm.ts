@@ -17,11 +17,9 @@ export interface ItemFormSubject {
 
 export function useItemForm({ item, original, boothId }: ItemFormSubject) {
   const today = useToday();
-  const { open, selected } = useBoothScope();
+  const { open, selected, hasMallBooth } = useBoothScope();
 
-  // An account with a mall booth always says where a new find goes.
   const likelyId = boothId ?? original?.boothId ?? selected?.id;
-  const hasMallBooth = open.some(({ mallId }) => mallId !== null);
   const settledId = hasMallBooth ? undefined : open.find(({ id }) => id === likelyId)?.id;
 
   const initial = original ? valuesOfCopy(original, today) : valuesOf(item, today);
@@ -31,9 +29,10 @@ export function useItemForm({ item, original, boothId }: ItemFormSubject) {
   return {
     form,
     asksForBooth: !item && (settledId === undefined || form.values.boothId !== settledId),
-    save: () =>
-      form.submit((read) =>
-        item ? commandsToEdit(item, form.values, read) : commandToAdd(form.id, form.values, read),
+    save: (onSaved: () => void) =>
+      form.submit(
+        (read) => (item ? commandsToEdit(item, form.values, read) : commandToAdd(form.id, form.values, read)),
+        onSaved,
       ),
   };
 }

@@ -11,7 +11,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { skuAndStock } from '../ItemLine';
 import { ItemPrice } from '../ItemPrice';
 import { StatusPill } from '../StatusPill';
-import { TickMark } from '../TickMark';
+import { TickMark } from '@/components/TickMark';
 import type { Layout } from './useListView';
 
 export interface ItemHandlers {

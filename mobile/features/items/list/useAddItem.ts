@@ -6,10 +6,9 @@ import { useBoothScope } from '@/hooks/useBoothScope';
 export function useAddItem(): () => Promise<void> {
   const navigation = useNavigation();
   const askBooth = useAskBooth();
-  const { open } = useBoothScope();
+  const { open, hasMallBooth } = useBoothScope();
   return async () => {
-    if (open.length === 0 || open.some(({ mallId }) => mallId !== null))
-      return navigation.navigate('ItemForm');
+    if (open.length === 0 || hasMallBooth) return navigation.navigate('ItemForm');
     const boothId = await askBooth('Add it to which booth?');
     if (boothId) navigation.navigate('ItemForm', { boothId });
   };

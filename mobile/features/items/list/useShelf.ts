@@ -7,11 +7,11 @@ import {
 } from '@booth/core/inventory/filter';
 import { itemSorter, type SortOrder } from '@booth/core/inventory/sort';
 import type { Item } from '@booth/core/records';
-import { searchItems, searchTextOf } from '@booth/core/search';
+import { itemSearcher, searchTextOf } from '@booth/core/search';
 import { useEffect, useMemo, useState } from 'react';
+import { useRows } from '@/hooks/useBooks';
 import { useBoothScope } from '@/hooks/useBoothScope';
 import { useToday } from '@/hooks/useToday';
-import { useWhileShown } from '@/hooks/useWhileShown';
 import { whenIdle } from '@/lib/device/idle';
 
 const itemsWarmedAtOnce = 10_000;
@@ -31,17 +31,19 @@ function useWarmSearch(items: readonly Item[]) {
 
 /** Each step is remembered on its own, so that a keystroke repeats only the search and the count. */
 export function useShelf(order: SortOrder, refinements: Refinements, query: string, status: StatusChoice) {
-  const everything = useWhileShown(({ sync }) => sync.books.list('items'));
+  const everything = useRows('items');
   const { listed } = useBoothScope();
   const today = useToday();
   const [sortItems] = useState(itemSorter);
+  const [searchItems] = useState(itemSearcher);
 
   const sorted = useMemo(
     () => sortItems(itemsOfBooths(everything, listed), order),
     [sortItems, everything, listed, order],
   );
   const refined = useMemo(() => refineItems(sorted, refinements, today), [sorted, refinements, today]);
-  const shelf = useMemo(() => shelfOf(searchItems(refined, query), status), [refined, query, status]);
+  const found = useMemo(() => searchItems(refined, query), [searchItems, refined, query]);
+  const shelf = useMemo(() => shelfOf(found, status), [found, status]);
   useWarmSearch(sorted);
   return { shelf, sorted };
 }

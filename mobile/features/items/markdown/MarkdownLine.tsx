@@ -6,7 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { space } from '@/constants/layout';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { ItemLine } from '../ItemLine';
-import { TickMark } from '../TickMark';
+import { TickMark } from '@/components/TickMark';
 
 interface MarkdownLineProps {
   item: Item;

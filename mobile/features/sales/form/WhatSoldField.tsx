@@ -13,7 +13,8 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { itemsWithSku } from '@/features/items/itemsWithSku';
-import { useBooks } from '@/hooks/useBooks';
+import { useRow, useRows } from '@/hooks/useBooks';
+import { useAppStore } from '@/hooks/useStore';
 import { haptics } from '@/lib/device/haptics';
 import type { FieldErrors } from '@/lib/forms/fieldReader';
 import { ItemOnOffer } from './ItemOnOffer';
@@ -37,9 +38,11 @@ const matchesShown = 4;
 /** One field for both kinds of sale: it searches the items, and is the sale's title if none is picked. */
 export function WhatSoldField(props: WhatSoldFieldProps) {
   const { entry, errors, boothId, unitsFree, onChange, onDone, start } = props;
-  const books = useBooks();
+  const store = useAppStore();
+  const items = useRows('items');
+  const booths = useRows('booths').filter(({ mallId }) => mallId === null);
   const [scan, setScan] = useState<{ problem?: string } | null>(null);
-  const picked = books.row('items', entry.itemId);
+  const picked = useRow('items', entry.itemId);
   const error = errors.itemId ?? errors.freeTitle;
 
   if (entry.itemId) {
@@ -62,11 +65,9 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
     );
   }
 
-  const booths = books.list('booths').filter(({ mallId }) => mallId === null);
   const shelf = { boothId, booths, unitsFree };
   const isTyped = entry.freeTitle.trim() !== '';
-  const matches =
-    isTyped || start === 'browse' ? itemsToSell(books.list('items'), shelf, entry.freeTitle) : [];
+  const matches = isTyped || start === 'browse' ? itemsToSell(items, shelf, entry.freeTitle) : [];
 
   function pick(item: Item) {
     onDone?.();
@@ -75,7 +76,7 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
 
   /** A sold item is found too, so that its tag gets "already sold" and not a sale named after a SKU. */
   function itemTagged(code: string) {
-    const tagged = itemsWithSku(books, booths, code);
+    const tagged = itemsWithSku(store.getState().sync.books, booths, code);
     return tagged.find((item) => item.boothId === boothId) ?? tagged[0];
   }
 

@@ -32,15 +32,7 @@ export function useSaleForm({ sale, isLinking, itemId, boothId }: SaleStart) {
   const item = useRow('items', form.values.itemId);
   const booth = useRow('booths', form.values.boothId);
 
-  async function save() {
-    const saved = await form.submit((read) => {
-      const figures = {
-        ...readEntry(read, form.values, item, booth ?? noRates),
-        boothId: form.values.boothId,
-      };
-      return sale ? editSale(sale, figures, new Date()) : recordSale({ ...figures, id: form.id }, new Date());
-    });
-    if (!saved) return;
+  function leave() {
     allowLeaving();
     if (sale) {
       navigation.goBack();
@@ -49,6 +41,15 @@ export function useSaleForm({ sale, isLinking, itemId, boothId }: SaleStart) {
       navigation.dispatch(StackActions.replace('Celebration', { saleIds: [form.id] }));
     }
   }
+
+  const save = () =>
+    form.submit((read) => {
+      const figures = {
+        ...readEntry(read, form.values, item, booth ?? noRates),
+        boothId: form.values.boothId,
+      };
+      return sale ? editSale(sale, figures, new Date()) : recordSale({ ...figures, id: form.id }, new Date());
+    }, leave);
 
   /** The units that the sale being edited holds are its own to use again. */
   const unitsFree = (candidate: Item) =>

@@ -1,4 +1,4 @@
-import { daysBetween, type Day } from '@booth/core/calendar';
+import { daysBetween, weekdayName, type Day } from '@booth/core/calendar';
 import { formatDay } from '@booth/core/localTime';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
@@ -7,11 +7,10 @@ import { useMoneyFormat } from '@/hooks/useCurrency';
 import { useToday } from '@/hooks/useToday';
 
 const recentDays = ['Today', 'Yesterday'];
-const weekdays = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 export function DayHeading({ day, salesCents }: { day: Day; salesCents: number }) {
   const money = useMoneyFormat();
-  const name = recentDays[daysBetween(day, useToday())] ?? weekdays[new Date(day).getUTCDay()];
+  const name = recentDays[daysBetween(day, useToday())] ?? weekdayName(day);
   const title = `${name}, ${formatDay(day)}`;
   return (
     <View

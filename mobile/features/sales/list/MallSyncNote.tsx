@@ -1,9 +1,9 @@
 import { formatDay, localDay } from '@booth/core/localTime';
 import { Text } from '@/components/Text';
-import { useWhileShown } from '@/hooks/useWhileShown';
+import { useAppSelector } from '@/hooks/useStore';
 
 export function MallSyncNote() {
-  const syncedAt = useWhileShown(({ sync }) => sync.syncedAt);
+  const syncedAt = useAppSelector(({ sync }) => sync.syncedAt);
   if (!syncedAt) return null;
   const moment = new Date(syncedAt);
   const time = moment.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });

@@ -4,14 +4,14 @@ import { inBooths } from '@booth/core/reports/rows';
 import { periodTotals, totalsBy } from '@booth/core/reports/totals';
 import { saleLines, searchSales } from '@booth/core/selling/saleLines';
 import { useMemo } from 'react';
-import { useWhileShown } from '@/hooks/useWhileShown';
+import { useBooks, useCountedBooks } from '@/hooks/useBooks';
 
 export type SalesList = ReturnType<typeof useSalesList>;
 
 /** A sale that the server refused is listed, so that it can be fixed, but is in no total. */
 export function useSalesList(booths: readonly Pick<Booth, 'id'>[], range: DayRange, query = '') {
-  const books = useWhileShown(({ sync }) => sync.books);
-  const countedBooks = useWhileShown(({ sync }) => sync.countedBooks);
+  const books = useBooks();
+  const countedBooks = useCountedBooks();
   const { from, to } = range;
 
   return useMemo(() => {

@@ -3,9 +3,10 @@ import type { TagsReply } from '@booth/core/tags/requests';
 import { TAG_STOCKS } from '@booth/core/tags/stocks';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
-import { Sheet } from '@/components/Sheet';
+import { Screen } from '@/components/Screen';
 import { ItemsNotice } from '@/features/items/ItemsNotice';
 import { useItemsById } from '@/features/items/useItemsById';
 import { useSave } from '@/hooks/useSave';
@@ -13,7 +14,7 @@ import { describeRun } from './describeRun';
 import { PdfButtons } from './PdfButtons';
 import type { PrinterSetup } from './usePrinterSetup';
 
-interface TagsReadySheetProps {
+interface TagsReadyProps {
   tags: TagsReply;
   /** As it was when the tags were made, so that printing twice moves the starting label once. */
   setup: PrinterSetup;
@@ -21,7 +22,7 @@ interface TagsReadySheetProps {
   onDone: () => void;
 }
 
-export function TagsReadySheet({ tags, setup, onClose, onDone }: TagsReadySheetProps) {
+export function TagsReady({ tags, setup, onClose, onDone }: TagsReadyProps) {
   const { printed, tagCount, pageCount, pdfBase64 } = tags;
   const stock = TAG_STOCKS[setup.stock];
   const save = useSave();
@@ -51,13 +52,15 @@ export function TagsReadySheet({ tags, setup, onClose, onDone }: TagsReadySheetP
   );
 
   return (
-    <Sheet title="Your tags are ready" onClose={onClose} footer={footer}>
-      <Row
-        icon="barcode-outline"
-        tone="blue"
-        title={describeRun(stock, tagCount, pageCount)}
-        hint={`${stock.name}. Print at 100%, not “Fit to page”.`}
-      />
+    <Screen title="Your tags are ready" onBack={onClose} footer={footer}>
+      <Card>
+        <Row
+          icon="barcode-outline"
+          tone="blue"
+          title={describeRun(stock, tagCount, pageCount)}
+          hint={`${stock.name}. Print at 100%, not “Fit to page”.`}
+        />
+      </Card>
       <ItemsNotice
         title="SKU printed as text, with no barcode"
         advice="For a barcode, use a shorter SKU of plain letters and digits, or a larger label."
@@ -74,6 +77,6 @@ export function TagsReadySheet({ tags, setup, onClose, onDone }: TagsReadySheetP
           message={marking.problem ?? 'Marked as tagged. If the paper jams, print again from here.'}
         />
       )}
-    </Sheet>
+    </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Icon } from '@/components/Icon';
+import { Icon } from './Icon';
 
 export function TickMark({ ticked }: { ticked: boolean }) {
   return (
