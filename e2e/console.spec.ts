@@ -3,7 +3,7 @@ import type { MallOverview, PairingCode } from '@booth/core/mall/wire';
 import type { SyncPage } from '@booth/core/wire';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
-import { field, tap } from './support/controls';
+import { field, tap, shown, words } from './support/controls';
 import { startMall } from './support/mall';
 import { expect, test } from './support/test';
 
@@ -30,7 +30,7 @@ test('staff pick between two booths’ SKUs, and a retry records one sale', asyn
   await tap(page, 'Record sale');
   await page.getByRole('searchbox').fill('007');
   await page.keyboard.press('Enter');
-  await expect(page.getByText('More than one booth has this SKU')).toBeVisible();
+  await expect(words(page, 'More than one booth has this SKU')).toBeVisible();
   await tap(page, /^Plate/);
   await expect(field(page, 'Fee')).toHaveValue('2.00');
   await tap(page, 'One more');
@@ -40,9 +40,9 @@ test('staff pick between two booths’ SKUs, and a retry records one sale', asyn
 
   await page.route('**/sales', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await tap(page, 'Save sale');
-  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await expect(words(page, 'This needs a connection')).toBeVisible();
   await tap(page, 'Save sale');
-  await expect(page.getByText('Sold “Plate”.').first()).toBeVisible();
+  await expect(words(page, 'Sold “Plate”.').first()).toBeVisible();
 
   await page.getByRole('searchbox').fill('k7m2qx');
   await page.keyboard.press('Enter');
@@ -51,7 +51,7 @@ test('staff pick between two booths’ SKUs, and a retry records one sale', asyn
   await expect(field(page, 'Fee')).toHaveAttribute('aria-invalid', 'true');
   await field(page, 'Fee').fill('1');
   await page.getByRole('button', { name: 'Save sale' }).dblclick();
-  await expect(page.getByText('Sold “Lamp”.').first()).toBeVisible();
+  await expect(words(page, 'Sold “Lamp”.').first()).toBeVisible();
   expect(await vendor.rows('sales')).toMatchObject([
     { boothId: west, source: 'mall', quantity: 2, priceCents: 3990, feeCents: 399 },
     { priceCents: 2500, feeCents: 100 },
@@ -60,10 +60,10 @@ test('staff pick between two booths’ SKUs, and a retry records one sale', asyn
   await tap(page, 'Back');
   await goOffline(page);
   await tap(page, /^Mall sales/);
-  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await expect(words(page, 'This needs a connection')).toBeVisible();
   await goOnline(page);
   await tap(page, 'Try again');
-  await expect(page.getByText('$39.90 · 2 × Plate')).toBeVisible();
+  await expect(words(page, '$39.90 · 2 × Plate')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Delete/ })).toHaveCount(0);
 });
 
@@ -92,7 +92,7 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, /^Booths/);
     await tap(page, 'Add booth');
     await tap(page, 'Save booth');
-    await expect(page.getByText('Enter a booth name.')).toBeVisible();
+    await expect(words(page, 'Enter a booth name.')).toBeVisible();
     await field(page, 'Booth name').fill('East');
     await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
     await tap(page, 'Keep editing');
@@ -100,7 +100,7 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, 'Pairing code');
     await page.getByRole('checkbox', { name: 'East' }).click();
     await tap(page, 'Make code');
-    await vendor.post('/pairing/redeem', { code: await page.getByText(/^\w{4}-\w{4}$/).innerText() });
+    await vendor.post('/pairing/redeem', { code: await words(page, /^\w{4}-\w{4}$/).innerText() });
     await tap(page, 'Done');
   });
 
@@ -120,7 +120,7 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, 'Save credits');
     await tap(page, /less \$40.00 in credits/);
     await tap(page, 'Mark paid');
-    await expect(page.getByText('Paid', { exact: true })).toBeVisible();
+    await expect(shown(page, 'Paid')).toBeVisible();
     await expectAccessible(page, ['light']);
     await tap(page, 'Back');
     await tap(page, 'Back');
@@ -135,7 +135,7 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, /^Edit the workday/);
     await page.getByLabel('Date', { exact: true }).fill('2026-04-02');
     await tap(page, 'Save workday');
-    await expect(page.getByText('Apr 2, 2026')).toBeVisible();
+    await expect(words(page, 'Apr 2, 2026')).toBeVisible();
     await tap(page, 'Back');
   });
 
@@ -157,7 +157,7 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, /^Mall sales/);
     await tap(page, 'Delete the sale of Jug');
     await tap(page, 'Delete sale');
-    await expect(page.getByText('No sales in this period')).toBeVisible();
+    await expect(words(page, 'No sales in this period')).toBeVisible();
     await tap(page, 'Back');
   });
 
@@ -168,13 +168,13 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, 'Add to the mall');
     await tap(page, `Revoke ${vendor.email}`);
     await tap(page, 'Revoke');
-    await expect(page.getByText('Revoked · East')).toBeVisible();
+    await expect(words(page, 'Revoked · East')).toBeVisible();
     await tap(page, 'Back');
     await tap(page, /^Booths/);
     await tap(page, /^East/);
     await tap(page, 'Archive booth');
     await tap(page, 'Archive');
-    await expect(page.getByText('East (archived)')).toBeVisible();
+    await expect(words(page, 'East (archived)')).toBeVisible();
   });
 
   expect((await overview()).members).toMatchObject([

@@ -4,7 +4,7 @@ import { plainPicture } from '../server/src/photos/testing/pictures';
 import { readPages } from '../server/src/tags/testing/printedPages';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
-import { button, field, tap } from './support/controls';
+import { button, field, tap, words } from './support/controls';
 import { expect, test } from './support/test';
 
 async function openQuickAdd(page: Page) {
@@ -34,7 +34,7 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
 
   await test.step('at the estate sale', async () => {
     await tap(page, 'Start adding');
-    await expect(page.getByText('Choose a booth.')).toBeVisible();
+    await expect(words(page, 'Choose a booth.')).toBeVisible();
     await page.getByRole('radio', { name: 'Booth 12' }).click();
     await field(page, 'Source').fill('Elm Street');
     await field(page, 'Tags').fill('kitchen');
@@ -56,7 +56,7 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await page.getByRole('switch', { name: 'Bought as a lot' }).click();
     await field(page, 'Total paid').fill('100');
     await tap(page, 'Split $100.00 over 2 finds');
-    await expect(page.getByText('Cost $50.00')).toHaveCount(2);
+    await expect(words(page, 'Cost $50.00')).toHaveCount(2);
   });
 
   await test.step('the app is killed, and carries on where it was', async () => {
@@ -65,21 +65,21 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await expect(field(page, 'Title')).toHaveValue('Étagère');
     await tap(page, 'Next find');
     await tap(page, 'Split $100.00 over 3 finds');
-    await expect(page.getByText(/^Cost /)).toHaveText(['Cost $33.33', 'Cost $33.33', 'Cost $33.34']);
+    await expect(words(page, /^Cost /)).toHaveText(['Cost $33.33', 'Cost $33.33', 'Cost $33.34']);
   });
 
   await test.step('priced at home', async () => {
     await page.getByRole('radio', { name: 'By asking price' }).click();
-    await expect(page.getByText('3 finds still need a price')).toBeVisible();
+    await expect(words(page, '3 finds still need a price')).toBeVisible();
     await field(page, 'Price of Étagère').fill('120');
     await page.keyboard.press('Enter');
     await expect(field(page, 'Price of Pyrex bowl')).toBeFocused();
     await field(page, 'Price of Pyrex bowl').fill('1.2.3');
     await field(page, 'Price of Brass lamp').fill('60');
-    await expect(page.getByText('Enter an amount such as')).toBeVisible();
+    await expect(words(page, 'Enter an amount such as')).toBeVisible();
     await field(page, 'Price of Pyrex bowl').fill('20');
     await tap(page, 'Split $100.00 over 3 finds');
-    await expect(page.getByText(/^Cost /)).toHaveText(['Cost $60.00', 'Cost $10.00', 'Cost $30.00']);
+    await expect(words(page, /^Cost /)).toHaveText(['Cost $60.00', 'Cost $10.00', 'Cost $30.00']);
     await expectAccessible(page, ['light']);
   });
 
@@ -87,7 +87,7 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await tap(page, 'Print tags');
     await page.getByRole('radio', { name: 'Label 29' }).click();
     await tap(page, 'Make 3 tags on 2 sheets');
-    await expect(page.getByText('Tags need a connection')).toBeVisible();
+    await expect(words(page, 'Tags need a connection')).toBeVisible();
     await expectAccessible(page, ['light']);
     await goOnline(page);
     await tap(page, 'Make 3 tags on 2 sheets');
@@ -95,7 +95,7 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     const download = page.waitForEvent('download');
     await tap(page, 'Share PDF');
     const sheets = readPages(await readFile(await (await download).path(), 'base64'));
-    expect(sheets.map(({ words }) => words.map(({ text }) => text))).toEqual([
+    expect(sheets.map((sheet) => sheet.words.map(({ text }) => text))).toEqual([
       expect.arrayContaining(['lamp', '$60.00', 'bowl', '$20.00']),
       expect.arrayContaining(['Étagère', '$120.00']),
     ]);
@@ -134,6 +134,6 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     for (const card of [/^Brass lamp.*\$60/, /^Étagère.*\$120/, /^Pyrex bowl.*\$20/, /^Oak mirror.*\$60/]) {
       await expect(button(device, card)).toBeVisible();
     }
-    await expect(device.getByText('Pending')).toHaveCount(0);
+    await expect(words(device, 'Pending')).toHaveCount(0);
   }
 });

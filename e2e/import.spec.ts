@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
+import { words } from './support/controls';
 import { expect, test } from './support/test';
 
 const press = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
@@ -34,23 +35,23 @@ test('a vendor picks a sheet, corrects the preview, imports it and undoes it lat
   await openTab(page, 'Items');
   await press(page, /Import/);
   await pickFile(page, Buffer.from('Item,Price\nCafé,5', 'latin1'));
-  await expect(page.getByText(/save it as .*CSV UTF-8/)).toBeVisible();
+  await expect(words(page, /save it as .*CSV UTF-8/)).toBeVisible();
 
   await goOffline(page);
   await pickFile(page, sheet);
-  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await expect(words(page, 'This needs a connection')).toBeVisible();
   await goOnline(page);
   await press(page, 'Try again');
 
   await expect(page.getByRole('button', { name: 'Answer above to import' })).toBeDisabled();
-  await expect(page.getByText('Row 4: Tin sign')).toBeVisible();
+  await expect(words(page, 'Row 4: Tin sign')).toBeVisible();
   await page.getByRole('radio', { name: 'Day first: Mar 2, 2026' }).click();
   await expect(page.getByRole('button', { name: 'Import 2 items' })).toBeEnabled();
   await press(page, /^Columns/);
   await expectAccessible(page, ['light', 'dark']);
   await press(page, /Outlay: Not imported/);
   await page.getByRole('radio', { name: 'Cost of one' }).click();
-  await expect(page.getByText('Cost $40.00')).toBeVisible();
+  await expect(words(page, 'Cost $40.00')).toBeVisible();
   expect(await vendor.rows('items')).toEqual([]);
 
   await press(page, 'Import 2 items');
@@ -60,7 +61,7 @@ test('a vendor picks a sheet, corrects the preview, imports it and undoes it lat
     { title: 'Milk jug' },
   ]);
   await press(page, 'See my items');
-  await expect(page.getByText('Walnut mirror')).toBeVisible();
+  await expect(words(page, 'Walnut mirror')).toBeVisible();
 
   const [mirror] = await vendor.rows('items');
   await vendor.patch(`/items/${mirror?.id}`, { priceCents: 11000 });
@@ -68,8 +69,8 @@ test('a vendor picks a sheet, corrects the preview, imports it and undoes it lat
   await press(page, /^Import/);
   await press(page, 'Undo stock.csv');
   await press(page, 'Yes, undo it');
-  await expect(page.getByText('Deleted 1 item.')).toBeVisible();
-  await expect(page.getByText('It was edited since.')).toBeVisible();
+  await expect(words(page, 'Deleted 1 item.')).toBeVisible();
+  await expect(words(page, 'It was edited since.')).toBeVisible();
 });
 
 test('a vendor saves spreadsheets with no signal, and everything with one', async ({
@@ -88,5 +89,5 @@ test('a vendor saves spreadsheets with no signal, and everything with one', asyn
   await goOffline(page);
   expect(String(await download(page, 'Save items'))).toContain("'=1+1,007,Available in booth,19.99,,1,");
   await press(page, 'Download all my data');
-  await expect(page.getByText('This needs a connection')).toBeVisible();
+  await expect(words(page, 'This needs a connection')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { plainPicture } from '../server/src/photos/testing/pictures';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab, restart } from './support/browser';
-import { button, field, tap, tapInSheet } from './support/controls';
+import { button, field, tap, tapInSheet, words } from './support/controls';
 import { expect, test } from './support/test';
 
 const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
@@ -31,14 +31,14 @@ test('check 2, add a find: it survives a restart half filled, and its photo show
 }) => {
   await openApp();
   await openTab(page, 'Items');
-  await expect(page.getByText('Add your first find')).toBeVisible();
+  await expect(words(page, 'Add your first find')).toBeVisible();
   await tap(page, 'Add item');
   await field(page, 'Title').fill('Lamp');
   await choosePhoto(page, 4032, 3024, 6);
   await expect(button(page, 'Cover photo')).toBeVisible();
   await field(page, 'Price').fill('12.345');
   await tap(page, 'Save');
-  await expect(page.getByText('Enter an amount such as 25 or 19.99.')).toBeVisible();
+  await expect(words(page, 'Enter an amount such as 25 or 19.99.')).toBeVisible();
   await expectAccessible(page);
 
   await restart(page);
@@ -111,14 +111,14 @@ test('the fuller item: profit, tags, its own SKU, a chosen cover, more stock and
   await field(page, 'Title').fill('Teacup');
   await field(page, 'Price').fill('25');
   await field(page, 'Cost').fill('10');
-  await expect(page.getByText('Profit at this price: $12.50')).toBeVisible();
+  await expect(words(page, 'Profit at this price: $12.50')).toBeVisible();
   await tap(page, /More details/);
   await tap(page, /Pyrex/);
   await field(page, 'Tags').fill('half typed');
   await field(page, 'Quantity').fill('4');
   await field(page, 'SKU').fill('007');
   await tap(page, 'Save');
-  await expect(page.getByText('“Mixing bowl” already has SKU 007.')).toBeVisible();
+  await expect(words(page, '“Mixing bowl” already has SKU 007.')).toBeVisible();
   await field(page, 'SKU').fill('008');
   await tap(page, 'Save');
 
@@ -129,7 +129,7 @@ test('the fuller item: profit, tags, its own SKU, a chosen cover, more stock and
   await tapInSheet(page, 'Add stock');
   await tap(page, 'One more');
   await tapInSheet(page, 'Add stock');
-  await expect(page.getByText('6 of 6')).toBeVisible();
+  await expect(words(page, '6 of 6')).toBeVisible();
   await expectAccessible(page);
 
   const teacups = async () => (await vendor.rows('items')).filter(({ title }) => title === 'Teacup');
@@ -163,17 +163,17 @@ test('finding things, then changing many at once with no signal', async ({ page,
   await vendor.addItem({ title: 'Levi’s jacket', sku: 'A2', priceCents: 4000, acquiredOn: '2025-11-01' });
   await openApp();
   await openTab(page, 'Items');
-  await expect(page.getByText('3 items · $130.00 asking')).toBeVisible();
+  await expect(words(page, '3 items · $130.00 asking')).toBeVisible();
   await expectAccessible(page);
   await goOffline(page);
 
   await page.getByRole('searchbox').fill('jacket levis');
-  await expect(page.getByText('1 item · $40.00 asking')).toBeVisible();
+  await expect(words(page, '1 item · $40.00 asking')).toBeVisible();
   await tap(page, 'Clear search');
 
   await actOnAllShown(page, 'Mark down');
   await field(page, 'Percent off').fill('25');
-  await expect(page.getByText('$130.00 to $97.50')).toBeVisible();
+  await expect(words(page, '$130.00 to $97.50')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Mark down 2 items');
   await expect(button(page, /Tin sign.*It has no price yet/)).toBeVisible();
@@ -197,7 +197,7 @@ test('finding things, then changing many at once with no signal', async ({ page,
   await actOnAllShown(page, 'Remove');
   await chip(page, 'Donated').click();
   await tapInSheet(page, 'Remove');
-  await expect(page.getByText('No items match')).toBeVisible();
+  await expect(words(page, 'No items match')).toBeVisible();
 
   await goOnline(page);
   const removed = {
@@ -225,12 +225,12 @@ test('a markdown leaves out what is sold, and follows a price changed on another
   await openApp();
   await openTab(page, 'Items');
   await actOnAllShown(page, 'Mark down');
-  await expect(page.getByText('“Crock”. Only stock is marked down.')).toBeVisible();
-  await expect(page.getByText('$80.00 to $64.00')).toBeVisible();
+  await expect(words(page, '“Crock”. Only stock is marked down.')).toBeVisible();
+  await expect(words(page, '$80.00 to $64.00')).toBeVisible();
 
   await vendor.patch(`/items/${mirrorId}`, { priceCents: 20_000 });
   await page.clock.fastForward(10_000);
-  await expect(page.getByText('$200.00 to $160.00')).toBeVisible();
+  await expect(words(page, '$200.00 to $160.00')).toBeVisible();
   await tap(page, 'Mark down 1 item');
   await expect(row(page, 'Oak mirror')).toContainText('$160.00');
 });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, restart } from './support/browser';
-import { button, field, tap } from './support/controls';
+import { button, field, tap, shown, words } from './support/controls';
 import { expect, test } from './support/test';
 
 const dayHeading = (page: Page, name: string) => page.getByRole('heading', { name });
@@ -53,11 +53,11 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   await tap(page, /^Brass table lamp/);
   await expect(field(page, 'Sale price')).toHaveValue('25.00');
   await field(page, 'Fee').fill('2.50');
-  await expect(page.getByText('$12.50')).toBeVisible();
+  await expect(words(page, '$12.50')).toBeVisible();
   await page.emulateMedia({ reducedMotion: 'no-preference' });
   await button(page, 'Save sale').dblclick();
 
-  await expect(page.getByText('Your first sale')).toBeVisible();
+  await expect(words(page, 'Your first sale')).toBeVisible();
   await expect(page.getByTestId('confetti')).toBeAttached();
   const firstCheer = await page.getByRole('heading', { level: 1 }).innerText();
   await expect(page.getByTestId('sold-card')).toContainText(
@@ -80,7 +80,7 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   await sell(page, /^Quilt/);
   await expect(page.getByRole('heading', { level: 1 })).not.toHaveText(firstCheer);
   await expect(page.getByTestId('confetti')).toHaveCount(0);
-  await expect(page.getByText('Your first sale')).toHaveCount(0);
+  await expect(words(page, 'Your first sale')).toHaveCount(0);
   await expectAccessible(page);
 });
 
@@ -135,18 +135,18 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   await field(page, 'What sold').fill('jade');
   await tap(page, /^Jadeite mug/);
   await tap(page, 'Save sale');
-  await expect(page.getByText('$14.40')).toBeVisible();
+  await expect(words(page, '$14.40')).toBeVisible();
 
   await tap(page, /^Record a return/);
   await tap(page, 'Save return');
-  await expect(page.getByText('Returned on Mar 15, 2026. The fee did not come back.')).toBeVisible();
+  await expect(words(page, 'Returned on Mar 15, 2026. The fee did not come back.')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Back');
   await expect(dayHeading(page, 'Today, Mar 15, 2026: −$20.00')).toBeVisible();
   await expect(dayHeading(page, 'Tue, Mar 10, 2026: $20.00')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('searchbox', { name: 'Search sales' }).fill('teapot');
-  await expect(page.getByText('No sales match')).toBeVisible();
+  await expect(words(page, 'No sales match')).toBeVisible();
   await page.getByRole('searchbox', { name: 'Search sales' }).fill('JADEITE');
 
   await tap(page, /^3 × Jadeite mug −\$20\.00 Return/);
@@ -155,7 +155,7 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   await tap(page, /^Delete sale/);
   await tap(page, 'Delete');
   await tap(page, 'Clear search');
-  await expect(page.getByText('No sales yet')).toBeVisible();
+  await expect(words(page, 'No sales yet')).toBeVisible();
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ id: itemId, status: 'available' }]);
 });
 
@@ -204,7 +204,7 @@ test('a statement is typed without leaving the keyboard, survives a restart and 
   await restart(page);
   await expect(button(page, /^Brass table lamp \$1\.00/)).toBeVisible();
   await tap(page, 'Enter a statement');
-  await expect(page.getByText('Matches', { exact: true })).toBeVisible();
+  await expect(shown(page, 'Matches')).toBeVisible();
   await tap(page, 'Save 4 sales');
   await expect(page.getByRole('heading', { name: 'Line 1' })).toBeVisible();
   await expect(page.getByRole('alert').filter({ hasText: 'already sold' })).toBeVisible();
@@ -242,7 +242,7 @@ test('two phones sell the last unit offline, and the later sale is kept without 
   await expect(button(page, /^Oak mirror \$60\.00 Self No fee/)).toBeVisible();
   await goOnline(other);
   await tap(other, /^Oak mirror.*Failed/);
-  await expect(other.getByText('“Oak mirror” is already sold.')).toBeVisible();
+  await expect(words(other, '“Oak mirror” is already sold.')).toBeVisible();
   await tap(other, 'Keep as a sale without the item');
 
   await expect

@@ -1,5 +1,5 @@
 import { goOffline, goOnline, openTab } from './support/browser';
-import { button, field, tap } from './support/controls';
+import { button, field, tap, words } from './support/controls';
 import { expect, test } from './support/test';
 
 test('refused finds are discarded, fixed and tried again, and a clashing SKU is replaced', async ({
@@ -9,7 +9,7 @@ test('refused finds are discarded, fixed and tried again, and a clashing SKU is 
 }) => {
   await openApp();
   await openTab(page, 'Items');
-  await expect(page.getByText('Add your first find')).toBeVisible();
+  await expect(words(page, 'Add your first find')).toBeVisible();
   await goOffline(page);
   for (const title of ['Crock', 'Quilt', 'Radio']) {
     await tap(page, 'Add item');
@@ -27,10 +27,10 @@ test('refused finds are discarded, fixed and tried again, and a clashing SKU is 
   await vendor.patch(`/booths/${vendor.boothId}`, { archived: true });
   await goOnline(page);
   await tap(page, 'Waiting to sync: 3 changes not accepted');
-  await expect(page.getByText('Booth 12 is archived.')).toHaveCount(3);
+  await expect(words(page, 'Booth 12 is archived.')).toHaveCount(3);
   await button(page, 'Discard').last().click();
   await tap(page, 'Discard change');
-  await expect(page.getByText('Booth 12 is archived.')).toHaveCount(2);
+  await expect(words(page, 'Booth 12 is archived.')).toHaveCount(2);
 
   await vendor.patch(`/booths/${vendor.boothId}`, { archived: false });
   await button(page, 'Fix').last().click();
@@ -38,7 +38,7 @@ test('refused finds are discarded, fixed and tried again, and a clashing SKU is 
   await tap(page, 'Save');
   await expect(page.getByRole('button', { name: 'Try again' })).toHaveCount(1);
   await tap(page, 'Try again');
-  await expect(page.getByText(/A-1 was taken, so it is now \w{6}/)).toBeVisible();
+  await expect(words(page, /A-1 was taken, so it is now \w{6}/)).toBeVisible();
 
   const stored = async () =>
     (await vendor.rows('items')).map(({ title, priceCents }) => `${title} ${priceCents}`).sort();

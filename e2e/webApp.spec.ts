@@ -1,4 +1,5 @@
 import { goOffline, openTab } from './support/browser';
+import { words } from './support/controls';
 import { expect, test } from './support/test';
 
 test('after one visit the web app reloads with no connection, screens never yet opened included', async ({
@@ -14,7 +15,7 @@ test('after one visit the web app reloads with no connection, screens never yet 
   await page.reload();
   await openTab(page, 'Money');
   await page.getByRole('button', { name: 'Account' }).click();
-  await expect(page.getByText('Accounting sync (coming soon)')).toBeVisible();
+  await expect(words(page, 'Accounting sync (coming soon)')).toBeVisible();
   expect(
     await page.evaluate(() => [...document.fonts].filter(({ status }) => status === 'error').length),
   ).toBe(0);

@@ -1,5 +1,6 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { searchItems } from './search';
+import { itemSearcher, searchItems } from './search';
 import { testBooks } from './testing/testBooks';
 
 const books = testBooks();
@@ -22,4 +23,16 @@ it.each([
   ['(', []],
 ])('searching for %j finds %j', (query, titles) => {
   expect(searchItems(items, query).map(({ title }) => title)).toEqual(titles);
+});
+
+it('finds the same whatever was searched for before, and in whichever items', () => {
+  const query = fc.string({ unit: fc.constantFrom(...'lae é’1'), maxLength: 4 });
+  const searches = fc.array(fc.tuple(fc.constantFrom(items, items.slice(1)), query));
+  fc.assert(
+    fc.property(searches, (inTurn) => {
+      const search = itemSearcher();
+      for (const [among, typed] of inTurn) expect(search(among, typed)).toEqual(searchItems(among, typed));
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

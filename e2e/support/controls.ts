@@ -13,6 +13,8 @@ export const tapInSheet = (page: Page, name: Name) =>
 
 export const field = (page: Page, name: Name) => page.getByRole('textbox', { name, exact: true });
 
-/** Leaves out the screens that are covered. */
-export const shown = (page: Page, text: Name) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+/** Any text that holds this. Covered screens are left out, since when a tab is drawn ahead is a matter of timing. */
+export const words = (page: Page, text: Name, options?: { exact: boolean }) =>
+  page.getByText(text, options).filter({ visible: true });
+
+export const shown = (page: Page, text: Name) => words(page, text, { exact: true });

@@ -30,8 +30,14 @@ test('Checks 1 to 4: a new vendor adds a find with a photo, sells it and sees th
   await startIndependent();
 
   await tap('Add item');
-  jest.mocked(picker.launchCameraAsync).mockResolvedValueOnce(await cameraResult());
+  let closeCamera!: (result: picker.ImagePickerResult) => void;
+  jest
+    .mocked(picker.launchCameraAsync)
+    .mockReturnValueOnce(new Promise((resolve) => (closeCamera = resolve)));
   await tap('Take a photo with the camera');
+  // Saving now would leave the photo behind.
+  await screen.findByRole('button', { name: 'Save', disabled: true });
+  closeCamera(await cameraResult());
   await screen.findByLabelText('Cover photo');
   await type('Title', 'Brass table lamp');
   await type('Price', '25.00');

@@ -9,10 +9,8 @@ export function useTabsDrawnAhead(navigation: BottomTabBarProps['navigation']) {
   useEffect(
     () =>
       inIdleTurns([
-        itemsTab.preload,
-        () => navigation.preload('Items'),
-        moneyTab.preload,
-        () => navigation.preload('Money'),
+        () => itemsTab.preload().then(() => navigation.preload('Items')),
+        () => moneyTab.preload().then(() => navigation.preload('Money')),
       ]),
     [navigation],
   );

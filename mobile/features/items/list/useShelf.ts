@@ -1,3 +1,4 @@
+import { groupsOf } from '@booth/core/groups';
 import {
   itemsOfBooths,
   refineItems,
@@ -12,21 +13,16 @@ import { useEffect, useMemo, useState } from 'react';
 import { useRows } from '@/hooks/useBooks';
 import { useBoothScope } from '@/hooks/useBoothScope';
 import { useToday } from '@/hooks/useToday';
-import { whenIdle } from '@/lib/device/idle';
+import { inIdleTurns } from '@/lib/idleTurns';
 
 const itemsWarmedAtOnce = 10_000;
 
 /** Folds the items' text ahead of the first keystroke. */
 function useWarmSearch(items: readonly Item[]) {
-  useEffect(() => {
-    let cancel = whenIdle(() => warmFrom(0));
-    function warmFrom(start: number) {
-      const end = start + itemsWarmedAtOnce;
-      items.slice(start, end).forEach(searchTextOf);
-      if (end < items.length) cancel = whenIdle(() => warmFrom(end));
-    }
-    return () => cancel();
-  }, [items]);
+  useEffect(
+    () => inIdleTurns(groupsOf(items, itemsWarmedAtOnce).map((group) => () => group.forEach(searchTextOf))),
+    [items],
+  );
 }
 
 /** Each step is remembered on its own, so that a keystroke repeats only the search and the count. */
