@@ -197,9 +197,13 @@ test('Lost token: five waiting writes sync after sign-in, to the same account on
   await signIn(neighbour.email);
   await openTab(page, 'Items');
   await expect(shown(page, 'Add your first find')).toBeVisible();
+  await tap(page, 'Add item');
+  await field(page, 'Title').fill('Half typed');
+  await restart(page);
   await tap(page, 'Account');
   await tap(page, /^Sign out/);
-  await tapInSheet(page, 'Sign out');
+  await expect(shown(page, 'You have unsaved work')).toBeVisible();
+  await tapInSheet(page, 'Sign out anyway');
 
   await signIn(vendor.email);
   await expect

@@ -13,7 +13,7 @@ const signOutAnyway = {
 function questionFor(unsent: number, hasDrafts: boolean): Question {
   if (unsent === 0 && hasDrafts) {
     return {
-      title: 'Something you began is not saved',
+      title: 'You have unsaved work',
       message:
         'Signing out loses unfinished forms, statements and Quick add prices. Everything saved is safe.',
       ...signOutAnyway,

@@ -3,9 +3,8 @@ import type { TagsReply } from '@booth/core/tags/requests';
 import { TAG_STOCKS } from '@booth/core/tags/stocks';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { ItemsNotice } from '@/features/items/ItemsNotice';
 import { useItemsById } from '@/features/items/useItemsById';
@@ -53,14 +52,11 @@ export function TagsReady({ tags, setup, onClose, onDone }: TagsReadyProps) {
 
   return (
     <Screen title="Your tags are ready" onBack={onClose} footer={footer}>
-      <Card>
-        <Row
-          icon="barcode-outline"
-          tone="blue"
-          title={describeRun(stock, tagCount, pageCount)}
-          hint={`${stock.name}. Print at 100%, not “Fit to page”.`}
-        />
-      </Card>
+      <EmptyState
+        icon="barcode-outline"
+        title={describeRun(stock, tagCount, pageCount)}
+        hint={`${stock.name}. Print at 100%, not “Fit to page”.`}
+      />
       <ItemsNotice
         title="SKU printed as text, with no barcode"
         advice="For a barcode, use a shorter SKU of plain letters and digits, or a larger label."
