@@ -43,7 +43,9 @@ export class Witness {
     return response;
   }
 
-  inOrder(): Acceptance[] {
-    return [...this.accepted.values()].flat().sort((a, b) => a.history - b.history || a.version - b.version);
+  inOrder(stands: (name: string) => boolean): Acceptance[] {
+    return [...this.accepted]
+      .flatMap(([name, runs]) => (stands(name) ? runs : []))
+      .sort((a, b) => a.history - b.history || a.version - b.version);
   }
 }
