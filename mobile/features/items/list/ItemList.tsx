@@ -1,6 +1,5 @@
 import type { Item } from '@booth/core/records';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { List } from '@/components/List';
 import { floatingClearance, maxWidth, space } from '@/constants/layout';
@@ -11,9 +10,6 @@ import type { Layout } from './useListView';
 
 const narrowestColumn = { list: 480, grid: 240 };
 const fewestColumns = { list: 1, grid: 2 };
-
-// Every row drawn out of sight is drawn again on each keystroke of a search.
-const drawDistance = 250;
 
 interface ItemListProps extends ItemHandlers {
   items: readonly Item[];
@@ -27,7 +23,6 @@ interface ItemListProps extends ItemHandlers {
 
 export function ItemList(props: ItemListProps) {
   const { items, layout, tickedIds, question, header, empty, onOpen, onMenu, onToggle } = props;
-  const list = useRef<FlashListRef<Item>>(null);
   const pullToRefresh = usePullToRefresh();
   const { listed } = useBoothScope();
   const { width, fontScale } = useWindowDimensions();
@@ -35,12 +30,10 @@ export function ItemList(props: ItemListProps) {
   const columns = Math.max(fewestColumns[layout], fitting);
   const boothNames = new Map(listed.length > 1 ? listed.map(({ id, name }) => [id, name]) : []);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question, listed]);
-
   return (
     <List
       key={`${layout}${columns}`}
-      ref={list}
+      question={[question, ...listed.map(idOf)].join()}
       data={items}
       numColumns={columns}
       renderItem={({ item }) => (
@@ -55,7 +48,6 @@ export function ItemList(props: ItemListProps) {
         />
       )}
       keyExtractor={idOf}
-      drawDistance={drawDistance}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
@@ -64,7 +56,7 @@ export function ItemList(props: ItemListProps) {
   );
 }
 
-const idOf = ({ id }: Item) => id;
+const idOf = ({ id }: { id: string }) => id;
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter - space.xs, paddingBottom: floatingClearance },

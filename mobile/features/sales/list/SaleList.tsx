@@ -1,6 +1,5 @@
 import type { SaleLine } from '@booth/core/selling/saleLines';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { List } from '@/components/List';
 import { floatingClearance, space } from '@/constants/layout';
@@ -18,8 +17,6 @@ interface SaleListProps {
 
 const keyOf = (line: SaleLine) => line.key;
 const typeOf = (line: SaleLine) => (line.kind === 'day' ? 'day' : 'sale');
-// Every row drawn off screen delays the first frame after a start or a switch.
-const drawnAhead = 100;
 
 export function SaleList({
   list: { question, lines, dayTotals },
@@ -28,16 +25,13 @@ export function SaleList({
   empty,
 }: SaleListProps) {
   const refresh = usePullToRefresh();
-  const listRef = useRef<FlashListRef<SaleLine>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [question]);
   return (
     <List
-      ref={listRef}
+      question={question}
       {...refresh}
       data={lines}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      drawDistance={drawnAhead}
       renderItem={({ item: line }) =>
         line.kind === 'day' ? (
           <DayHeading day={line.day} salesCents={dayTotals.get(line.day)?.salesCents ?? 0} />
