@@ -12,6 +12,7 @@ const layersAbove = (...folders) => ({
 
 const serverCode = { regex: '(^|/)server/src/', message: 'The app reaches the server over HTTP only.' };
 const appCode = { regex: '^@/|(^|/)mobile/', message: 'Rules that the app shares belong in core.' };
+const devTooling = { regex: '(^|/)dev/', message: 'The release must work with dev/ deleted.' };
 const inputAndOutput = {
   regex: '^(node:|react|expo|fastify|kysely)',
   message: 'Core is pure: no I/O, React or Node.',
@@ -53,7 +54,7 @@ const restrictImports = (files, ...patterns) => ({
   ignores: testFiles,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
-const everywhereInApp = [serverCode, wholeLibraries];
+const everywhereInApp = [serverCode, devTooling, wholeLibraries];
 const offDevice = [...everywhereInApp, devicePackages, deviceExports];
 
 export default defineConfig(
@@ -91,7 +92,7 @@ export default defineConfig(
   { files: ['mobile/**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 
   restrictImports(['core/**'], inputAndOutput, serverCode, appCode, wholeLibraries),
-  restrictImports(['server/**'], appCode),
+  restrictImports(['server/**'], appCode, devTooling),
   restrictImports(['mobile/app/**'], ...offDevice, rawPrimitives),
   restrictImports(['mobile/features/**'], ...offDevice, rawPrimitives, layersAbove('app')),
   restrictImports(['mobile/components/**'], ...offDevice, layersAbove('app', 'features')),

@@ -18,7 +18,7 @@ export default defineConfig(({ mode }) => ({
         exclude: ['**/node_modules/**', 'mobile/lib/sync/**'],
       },
       { name: 'sync', include: ['mobile/lib/sync/**/*.test.ts'], globalSetup: withPostgres },
-      { name: 'server', include: ['server/**/*.test.ts'], globalSetup: withPostgres },
+      { name: 'server', include: ['{server,dev}/**/*.test.ts'], globalSetup: withPostgres },
       {
         name: 'trials',
         // `--mode long` runs each trial at full length, and adds those too slow for every run.

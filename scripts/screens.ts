@@ -15,7 +15,7 @@ import sharp from 'sharp';
 import { openSignedIn, phone, systemChromium, watchForFaults } from '../e2e/support/browser';
 import type { Account } from '../e2e/support/client';
 import { startSite } from '../e2e/support/site';
-import { fillDemo } from '../server/src/demo/fillDemo';
+import { fillDemo } from '../dev/samples/fillDemo';
 import { buildWeb } from './buildWeb.js';
 
 const SETTLE_MS = 500;

@@ -78,13 +78,3 @@ test('a mall created beside a running server is there when its manager signs in'
     memberships: [{ role: 'manager' }],
   });
 });
-
-test('the demo keeps to loopback and to memory, whatever is set', async () => {
-  const settings = { ...(await newInstallation()), HOST: '0.0.0.0', DATABASE_URL: 'not even read' };
-  const demo = await startProcess(settings, [...builtProgram, 'demo']);
-  expect(demo.origin).toMatch(/^http:\/\/127\.0\.0\.1:/);
-  const email = await demo.waitToPrint(/Sign in as:\s+(\S+@\S+)/);
-  await clientAt(demo.origin).post('/auth/code', { email });
-  expect((await (await demo.verify(email, '123456')).rows('sales')).length).toBeGreaterThan(100);
-  expect(await readdir(settings.DATA_DIR)).toEqual([]);
-});

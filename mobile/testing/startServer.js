@@ -17,7 +17,7 @@ async function signInManager(origin) {
 
 /** The real server as `npm run demo` runs it: in memory, on a free port, with the code 123456. */
 module.exports = async function startServer() {
-  const server = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli.ts', 'demo'], {
+  const server = spawn(process.execPath, ['--import', 'tsx', 'dev/demo.ts'], {
     cwd: join(__dirname, '..', '..'),
     env: { ...process.env, PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],

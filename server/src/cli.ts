@@ -1,18 +1,11 @@
 #!/usr/bin/env node
 import { backupCommands } from './backup/commands';
 import type { Command } from './cli/command';
-import { demoCommand } from './cli/demo';
 import { addManagerCommand, createMallCommand } from './cli/malls';
 import { serveCommand } from './cli/serve';
 import { OperatorError } from './settings';
 
-const commands: Command[] = [
-  serveCommand,
-  demoCommand,
-  createMallCommand,
-  addManagerCommand,
-  ...backupCommands,
-];
+const commands: Command[] = [serveCommand, createMallCommand, addManagerCommand, ...backupCommands];
 
 const help = [
   'Usage: booth-vendor-sales [command]',

@@ -10,14 +10,12 @@ import type { Database } from './db/tables';
 import type { Mailer } from './mail/mailer';
 import type { PhotoStore } from './photos/photoStore';
 
-/** Everything outside the process that a route may use. Tests and the demo bring their own. */
+/** Everything outside the process that a route may use. Tests bring their own. */
 export interface Context extends Database {
   now(): Date;
   mailer: Mailer;
   photos: PhotoStore;
   secretKey: string;
-  /** The fixed code is on. Only the demo command sets it. */
-  demo: boolean;
   webFolder: string | null;
   pushGatewayUrl: string | null;
   /** Needed for pushes to iPhones once the app is published under an id of its own. */

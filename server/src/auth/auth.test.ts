@@ -146,14 +146,7 @@ test.each([
   expect(mail).toEqual([]);
 });
 
-test('only the demo takes the fixed code, and has its two special addresses', async () => {
-  const demo = signInOn(await startServer('sqlite', { demo: true }));
-  for (const address of [email, 'expired@example.com', 'blocked@example.com']) await demo.ask(address);
-  expect((await demo.verify('654321')).code).toBe('wrong_code');
-  expect(await demo.verify('123456')).toHaveProperty('token');
-  expect((await demo.verify('123456', 'expired@example.com')).message).toBe('Code expired');
-  expect((await demo.verify('123456', 'blocked@example.com')).message).toBe('Too many attempts');
-
+test('codes differ from one request to the next, and the demo’s special addresses are ordinary', async () => {
   const server = await startServer();
   const real = signInOn(server);
   for (let sent = 0; sent < 3; sent++) await real.ask('blocked@example.com');

@@ -8,7 +8,6 @@ import {
   CODES_PER_ADDRESS,
   CODES_PER_ADDRESS_AND_CLIENT,
   CODES_PER_CLIENT,
-  DEMO_CODE,
   tooManyAttempts,
 } from './codeRules';
 import { keyedHash } from './secretKey';
@@ -18,8 +17,6 @@ import { keyedHash } from './secretKey';
  * the live one only once it has been sent.
  */
 export async function sendCode(context: Context, email: string, client: string): Promise<void> {
-  if (context.demo) return storeCode(context, email, DEMO_CODE);
-
   await countRequest(context, email, client);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await mailCode(context, email, code);
@@ -55,7 +52,7 @@ async function mailCode({ mailer }: Context, email: string, code: string) {
   }
 }
 
-async function storeCode({ write, now, secretKey }: Context, email: string, code: string) {
+export async function storeCode({ write, now, secretKey }: Context, email: string, code: string) {
   const live = {
     code_hash: keyedHash(secretKey, email, code),
     expires_at: addMinutes(now(), CODE_MINUTES).toISOString(),

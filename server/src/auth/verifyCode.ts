@@ -4,21 +4,11 @@ import { findOrCreateUser } from '../account/users';
 import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { RequestRefused } from '../errors';
-import {
-  BLOCK_MINUTES,
-  codeExpired,
-  DEMO_REFUSALS,
-  tooManyAttempts,
-  WRONG_CODE_LIMIT,
-  wrongCode,
-} from './codeRules';
+import { BLOCK_MINUTES, codeExpired, tooManyAttempts, WRONG_CODE_LIMIT, wrongCode } from './codeRules';
 import { keyedHash } from './secretKey';
 import { openSession } from './sessions';
 
 export async function verifyCode(context: Context, email: string, code: string) {
-  const demoRefusal = context.demo && DEMO_REFUSALS.get(email);
-  if (demoRefusal) throw demoRefusal();
-
   const now = context.now();
   const emailHash = keyedHash(context.secretKey, email);
   // Refusals are returned and thrown after the commit: throwing inside would undo the count of wrong codes.

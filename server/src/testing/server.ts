@@ -6,7 +6,7 @@ import { openSession } from '../auth/sessions';
 import type { Context } from '../context';
 import { openDatabase } from '../db/open';
 import type { Mail } from '../mail/mailer';
-import { memoryPhotoStore } from '../photos/memoryPhotoStore';
+import { memoryPhotoStore } from '../photos/testing/memoryPhotoStore';
 import { callerOf } from './caller';
 import { emptyDatabase, ENGINES, type Engine } from './databases';
 
@@ -23,7 +23,6 @@ export async function startServer(engine: Engine = 'sqlite', overrides: Partial<
     mailer: { send: async (message) => void mail.push(message) },
     photos: memoryPhotoStore(),
     secretKey: newSecretKey(),
-    demo: false,
     webFolder: null,
     pushGatewayUrl: null,
     ...overrides,

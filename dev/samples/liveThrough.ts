@@ -1,9 +1,9 @@
 import { localInstant, localNoon } from '@booth/core/localTime';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { Context } from '../context';
-import { refusalError } from '../errors';
-import { editFeed } from '../ledger/editFeeds';
-import { commandContext } from '../ledger/run';
+import type { Context } from '../../server/src/context';
+import { refusalError } from '../../server/src/errors';
+import { editFeed } from '../../server/src/ledger/editFeeds';
+import { commandContext } from '../../server/src/ledger/run';
 import type { Diary } from './vendorYear';
 
 /** Runs each command as if early on its own day, so that whatever the visitor adds is the newest. */

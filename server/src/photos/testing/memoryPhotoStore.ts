@@ -1,6 +1,6 @@
-import { photoFileName, photoSizes, type PhotoStore } from './photoStore';
+import { photoFileName, photoSizes, type PhotoStore } from '../photoStore';
 
-/** For the demo, which must leave nothing on disk. */
+/** For tests and the demo, which leave nothing on disk. */
 export function memoryPhotoStore(): PhotoStore {
   const files = new Map<string, Buffer>();
   return {

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { pull } from '../testing/books';
-import { startServer } from '../testing/server';
+import { pull } from '../../server/src/testing/books';
+import { startServer } from '../../server/src/testing/server';
 import { fillDemo } from './fillDemo';
 
 it('fills the demo with a year of books, even on the first of a month', async () => {

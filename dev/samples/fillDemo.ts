@@ -1,6 +1,6 @@
 import { localDay } from '@booth/core/localTime';
-import { findOrCreateUser } from '../account/users';
-import type { Context } from '../context';
+import { findOrCreateUser } from '../../server/src/account/users';
+import type { Context } from '../../server/src/context';
 import { dice } from './dice';
 import { fillMall } from './fillMall';
 import { findsFor } from './finds';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Day } from '@booth/core/calendar';
 import type { CommandOf } from '@booth/core/schemas/commands';
-import type { Context } from '../context';
-import { storePhoto } from '../photos/storePhoto';
+import type { Context } from '../../server/src/context';
+import { storePhoto } from '../../server/src/photos/storePhoto';
 import { CATALOGUE, SOURCES, type Find } from './catalogue';
 import type { Dice } from './dice';
 import { drawFind } from './drawFind';
