@@ -10,12 +10,4 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// FlashList is published as ES5, which pulls in the whole of react-native-web and runs slower than its source.
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(
-    context,
-    platform === 'web' && name === '@shopify/flash-list' ? `${name}/src/FlashList` : name,
-    platform,
-  );
-
 module.exports = config;
