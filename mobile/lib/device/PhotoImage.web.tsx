@@ -1,47 +1,44 @@
 import { photoIdOf } from '@booth/core/photos';
-import { get, set } from 'idb-keyval';
+import { get, getMany, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
 import { onReconnect } from './connection';
+import { addressFor, knownAddress } from './photoAddresses.web';
 import type { PhotoImageProps } from './PhotoImage';
 import { seenPhotos, waitingPhotos } from './photoShelves.web';
 import { serverUrl } from './serverUrl';
 
 type Wanted = Omit<PhotoImageProps, 'fit'>;
 
-/** Shows the best copy on this device, then fetches the wanted size if that copy falls short. */
-async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (photo: Blob) => void) {
-  const thumbPath = `${url}?size=thumb`;
-  const [thumb, waiting, full] = await Promise.all([
-    get<Blob>(thumbPath, seenPhotos),
-    get<Blob>(photoIdOf(url), waitingPhotos),
-    get<Blob>(url, seenPhotos),
-  ]);
-  const enough = (size === 'thumb' ? thumb : undefined) ?? waiting ?? full;
-  if (enough) return show(enough);
-  if (thumb) show(thumb);
+const pathOf = (url: string, size: Wanted['size']) => (size === 'thumb' ? `${url}?size=thumb` : url);
 
-  const path = size === 'thumb' ? thumbPath : url;
+/** Shows the best copy on this device, then fetches the wanted size if that copy falls short. */
+async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (address: string) => void) {
+  const [path, thumbPath] = [pathOf(url, size), pathOf(url, 'thumb')];
+  const [waiting, [thumb, full]] = await Promise.all([
+    get<Blob>(photoIdOf(url), waitingPhotos),
+    getMany<Blob | undefined>([thumbPath, url], seenPhotos),
+  ]);
+  if (signal.aborted) return;
+  const enough = (size === 'thumb' ? thumb : undefined) ?? waiting ?? full;
+  if (enough) return show(addressFor(path, enough));
+  if (thumb) show(addressFor(thumbPath, thumb));
+
   const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
   if (!reply.ok || !reply.headers.get('Content-Type')?.startsWith('image/')) return;
   const photo = await reply.blob();
   // Stored first, so that a photo once seen shows offline. A full disk must not keep it from showing.
-  await set(path, photo, seenPhotos).finally(() => show(photo));
+  await set(path, photo, seenPhotos).finally(() => signal.aborted || show(addressFor(path, photo)));
 }
 
 /** An image tag cannot send the bearer token, so the photo is fetched, kept for offline use and shown as a blob. */
 export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
-  const [shown, setShown] = useState<{ url: string; uri: string } | null>(null);
+  const known = knownAddress(pathOf(url, size));
+  const [loaded, setLoaded] = useState<{ url: string; address: string } | null>(null);
 
   useEffect(() => {
+    if (known) return;
     const scrolledAway = new AbortController();
-    const uris: string[] = [];
-    function show(photo: Blob) {
-      if (scrolledAway.signal.aborted) return;
-      const uri = URL.createObjectURL(photo);
-      uris.push(uri);
-      setShown({ url, uri });
-    }
+    const show = (address: string) => setLoaded({ url, address });
     // With no connection the placeholder stays, until the next try.
     const tryLoading = () => void load({ url, size, token }, scrolledAway.signal, show).catch(() => {});
     tryLoading();
@@ -49,13 +46,21 @@ export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
     return () => {
       stopListening();
       scrolledAway.abort();
-      for (const uri of uris) URL.revokeObjectURL(uri);
     };
-  }, [url, size, token]);
+  }, [known, url, size, token]);
 
+  const address = known ?? (loaded?.url === url ? loaded.address : null);
+  // Keyed, since a recycled row's tag would show its last item's picture until the new one had loaded.
   return (
-    shown?.url === url && (
-      <Image source={{ uri: shown.uri }} resizeMode={fit} style={StyleSheet.absoluteFill} />
-    )
+    address && <img key={url} src={address} alt="" draggable={false} style={{ ...filling, objectFit: fit }} />
   );
 }
+
+// Touches go to the row behind, where a long press selects the item and does not offer to save its picture.
+const filling = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  pointerEvents: 'none',
+} as const;
