@@ -61,11 +61,11 @@ test('check 2, add a find: it survives a restart half filled, and its photo show
 
   const tablet = await openDevice(vendor);
   await openTab(tablet, 'Items');
-  await expect(row(tablet, 'Lamp').locator('img')).toBeAttached();
+  await expect(row(tablet, 'Lamp').getByTestId('photo')).toBeVisible();
   await goOffline(tablet);
   await restart(tablet);
   await openTab(tablet, 'Items');
-  await expect(row(tablet, 'Lamp').locator('img')).toBeAttached();
+  await expect(row(tablet, 'Lamp').getByTestId('photo')).toBeVisible();
 });
 
 test('check 5, remove and restore: by Undo, and from the Removed filter', async ({

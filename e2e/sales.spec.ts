@@ -1,6 +1,7 @@
 import { toBuffer as drawBarcode } from '@bwip-js/node';
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
+import { photoForm, plainPicture } from '../server/src/photos/testing/pictures';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, restart } from './support/browser';
 import { button, field, tap, shown, words } from './support/controls';
@@ -13,6 +14,18 @@ async function sell(page: Page, title: RegExp) {
   await tap(page, title);
   await tap(page, 'Save sale');
   await button(page, 'Done').waitFor();
+}
+
+/** The width of a picture's bright green area, over its height. */
+async function shapeOfGreenIn(picture: Sharp) {
+  const { data, info } = await picture.removeAlpha().raw().toBuffer({ resolveWithObject: true });
+  const [columns, rows] = [new Set(), new Set()];
+  for (let pixel = 0; pixel < info.width * info.height; pixel += 1) {
+    if (data[pixel * 3]! > 50 || data[pixel * 3 + 1]! < 200) continue;
+    columns.add(pixel % info.width);
+    rows.add(Math.floor(pixel / info.width));
+  }
+  return columns.size / rows.size;
 }
 
 /** Gives the page a camera that sees one tag. */
@@ -45,7 +58,23 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
   openApp,
 }) => {
   await vendor.addItem({ title: 'Quilt' });
-  const lampId = await vendor.addItem({ title: 'Brass table lamp', priceCents: 2500, costCents: 1000 });
+  const greenSquareOnWhite = plainPicture(200, 200, 'lime').extend({
+    top: 300,
+    bottom: 300,
+    left: 200,
+    right: 200,
+    background: 'white',
+  });
+  const { photoUrl } = await vendor.post<{ photoUrl: string }>(
+    '/photos',
+    photoForm(await greenSquareOnWhite.jpeg().toBuffer()),
+  );
+  const lampId = await vendor.addItem({
+    title: 'Brass table lamp',
+    priceCents: 2500,
+    costCents: 1000,
+    photoUrl,
+  });
   await openApp();
 
   await tap(page, 'Record sale');
@@ -64,11 +93,12 @@ test('Check 3, Self-recorded sale: the celebration opens and the item becomes So
     /Brass table lamp\$25\.00Booth 12 · Mar 15, 2026$/,
   );
   await expect(page.getByTestId('sold-card')).not.toContainText(/10\.00|2\.50/);
+  await expect(page.getByTestId('sold-card').getByTestId('photo')).toBeVisible();
   const download = page.waitForEvent('download');
   await tap(page, 'Share card');
   const picture = sharp(await (await download).path());
   expect((await picture.metadata()).format).toBe('png');
-  expect((await picture.stats()).entropy, 'The card is not blank').toBeGreaterThan(1);
+  expect(await shapeOfGreenIn(picture), 'The photo is there, unstretched').toBeCloseTo(1, 1);
 
   await tap(page, 'Done');
   await expect(button(page, /^Brass table lamp \$25\.00 Self Fee \$2\.50$/)).toBeVisible();

@@ -50,17 +50,20 @@ export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
   }, [known, url, size, token]);
 
   const address = known ?? (loaded?.url === url ? loaded.address : null);
-  // Keyed, since a recycled row's tag would show its last item's picture until the new one had loaded.
+  // A background, since the library that draws a shared card stretches an image tag, whatever its `object-fit`.
   return (
-    address && <img key={url} src={address} alt="" draggable={false} style={{ ...filling, objectFit: fit }} />
+    address && (
+      <div
+        data-testid="photo"
+        style={{ ...filling, backgroundImage: `url(${address})`, backgroundSize: fit }}
+      />
+    )
   );
 }
 
-// Touches go to the row behind, where a long press selects the item and does not offer to save its picture.
 const filling = {
   position: 'absolute',
   inset: 0,
-  width: '100%',
-  height: '100%',
-  pointerEvents: 'none',
+  backgroundPosition: 'center',
+  backgroundRepeat: 'no-repeat',
 } as const;
