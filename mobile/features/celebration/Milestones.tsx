@@ -7,22 +7,28 @@ import { Text } from '@/components/Text';
 import { darkTheme } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { useAccountRows } from '@/features/money/useReportRows';
+import { useBooks } from '@/hooks/useBooks';
 
-function lookOf(milestone: Milestone): { icon: IconName; words: string } {
+function lookOf(milestone: Milestone, boothName: (id: string) => string): { icon: IconName; words: string } {
   switch (milestone.kind) {
     case 'firstSale':
       return { icon: 'star', words: 'Your first sale' };
     case 'bestMonth':
       return { icon: 'trophy', words: `${formatMonth(milestone.month)} is your best month so far` };
     case 'rentCovered':
-      return { icon: 'home', words: `${monthName(milestone.month)}’s rent is covered` };
+      return {
+        icon: 'home',
+        words: `${boothName(milestone.boothId)} has covered ${monthName(milestone.month)}’s rent`,
+      };
   }
 }
 
 export function Milestones({ sales }: { sales: readonly Sale[] }) {
   const account = useAccountRows();
+  const books = useBooks();
+  const boothName = (id: string) => books.row('booths', id)?.name ?? 'This booth';
   return milestonesOf(sales, account)
-    .map(lookOf)
+    .map((milestone) => lookOf(milestone, boothName))
     .map(({ icon, words }, index) => (
       <View key={index} style={styles.ribbon}>
         <Icon name={icon} color="onNavyAccent" size={18} />
