@@ -2,7 +2,6 @@ import { photoIdOf } from '@booth/core/photos';
 import { get, getMany, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
 import { onReconnect } from './connection';
-import { addressFor, knownAddress } from './photoAddresses.web';
 import type { PhotoImageProps } from './PhotoImage';
 import { seenPhotos, waitingPhotos } from './photoShelves.web';
 import { serverUrl } from './serverUrl';
@@ -12,33 +11,36 @@ type Wanted = Omit<PhotoImageProps, 'fit'>;
 const pathOf = (url: string, size: Wanted['size']) => (size === 'thumb' ? `${url}?size=thumb` : url);
 
 /** Shows the best copy on this device, then fetches the wanted size if that copy falls short. */
-async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (address: string) => void) {
+async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (photo: Blob) => void) {
   const [path, thumbPath] = [pathOf(url, size), pathOf(url, 'thumb')];
   const [waiting, [thumb, full]] = await Promise.all([
     get<Blob>(photoIdOf(url), waitingPhotos),
     getMany<Blob | undefined>([thumbPath, url], seenPhotos),
   ]);
-  if (signal.aborted) return;
   const enough = (size === 'thumb' ? thumb : undefined) ?? waiting ?? full;
-  if (enough) return show(addressFor(path, enough));
-  if (thumb) show(addressFor(thumbPath, thumb));
+  if (enough) return show(enough);
+  if (thumb) show(thumb);
 
   const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
   if (!reply.ok || !reply.headers.get('Content-Type')?.startsWith('image/')) return;
   const photo = await reply.blob();
   // Stored first, so that a photo once seen shows offline. A full disk must not keep it from showing.
-  await set(path, photo, seenPhotos).finally(() => signal.aborted || show(addressFor(path, photo)));
+  await set(path, photo, seenPhotos).finally(() => show(photo));
 }
 
 /** An image tag cannot send the bearer token, so the photo is fetched, kept for offline use and shown as a blob. */
 export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
-  const known = knownAddress(pathOf(url, size));
-  const [loaded, setLoaded] = useState<{ url: string; address: string } | null>(null);
+  const [shown, setShown] = useState<{ url: string; uri: string } | null>(null);
 
   useEffect(() => {
-    if (known) return;
     const scrolledAway = new AbortController();
-    const show = (address: string) => setLoaded({ url, address });
+    const uris: string[] = [];
+    function show(photo: Blob) {
+      if (scrolledAway.signal.aborted) return;
+      const uri = URL.createObjectURL(photo);
+      uris.push(uri);
+      setShown({ url, uri });
+    }
     // With no connection the placeholder stays, until the next try.
     const tryLoading = () => void load({ url, size, token }, scrolledAway.signal, show).catch(() => {});
     tryLoading();
@@ -46,16 +48,16 @@ export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
     return () => {
       stopListening();
       scrolledAway.abort();
+      for (const uri of uris) URL.revokeObjectURL(uri);
     };
-  }, [known, url, size, token]);
+  }, [url, size, token]);
 
-  const address = known ?? (loaded?.url === url ? loaded.address : null);
   // A background, since the library that draws a shared card stretches an image tag, whatever its `object-fit`.
   return (
-    address && (
+    shown?.url === url && (
       <div
         data-testid="photo"
-        style={{ ...filling, backgroundImage: `url(${address})`, backgroundSize: fit }}
+        style={{ ...filling, backgroundImage: `url(${shown.uri})`, backgroundSize: fit }}
       />
     )
   );

@@ -1,6 +1,5 @@
 import { photoUrlOf } from '@booth/core/photos';
 import { clear, del, get, keys, set } from 'idb-keyval';
-import { forgetOldestAddresses } from './photoAddresses.web';
 import type { photoFiles as nativePhotoFiles } from './photoFiles';
 import { seenPhotos, waitingPhotos } from './photoShelves.web';
 
@@ -23,7 +22,6 @@ export const photoFiles: typeof nativePhotoFiles = {
   discard: (id) => del(id, waitingPhotos),
 
   async clear() {
-    forgetOldestAddresses(0);
     await Promise.all([clear(waitingPhotos), clear(seenPhotos)]);
   },
 };
