@@ -1,4 +1,4 @@
-import { photoIdOf } from '@booth/core/photos';
+import { photoIdOf, thumbUrlOf } from '@booth/core/photos';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { localPhotoUri } from './photoFiles';
@@ -16,7 +16,7 @@ export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
   const local = localPhotoUri(photoIdOf(url));
   const headers = { Authorization: `Bearer ${token}` };
   const remote = (path: string) => ({ uri: serverUrl + path, headers, cacheKey: path });
-  const thumb = remote(`${url}?size=thumb`);
+  const thumb = remote(thumbUrlOf(url));
   return (
     <Image
       source={local ? { uri: local } : size === 'thumb' ? thumb : remote(url)}

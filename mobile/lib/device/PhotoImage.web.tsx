@@ -1,4 +1,4 @@
-import { photoIdOf } from '@booth/core/photos';
+import { photoIdOf, thumbUrlOf } from '@booth/core/photos';
 import { get, getMany, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
 import { onReconnect } from './connection';
@@ -8,11 +8,9 @@ import { serverUrl } from './serverUrl';
 
 type Wanted = Omit<PhotoImageProps, 'fit'>;
 
-const pathOf = (url: string, size: Wanted['size']) => (size === 'thumb' ? `${url}?size=thumb` : url);
-
 /** Shows the best copy on this device, then fetches the wanted size if that copy falls short. */
 async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (photo: Blob) => void) {
-  const [path, thumbPath] = [pathOf(url, size), pathOf(url, 'thumb')];
+  const thumbPath = thumbUrlOf(url);
   const [waiting, [thumb, full]] = await Promise.all([
     get<Blob>(photoIdOf(url), waitingPhotos),
     getMany<Blob | undefined>([thumbPath, url], seenPhotos),
@@ -21,6 +19,7 @@ async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (ph
   if (enough) return show(enough);
   if (thumb) show(thumb);
 
+  const path = size === 'thumb' ? thumbPath : url;
   const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
   if (!reply.ok || !reply.headers.get('Content-Type')?.startsWith('image/')) return;
   const photo = await reply.blob();
