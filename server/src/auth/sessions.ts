@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Context } from '../context';
-import { bulk } from '../db/bulk';
+import { bulkLookUp } from '../db/bulk';
 import { inGroups } from '../db/inGroups';
 import type { Db } from '../db/tables';
 import { accountDeleted, RequestRefused } from '../errors';
@@ -41,10 +41,9 @@ interface Session {
   deleted_at: string | null;
 }
 
-const sessionsWithIds = bulk<{ id: string }, Session>(
+const sessionsWithIds = bulkLookUp<{ id: string }, Session>(
   { id: 'text' },
-  (given) => `select sessions.id, user_id, last_used_at, deleted_at from ${given}
-    join sessions on sessions.id = given.id join users on users.id = user_id`,
+  'select sessions.id, user_id, last_used_at, deleted_at from sessions join users on users.id = user_id',
 );
 
 /**
@@ -53,7 +52,7 @@ const sessionsWithIds = bulk<{ id: string }, Session>(
  */
 export function sessionCheck(context: Context) {
   const findSession = inGroups(async (ids: string[]) => {
-    const { rows } = await sessionsWithIds(
+    const rows = await sessionsWithIds(
       context.db,
       ids.map((id) => ({ id })),
     );

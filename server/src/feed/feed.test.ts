@@ -34,6 +34,24 @@ describeOnEachEngine('the feed', (start) => {
     expect(await pull(vendor, rest.cursor)).toMatchObject({ cursor: rest.cursor, items: [], more: false });
   });
 
+  it('gives each of two accounts its own pages when both pull from the same cursor', async () => {
+    const { signIn, context } = await start();
+    async function halfPulled(email: string, title: string) {
+      const vendor = await signIn(email);
+      const find = { type: 'item.create' as const, boothId: await addBooth(vendor), title, priceCents: 1 };
+      const finds = Array.from({ length: 2_501 }, () => ({ ...find, id: randomUUID() }));
+      await context.write((tx) => runCommands(tx, { userId: vendor.id, now: context.now() }, finds));
+      return { vendor, title, cursor: (await vendor.get('/sync')).json<SyncPage>().cursor };
+    }
+    const first = await halfPulled('first@example.com', 'Child’s "étagère" \\ {NULL}');
+    const second = await halfPulled('second@example.com', '古 🪑 \\u00e9');
+    expect(second.cursor).toBe(first.cursor);
+
+    for (const { vendor, title, cursor } of [first, second]) {
+      expect((await pull(vendor, cursor)).items.map((item) => item.title)).toEqual([title, title, title]);
+    }
+  });
+
   it('skips nothing for a phone that pulls while others write', async () => {
     const { signIn } = await start();
     const vendor = await signIn('vendor@example.com');

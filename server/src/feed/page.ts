@@ -1,8 +1,6 @@
 /** A `SyncPage` is made of the stored rows' own text, joined by the database and never parsed. */
-import { Readable } from 'node:stream';
 import { kinds, type Kind } from '@booth/core/records';
 import { sql } from 'kysely';
-import { isPostgres } from '../db/isPostgres';
 import type { Db } from '../db/tables';
 import { rowsAfter } from '../ledger/inOrder';
 import { formatCursor, isFromBeforeRestore, type Cursor } from './cursor';
@@ -12,8 +10,14 @@ const PAGE_BYTES = 4 * 1024 * 1024;
 /** Even at their longest, so few rows make a page of a tolerable size. */
 const ROWS_NOT_WORTH_WEIGHING = 100;
 
+export interface Page {
+  json: Buffer;
+  /** Where the next page starts, if there is more. */
+  next: Cursor | undefined;
+}
+
 /** Each kind's rows, separated by commas. */
-type Lists = Partial<Record<Kind, Buffer | string | null>>;
+type Lists = Partial<Record<Kind, string | null>>;
 
 async function rowsThatFit(db: Db, userId: string, after: number, waiting: number): Promise<number> {
   let limit = Math.min(PAGE_ROWS, waiting);
@@ -29,11 +33,7 @@ async function rowsThatFit(db: Db, userId: string, after: number, waiting: numbe
 
 /** One statement, and so one snapshot. */
 async function readLists(db: Db, userId: string, after: number, limit: number) {
-  // As a blob, SQLite's UTF-8 goes out without becoming a string on the way.
-  const type = isPostgres(db) ? 'text' : 'blob';
-  const lists = kinds.map(
-    (kind) => `cast(string_agg(body, ',') filter (where kind = '${kind}') as ${type}) as "${kind}"`,
-  );
+  const lists = kinds.map((kind) => `string_agg(body, ',') filter (where kind = '${kind}') as "${kind}"`);
   const { rows } = await sql<Lists & { count: number; reached: number | null }>`
     select count(*) as count, max(version) as reached, ${sql.raw(lists.join())}
     from ${rowsAfter('kind, version, body', userId, after, limit)}`.execute(db);
@@ -46,7 +46,7 @@ export async function readPage(
   userId: string,
   since: Cursor | undefined,
   latest: Cursor,
-): Promise<Readable | string> {
+): Promise<Page> {
   const reset = since !== undefined && isFromBeforeRestore(since, latest);
   const after = reset ? 0 : (since?.version ?? 0);
   const limit = await rowsThatFit(db, userId, after, latest.version - after);
@@ -56,15 +56,9 @@ export async function readPage(
   const more = lists?.count === limit && reached < latest.version;
   const latestVersion = Math.max(reached, latest.version);
   const version = more ? reached : latestVersion;
-  const cursor = formatCursor({ epoch: latest.epoch, version });
+  const end = { epoch: latest.epoch, version };
 
-  const parts: (Buffer | string)[] = [];
-  let text = JSON.stringify({ cursor, more, reset, version, latestVersion }).slice(0, -1);
-  for (const kind of kinds) {
-    const list = lists?.[kind];
-    text += `,"${kind}":[`;
-    if (list) parts.push(text, list);
-    text = list ? ']' : `${text}]`;
-  }
-  return parts.length > 0 ? Readable.from([...parts, `${text}}`]) : `${text}}`;
+  let text = JSON.stringify({ cursor: formatCursor(end), more, reset, version, latestVersion }).slice(0, -1);
+  for (const kind of kinds) text += `,"${kind}":[${lists?.[kind] ?? ''}]`;
+  return { json: Buffer.from(`${text}}`), next: more ? end : undefined };
 }

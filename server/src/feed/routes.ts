@@ -1,22 +1,21 @@
 import { z } from 'zod';
 import type { Routes } from '../context';
-import { bulk } from '../db/bulk';
+import { bulkLookUp } from '../db/bulk';
 import { inGroups } from '../db/inGroups';
 import { accountDeleted } from '../errors';
 import { cursorText, parseCursor, type Cursor } from './cursor';
-import { readPage } from './page';
+import { pageReader } from './readAhead';
 
-const openFeeds = bulk<{ id: string }, Cursor & { id: string }>(
+const openFeeds = bulkLookUp<{ id: string }, Cursor & { id: string }>(
   { id: 'text' },
-  (given) => `
-    select id, version, (select value from meta where name = 'epoch') as epoch
-    from ${given} join feeds using (id) where closed = 0`,
+  `select id, version, (select value from meta where name = 'epoch') as epoch from feeds where closed = 0`,
 );
 
 export const feedRoutes: Routes = (app, { db }) => {
+  const pages = pageReader(db);
   // Nearly every poll finds nothing new, so the polls of one moment share the query that says so.
   const latestOf = inGroups(async (userIds: string[]) => {
-    const { rows: heads } = await openFeeds(
+    const heads = await openFeeds(
       db,
       userIds.map((id) => ({ id })),
     );
@@ -35,8 +34,10 @@ export const feedRoutes: Routes = (app, { db }) => {
     async ({ userId, query }, reply) => {
       const latest = await latestOf(userId);
       if (!latest) throw accountDeleted();
-      const page = await readPage(db, userId, parseCursor(query.since), latest);
-      return reply.type('application/json; charset=utf-8').send(page);
+      const { json, next } = await pages.read(userId, parseCursor(query.since), latest);
+      // Any sooner, and SQLite's read would hold up this reply.
+      if (next) reply.raw.once('finish', () => pages.readAhead(userId, next, latest));
+      return reply.type('application/json; charset=utf-8').send(json);
     },
   );
 };

@@ -4,7 +4,7 @@ import type { Problem } from '@booth/core/wire';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { bulk } from '../db/bulk';
+import { bulkLookUp, bulkWrite } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
 import { RequestRefused } from '../errors';
 
@@ -13,6 +13,8 @@ export type StoredOutcome = Tables['outcomes'];
 export const idempotencyKey = z
   .string()
   .regex(/^[ -~]{1,200}$/, 'An idempotency key must be 1 to 200 printable ASCII characters.');
+
+const optionalKey = idempotencyKey.optional();
 
 export const keyReused = {
   code: 'key_reused',
@@ -23,17 +25,17 @@ export const fingerprintOf = (request: unknown) =>
   hash('sha256', JSON.stringify(request), 'base64').slice(0, 22);
 
 export function keyOf(request: FastifyRequest): string | undefined {
-  const { data, error } = idempotencyKey.optional().safeParse(request.headers['idempotency-key']);
+  const { data, error } = optionalKey.safeParse(request.headers['idempotency-key']);
   if (error) throw new RequestRefused(400, 'invalid', error.issues[0]?.message ?? error.message);
   return data;
 }
 
-export const loadOutcomes = bulk<Pick<StoredOutcome, 'user_id' | 'key'>, StoredOutcome>(
+export const loadOutcomes = bulkLookUp<Pick<StoredOutcome, 'user_id' | 'key'>, StoredOutcome>(
   { user_id: 'text', key: 'text' },
-  (given) => `select outcomes.* from ${given} join outcomes using (user_id, key)`,
+  'select * from outcomes',
 );
 
-export const saveOutcomes = bulk<StoredOutcome>(
+export const saveOutcomes = bulkWrite<StoredOutcome>(
   { user_id: 'text', key: 'text', fingerprint: 'text', status: 'bigint', body: 'text' },
   (_, values) => `insert into outcomes (user_id, key, fingerprint, status, body) ${values}`,
 );
@@ -60,7 +62,7 @@ export async function writeOnce<Reply extends object>(
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirstOrThrow();
     if (!isFirst) {
-      const [earlier] = (await loadOutcomes(tx, [{ user_id: request.userId, key }])).rows;
+      const [earlier] = await loadOutcomes(tx, [{ user_id: request.userId, key }]);
       if (earlier?.fingerprint !== fingerprint)
         throw new RequestRefused(422, keyReused.code, keyReused.message);
       return JSON.parse(earlier.body) as Reply;

@@ -2,11 +2,11 @@
 import { worksAtMall } from '@booth/core/mall/roles';
 import { photoUrlOf } from '@booth/core/photos';
 import { sql } from 'kysely';
-import { bulk } from '../db/bulk';
+import { bulkWrite } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
 import { readRows } from './read';
 
-const putClaims = bulk<Tables['photo_claims']>(
+const putClaims = bulkWrite<Tables['photo_claims']>(
   { id: 'text', owner_id: 'text' },
   (_, values) => `
     insert into photo_claims (id, owner_id) ${values}
@@ -14,7 +14,7 @@ const putClaims = bulk<Tables['photo_claims']>(
 );
 
 /** A restore keeps the files of an account newer than the backup, whose vendor comes back under a new id. */
-const adoptFiles = bulk<Tables['photo_claims']>(
+const adoptFiles = bulkWrite<Tables['photo_claims']>(
   { id: 'text', owner_id: 'text' },
   (given) => `
     update photos set owner_id = given.owner_id, unnamed_since = null from ${given}
@@ -23,7 +23,7 @@ const adoptFiles = bulk<Tables['photo_claims']>(
 
 /** False if any of them is another account's. */
 export async function claimPhotos(tx: Db, claims: readonly Tables['photo_claims'][]): Promise<boolean> {
-  if ((await putClaims(tx, claims)).changed !== claims.length) return false;
+  if ((await putClaims(tx, claims)) !== claims.length) return false;
   await adoptFiles(tx, claims);
   return true;
 }

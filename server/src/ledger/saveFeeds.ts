@@ -1,7 +1,7 @@
 import { changeOf, lookupOf } from '@booth/core/ledger/ledger';
 import { accountLimits } from '@booth/core/limits';
 import { kinds, type Kind } from '@booth/core/records';
-import { bulk } from '../db/bulk';
+import { bulkWrite } from '../db/bulk';
 import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { notFound } from '../errors';
@@ -13,7 +13,7 @@ import type { StoredRecord } from './tables';
 
 const limitedKinds = Object.keys(accountLimits) as Kind[];
 
-const putRecords = bulk<StoredRecord>(
+const putRecords = bulkWrite<StoredRecord>(
   {
     id: 'text',
     kind: 'text',
@@ -35,12 +35,16 @@ const putRecords = bulk<StoredRecord>(
     where records.owner_id = excluded.owner_id and records.kind = excluded.kind`,
 );
 
-const putHeads = bulk<{ id: string; version: number; counts: string }>(
+const putHeads = bulkWrite<{ id: string; version: number; counts: string }>(
   { id: 'text', version: 'bigint', counts: 'text' },
   (_, values) => `
     insert into feeds (id, version, counts) ${values}
     on conflict (id) do update set version = excluded.version, counts = excluded.counts`,
 );
+
+/** One curly quote would make a whole page of rows a two-byte string, which takes half as long again to read. */
+const asciiJson = (row: object) =>
+  JSON.stringify(row).replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
 
 /** One at a time, so that a large change is never all held as text. */
 export function* recordsOf(feed: FeedChanges): Generator<StoredRecord> {
@@ -55,7 +59,7 @@ export function* recordsOf(feed: FeedChanges): Generator<StoredRecord> {
         deleted: row.deletedAt ? 1 : 0,
         lookup: lookupOf(change),
         ...mallColumns(feed, change),
-        body: JSON.stringify(row),
+        body: asciiJson(row),
       };
     }
   }
@@ -64,7 +68,7 @@ export function* recordsOf(feed: FeedChanges): Generator<StoredRecord> {
 /** Ids are checked before this, but another account can still take one between that read and this write. */
 export async function saveRecords(tx: Db, records: Iterable<StoredRecord>): Promise<void> {
   for (const chunk of chunksOf(records)) {
-    if ((await putRecords(tx, chunk)).changed !== chunk.length) throw notFound('record');
+    if ((await putRecords(tx, chunk)) !== chunk.length) throw notFound('record');
   }
 }
 

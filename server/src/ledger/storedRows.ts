@@ -1,6 +1,6 @@
 import type { Ledger } from '@booth/core/ledger/ledger';
 import type { Kind, Rows, SyncedRow } from '@booth/core/records';
-import { bulk } from '../db/bulk';
+import { bulkLookUp } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
 import type { StoredRecord } from './tables';
 
@@ -9,20 +9,18 @@ type Found = Lookup & Pick<StoredRecord, 'id' | 'body'>;
 
 const keyOf = ({ owner_id, kind, lookup }: Lookup) => `${owner_id} ${kind} ${lookup}`;
 
-const recordsWithIds = bulk<{ id: string }, Found>(
-  { id: 'text' },
-  (given) => `select id, owner_id, kind, lookup, body from ${given} join records using (id)`,
-);
+const selectRecords = 'select id, owner_id, kind, lookup, body from records';
 
-const recordsAtLookups = bulk<Lookup, Found>(
+const recordsWithIds = bulkLookUp<{ id: string }, Found>({ id: 'text' }, selectRecords);
+
+const recordsAtLookups = bulkLookUp<Lookup, Found>(
   { owner_id: 'text', kind: 'text', lookup: 'text' },
-  (given) =>
-    `select id, owner_id, kind, lookup, body from ${given} join records using (owner_id, kind, lookup)`,
+  selectRecords,
 );
 
-const claimsOnPhotos = bulk<{ id: string }, Tables['photo_claims']>(
+const claimsOnPhotos = bulkLookUp<{ id: string }, Tables['photo_claims']>(
   { id: 'text' },
-  (given) => `select id, owner_id from ${given} join photo_claims using (id)`,
+  'select * from photo_claims',
 );
 
 /**
@@ -74,9 +72,9 @@ export class StoredRows {
 
   /** True if anything that was answered as absent turns out to exist. */
   async loadMissing(tx: Db): Promise<boolean> {
-    const { rows: withIds } = await recordsWithIds(tx, this.missingIds.splice(0));
-    const { rows: atLookups } = await recordsAtLookups(tx, this.missingLookups.splice(0));
-    const { rows: claims } = await claimsOnPhotos(tx, this.missingPhotos.splice(0));
+    const withIds = await recordsWithIds(tx, this.missingIds.splice(0));
+    const atLookups = await recordsAtLookups(tx, this.missingLookups.splice(0));
+    const claims = await claimsOnPhotos(tx, this.missingPhotos.splice(0));
     for (const found of withIds) this.byId.set(found.id, found);
     for (const found of atLookups) this.byLookup.get(keyOf(found))?.push(this.rowOf(found));
     for (const { id, owner_id } of claims) this.photoOwners.set(id, owner_id);

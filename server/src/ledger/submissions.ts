@@ -53,7 +53,7 @@ export async function runSubmissions(
   const keys = submissions.flatMap(({ userId, entries }) =>
     entries.flatMap(({ key }) => (key ? { user_id: userId, key } : [])),
   );
-  const { rows: earlier } = await loadOutcomes(tx, keys);
+  const earlier = await loadOutcomes(tx, keys);
 
   const { answers, memory } = await editLockedFeeds(
     tx,
