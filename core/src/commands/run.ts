@@ -33,6 +33,9 @@ const nouns: Partial<Record<Kind, string>> = {
   expenses: 'expense',
 };
 
+// A bulk action's commands share one time, and converting it for each was a third of their cost.
+let lastActed = { at: '', utc: '' };
+
 /** One command's run: what it may read, how it refuses, and the rows it has changed. */
 export class Run {
   readonly changes: Change[] = [];
@@ -43,7 +46,8 @@ export class Run {
     readonly ledger: Ledger,
     readonly context: CommandContext,
   ) {
-    this.now = utcInstant(context.at);
+    if (lastActed.at !== context.at) lastActed = { at: context.at, utc: utcInstant(context.at) };
+    this.now = lastActed.utc;
     this.today = dayOf(context.at);
   }
 

@@ -1,8 +1,10 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import type { Item } from '../records';
+import { itemStatuses, type Item } from '../records';
 import { testBooks } from '../testing/testBooks';
 import { itemsOfBooths, noRefinements, refineItems, shelfOf, type Refinements } from './filter';
-import { itemSorter, sortItems, sortOrders } from './sort';
+import { filterFollower, shelfFollower, sortFollower } from './followers';
+import { sortItems, sortOrders } from './sort';
 import { suggestTags, tagsInUse, tagsOf } from './tags';
 
 const today = '2026-04-10';
@@ -69,11 +71,36 @@ describe('the list of items', () => {
     expect(titles(sortItems(items, order)).join(' ')).toBe(expected);
   });
 
-  it.each(sortOrders)('places edited and new items as a full sort by %s would', (order) => {
-    const sort = itemSorter();
-    sort(items.slice(1), order);
-    const later = [...items.slice(0, 3), { ...items[3]!, title: 'Anvil', priceCents: 50, acquiredOn: today }];
-    expect(sort(later, order)).toEqual(sortItems(later, order));
+  it.each(sortOrders)('shows the same by %s after any saves as it would if opened afresh', (order) => {
+    const booths = [books.ledger.row('booths', books.boothId)!];
+    const affordable = (all: readonly Item[]) =>
+      refineItems(all, { ...noRefinements, maxCents: 4000 }, today);
+    const fields = fc.record({
+      title: fc.constantFrom('Anvil', 'anvil', 'Zither'),
+      priceCents: fc.constantFrom(0, 1200, 9000),
+      status: fc.constantFrom(...itemStatuses),
+      boothId: fc.constantFrom(books.boothId, books.newId()),
+    });
+    const edit = fc.tuple(fc.nat(160), fc.option(fields));
+    const itemAt = (place: number) => ({ ...items[place % items.length]!, id: String(place) });
+
+    fc.assert(
+      fc.property(fc.array(fc.array(edit, { maxLength: 3 }), { minLength: 2 }), (saves) => {
+        const sort = sortFollower(order, booths);
+        const [filter, shelve] = [filterFollower(order, affordable), shelfFollower(order, 'all')];
+        const stock = new Map(Array.from({ length: 150 }, (_, place) => [place, itemAt(place)]));
+        for (const edits of saves) {
+          for (const [place, edited] of edits) {
+            if (edited) stock.set(place, { ...itemAt(place), ...edited });
+            else stock.delete(place);
+          }
+          const all = [...stock.values()];
+          const afresh = shelfOf(affordable(sortItems(itemsOfBooths(all, booths), order)), 'all');
+          expect(shelve(filter(sort(all)))).toEqual(afresh);
+        }
+      }),
+      { seed: 1 },
+    );
   });
 
   it('suggests tags in use: the most used, then the best match, and none already chosen', () => {

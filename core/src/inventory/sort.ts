@@ -29,29 +29,17 @@ export function sortItems(items: readonly Item[], order: SortOrder): Item[] {
     .map(({ item }) => item);
 }
 
-// Past this many, placing them one by one is slower than sorting afresh.
-const fewChanges = 1_000;
-
-/** Returns a `sortItems` that remembers its last answer, so that a save or a sync places only what changed. */
-export function itemSorter(): typeof sortItems {
-  let last: { order: SortOrder; sorted: Item[] } | undefined;
-
-  function resort(items: readonly Item[], order: SortOrder): Item[] {
-    if (last?.order !== order) return sortItems(items, order);
-    const changed = new Set(items);
-    const sorted = last.sorted.filter((item) => changed.delete(item));
-    if (changed.size > fewChanges) return sortItems(items, order);
-    for (const item of changed) sorted.splice(placeOf(item, sorted, order), 0, item);
-    return sorted;
-  }
-
-  return (items, order) => {
-    last = { order, sorted: resort(items, order) };
-    return last.sorted;
+/** Takes some items out of a list that is in `order`, and puts others in their places. */
+export const replacingIn =
+  (order: SortOrder) =>
+  (sorted: readonly Item[], gone: readonly Item[], added: readonly Item[]): Item[] => {
+    const items = [...sorted];
+    for (const item of gone) items.splice(placeAfter(item, items, order) - 1, 1);
+    for (const item of added) items.splice(placeAfter(item, items, order), 0, item);
+    return items;
   };
-}
 
-function placeOf(item: Item, sorted: readonly Item[], order: SortOrder): number {
+function placeAfter(item: Item, sorted: readonly Item[], order: SortOrder): number {
   let [low, high] = [0, sorted.length];
   while (low < high) {
     const middle = (low + high) >> 1;

@@ -1,8 +1,8 @@
 import { countOf } from '@booth/core/countOf';
-import { createSelector } from '@reduxjs/toolkit';
+import { following } from '@booth/core/following';
+import type { Item } from '@booth/core/records';
 import type { IconName } from '@/components/Icon';
 import { useAppSelector } from '@/hooks/useStore';
-import type { AppState } from '@/lib/store/store';
 import { selectWaitingCounts } from '@/lib/store/waiting';
 import { linkTrouble } from './linkTrouble';
 
@@ -14,8 +14,9 @@ interface WaitingSummary {
   needsNotice: boolean;
 }
 
-const selectHasNewSkus = createSelector([({ sync }: AppState) => sync.books.list('items')], (items) =>
-  items.some((item) => item.replacedSku),
+const countNewSkus = following(
+  (items: readonly Item[]) => items.filter((item) => item.replacedSku).length,
+  (last, gone, added) => last - gone + added,
 );
 
 const changes = (count: number) => countOf(count, 'change');
@@ -24,7 +25,7 @@ export function useWaitingSummary(): WaitingSummary {
   const { pending, failed } = useAppSelector(selectWaitingCounts);
   const trouble = useAppSelector(({ sync }) => linkTrouble[sync.link]);
   const unreadable = useAppSelector(({ sync }) => sync.hasUnreadableChanges);
-  const newSkus = useAppSelector(selectHasNewSkus);
+  const newSkus = useAppSelector(({ sync }) => countNewSkus(sync.books.list('items')) > 0);
   const count = pending + failed;
 
   if (failed > 0 || unreadable) {

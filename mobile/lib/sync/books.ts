@@ -1,10 +1,13 @@
 import { dayOf } from '@booth/core/calendar';
-import { applyAndWrite } from '@booth/core/commands/apply';
+import { applyCommand } from '@booth/core/commands/apply';
 import { skuLookup } from '@booth/core/ledger/ledger';
 import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
 import { LedgerOverlay } from '@booth/core/ledger/overlay';
-import type { Item, Kind, Rows, Sale } from '@booth/core/records';
+import type { Change, Item, Kind, Rows, Sale } from '@booth/core/records';
 import type { OutboxEntry } from './entry';
+
+// A list is copied for each change put in it, so a bulk action has it made afresh instead.
+const fewEntries = 8;
 
 /** What the screens show. Every change makes a new `Books`; unchanged rows and lists keep their identity. */
 export interface Books {
@@ -19,7 +22,7 @@ export interface Books {
 export class BooksView {
   ledger: LedgerOverlay;
   books = this.snapshot();
-  private readonly lists = new Map<Kind, readonly Rows[Kind][]>();
+  private readonly lists = new Map<Kind, readonly Rows[Kind][] | undefined>();
   private replayedKinds = new Set<Kind>();
 
   constructor(
@@ -33,10 +36,11 @@ export class BooksView {
   add(entries: readonly OutboxEntry[]): void {
     for (const { command, at } of entries) {
       const context = { userId: this.userId, at, latestDay: dayOf(at), mode: 'replay' } as const;
-      const result = applyAndWrite(this.ledger, command, context);
-      for (const { kind } of result.ok ? result.changes : []) {
-        this.replayedKinds.add(kind);
-        this.lists.delete(kind);
+      const result = applyCommand(this.ledger, command, context);
+      for (const change of result.ok ? result.changes : []) {
+        this.lists.set(change.kind, entries.length > fewEntries ? undefined : this.listAfter(change));
+        this.ledger.put(change);
+        this.replayedKinds.add(change.kind);
       }
     }
     this.books = this.snapshot();
@@ -49,6 +53,17 @@ export class BooksView {
     this.ledger = new LedgerOverlay(confirmed);
     this.replayedKinds = new Set();
     this.add(entries);
+  }
+
+  /** Undefined where the list has to be made afresh, as when a pull has just replaced the row. */
+  private listAfter({ kind, row }: Change): Rows[Kind][] | undefined {
+    const rows = this.lists.get(kind)?.slice();
+    if (!rows) return undefined;
+    const earlier = this.ledger.row(kind, row.id);
+    const place = earlier ? rows.indexOf(earlier) : rows.length;
+    if (place < 0) return undefined;
+    rows.splice(place, 1, ...(row.deletedAt ? [] : [row]));
+    return rows;
   }
 
   private snapshot(): Books {

@@ -224,3 +224,26 @@ it('stores a bulk action whole or not at all', async () => {
     expect([phone.outbox.length, (await phone.restart()).outbox.length]).toEqual([0, 0]);
   }
 });
+
+it('lists after each save what a restart would list', async () => {
+  const { phone, item, sale } = await twoPhones();
+  const [first, second, third] = [item(), item(), item()];
+  await phone.save(first, second);
+  await phone.sync();
+  const lists = () => [phone.books.list('items'), phone.books.list('sales')];
+
+  const commands: Command[] = [
+    third,
+    { type: 'item.update', id: first.id, title: 'Vase' },
+    sale(third.id),
+    { type: 'item.delete', id: second.id },
+  ];
+  for (const command of commands) {
+    const before = lists();
+    await phone.save(command);
+    const after = lists();
+    expect(after).not.toEqual(before);
+    await phone.restart();
+    expect(lists()).toEqual(after);
+  }
+});
