@@ -29,7 +29,8 @@ export function following<Row, Answer>(
   let last: { rows: readonly Row[]; answer: Answer } | undefined;
   return (rows) => {
     if (last?.rows === rows) return last.answer;
-    const changes = last && changesBetween(last.rows, rows, widestStretch);
+    // A filter that handed back the very list it was given has nothing to filter, and costs nothing to ask again.
+    const changes = last && last.answer !== last.rows && changesBetween(last.rows, rows, widestStretch);
     const answer =
       last && changes
         ? mend(last.answer, answerFor(changes.gone), answerFor(changes.added))

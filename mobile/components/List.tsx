@@ -5,7 +5,8 @@ import { useEffect, useRef, useState } from 'react';
 const keepingNoPosition = { disabled: true };
 // The list measures between batches, so two rows at a time would lay the screen out five times.
 const aScreenfulAtOnce = { initialDrawBatchSize: 8 };
-const scrollingDrawDistance = 250;
+const fullDrawDistance = 400;
+const drawDistancePerScroll = 80;
 /** Longer than the gap between two keys of a search. */
 const restMs = 600;
 
@@ -16,21 +17,21 @@ interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
 
 /**
  * Every long list. A new answer draws only the rows in view, since each row out of sight would delay it as much as
- * one in sight. Those beyond follow after a rest, or at the first scroll.
+ * one in sight. Those beyond follow after a rest, or a few at a time as the list scrolls.
  */
 export function List<Row>({ question = '', ...props }: ListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
   const isScrolled = useRef(false);
-  const [drawsAhead, setDrawsAhead] = useState(false);
+  const [drawDistance, setDrawDistance] = useState(0);
   const [lastQuestion, setLastQuestion] = useState(question);
   if (question !== lastQuestion) {
     setLastQuestion(question);
-    setDrawsAhead(false);
+    setDrawDistance(0);
   }
 
   useEffect(() => {
     if (isScrolled.current) list.current?.scrollToTop({ animated: false });
-    const timer = setTimeout(() => setDrawsAhead(true), restMs);
+    const timer = setTimeout(() => setDrawDistance(fullDrawDistance), restMs);
     return () => clearTimeout(timer);
   }, [question]);
 
@@ -41,12 +42,12 @@ export function List<Row>({ question = '', ...props }: ListProps<Row>) {
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={keepingNoPosition}
       overrideProps={aScreenfulAtOnce}
-      drawDistance={drawsAhead ? scrollingDrawDistance : 0}
+      drawDistance={drawDistance}
       // Spare rows are drawn again with the rest.
-      maxItemsInRecyclePool={1}
+      maxItemsInRecyclePool={drawDistance > 0 ? 2 : 0}
       onScroll={({ nativeEvent }) => {
         isScrolled.current = nativeEvent.contentOffset.y !== 0;
-        setDrawsAhead(true);
+        setDrawDistance((distance) => Math.min(distance + drawDistancePerScroll, fullDrawDistance));
       }}
       {...props}
     />

@@ -23,9 +23,7 @@ export function SearchField({ trailing, boxStyle, ...input }: SearchFieldProps) 
       leading={<Icon name="search" color="muted" />}
       trailing={
         <>
-          {input.value !== '' && (
-            <IconButton icon="close-circle" label="Clear search" onPress={() => input.onChangeText('')} />
-          )}
+          {input.value !== '' && <ClearButton onChangeText={input.onChangeText} />}
           {trailing}
         </>
       }
@@ -33,6 +31,10 @@ export function SearchField({ trailing, boxStyle, ...input }: SearchFieldProps) 
       {...input}
     />
   );
+}
+
+function ClearButton({ onChangeText }: Pick<SearchFieldProps, 'onChangeText'>) {
+  return <IconButton icon="close-circle" label="Clear search" onPress={() => onChangeText('')} />;
 }
 
 /** The top of a tab's list: its search, and beside it the way to enter many records at once. */

@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { BoothAsker } from '@/features/booths/BoothAsker';
+import { useAppStore } from '@/hooks/useStore';
 import { whenIdle } from '@/lib/device/idle';
+import { inIdleTurns } from '@/lib/idleTurns';
+import type { AppStore } from '@/lib/store/store';
 import { accountScreens } from '../main/account/routes';
 import { MallNewsGate } from '../main/connected/MallNewsGate';
 import { connectedScreens, scheduleTab } from '../main/connected/routes';
@@ -28,16 +31,18 @@ const screens = {
   ...mallScreens,
 };
 
-/** A module runs only when first used, so loading the schemas is not enough to spare the first save. */
-async function warmUpSaving() {
+/** The schemas, and the books' indexes of SKUs and sales, are built at first use. That would be the first save. */
+async function warmUpSaving(store: AppStore) {
   const { parseCommand } = await import('@booth/core/schemas/parseCommand');
-  parseCommand({ type: 'item.update' });
+  for (const type of ['item.create', 'item.update', 'sale.create']) parseCommand({ type });
+  const { books } = store.getState().sync;
+  inIdleTurns([() => books.itemWithSku('', ''), () => books.salesOf('')]);
 }
 
 /** One at a time and most used first, so that no tap waits for code and the loading never blocks one. */
-function warmUp(): () => void {
+function warmUp(store: AppStore): () => void {
   const loaders = [
-    warmUpSaving,
+    () => warmUpSaving(store),
     scheduleTab.preload,
     ...Object.values(screens).map((screen) => screen.preload),
   ];
@@ -53,7 +58,8 @@ function warmUp(): () => void {
 }
 
 export function MainStack() {
-  useEffect(warmUp, []);
+  const store = useAppStore();
+  useEffect(() => warmUp(store), [store]);
   return (
     <BoothAsker>
       <Stack.Navigator

@@ -11,13 +11,12 @@ type Wanted = Omit<PhotoImageProps, 'fit'>;
 /** Shows the best copy on this device, then fetches the wanted size if that copy falls short. */
 async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (photo: Blob) => void) {
   const thumbPath = thumbUrlOf(url);
-  const [waiting, [thumb, full]] = await Promise.all([
-    get<Blob>(photoIdOf(url), waitingPhotos),
-    getMany<Blob | undefined>([thumbPath, url], seenPhotos),
-  ]);
-  const enough = (size === 'thumb' ? thumb : undefined) ?? waiting ?? full;
+  const [thumb, full] = await getMany<Blob | undefined>([thumbPath, url], seenPhotos);
+  const enough =
+    (size === 'thumb' ? thumb : undefined) ?? full ?? (await get<Blob>(photoIdOf(url), waitingPhotos));
   if (enough) return show(enough);
   if (thumb) show(thumb);
+  signal.throwIfAborted();
 
   const path = size === 'thumb' ? thumbPath : url;
   const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
@@ -46,7 +45,8 @@ export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
     const stopListening = onReconnect(tryLoading);
     return () => {
       stopListening();
-      scrolledAway.abort();
+      // With no reason given, the browser makes an error and its stack trace for every recycled row.
+      scrolledAway.abort('scrolled away');
       for (const uri of uris) URL.revokeObjectURL(uri);
     };
   }, [url, size, token]);
