@@ -1,7 +1,7 @@
 import { markedDownPrice, planMarkdown, type Markdown } from '@booth/core/inventory/markdown';
 import type { Item } from '@booth/core/records';
 import { isInStock, unitsLeft } from '@booth/core/stock';
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { FieldReader } from '@/lib/forms/fieldReader';
 import { useRunPlan } from '../actions/useRunPlan';
 import { toggled } from '../toggled';
@@ -37,9 +37,10 @@ export function useMarkdown(itemIds: readonly string[], onSaved: () => void) {
   const isApplying = useRef(false);
 
   const chosen = confirmed ?? latest;
-  const items = chosen.filter(isInStock);
-  const markdown = readMarkdown(typed);
-  const ticked = items.filter(({ id }) => !unticked.has(id));
+  // The compiler would remake all three together, and a new `markdown` draws every line again.
+  const items = useMemo(() => chosen.filter(isInStock), [chosen]);
+  const markdown = useMemo(() => readMarkdown(typed), [typed]);
+  const ticked = useMemo(() => items.filter(({ id }) => !unticked.has(id)), [items, unticked]);
 
   async function apply() {
     if (!markdown || isApplying.current) return;
