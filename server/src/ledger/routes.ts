@@ -27,7 +27,7 @@ function readEntry({ key, at, command }: z.infer<typeof batchBody>['commands'][n
 }
 
 export const ledgerRoutes: Routes = (app, context) => {
-  const submit = submitter(context.write);
+  const submit = submitter(context);
 
   addCommandRoutes(app, async (request, command) => {
     const mallId = isTillCommand(command) && (await mallServedBy(context.db, request.userId, command));
