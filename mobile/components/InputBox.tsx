@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type TextInput, type TextInputProps, type ViewStyle } from 'react-native';
 import { space } from '@/constants/layout';
 import { inputType } from '@/constants/typography';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { SystemInput } from '@/lib/device/SystemInput';
 import { useFieldBoxStyles } from './Field';
 
 /** What a ref to a field can do. */
@@ -25,7 +26,7 @@ export function InputBox(props: InputBoxProps & { invalid?: boolean }) {
   return (
     <View style={[box.box, boxStyle, focused && box.focused, invalid && box.invalid]}>
       {leading}
-      <TextInput
+      <SystemInput
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}

@@ -1,0 +1,1 @@
+export { TextInput as SystemInput } from 'react-native';
