@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { localPhotoUri } from './photoFiles';
 import { serverUrl } from './serverUrl';
+import { useRetries } from './useRetries';
 
 export interface PhotoImageProps {
   url: string;
@@ -13,12 +14,15 @@ export interface PhotoImageProps {
 
 /** Fills its parent with the photo: this phone's own file, else the disk cache, else the server. */
 export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
+  const { attempt, onFailure } = useRetries(url);
   const local = localPhotoUri(photoIdOf(url));
   const headers = { Authorization: `Bearer ${token}` };
   const remote = (path: string) => ({ uri: serverUrl + path, headers, cacheKey: path });
   const thumb = remote(thumbUrlOf(url));
   return (
     <Image
+      key={attempt}
+      onError={onFailure}
       source={local ? { uri: local } : size === 'thumb' ? thumb : remote(url)}
       placeholder={!local && size === 'full' ? thumb : undefined}
       contentFit={fit}

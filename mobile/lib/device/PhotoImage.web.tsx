@@ -1,10 +1,10 @@
 import { photoIdOf, thumbUrlOf } from '@booth/core/photos';
 import { get, getMany, set } from 'idb-keyval';
 import { useEffect, useState } from 'react';
-import { onReconnect } from './connection';
 import type { PhotoImageProps } from './PhotoImage';
 import { seenPhotos, waitingPhotos } from './photoShelves.web';
 import { serverUrl } from './serverUrl';
+import { useRetries } from './useRetries';
 
 type Wanted = Omit<PhotoImageProps, 'fit'>;
 
@@ -20,7 +20,8 @@ async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (ph
 
   const path = size === 'thumb' ? thumbPath : url;
   const reply = await fetch(serverUrl + path, { headers: { Authorization: `Bearer ${token}` }, signal });
-  if (!reply.ok || !reply.headers.get('Content-Type')?.startsWith('image/')) return;
+  if (!reply.ok || !reply.headers.get('Content-Type')?.startsWith('image/'))
+    throw new Error('No photo came.');
   const photo = await reply.blob();
   // Stored first, so that a photo once seen shows offline. A full disk must not keep it from showing.
   await set(path, photo, seenPhotos).finally(() => show(photo));
@@ -29,6 +30,7 @@ async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (ph
 /** An image tag cannot send the bearer token, so the photo is fetched, kept for offline use and shown as a blob. */
 export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
   const [shown, setShown] = useState<{ url: string; uri: string } | null>(null);
+  const { attempt, onFailure } = useRetries(url);
 
   useEffect(() => {
     const scrolledAway = new AbortController();
@@ -39,17 +41,15 @@ export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
       uris.push(uri);
       setShown({ url, uri });
     }
-    // With no connection the placeholder stays, until the next try.
-    const tryLoading = () => void load({ url, size, token }, scrolledAway.signal, show).catch(() => {});
-    tryLoading();
-    const stopListening = onReconnect(tryLoading);
+    load({ url, size, token }, scrolledAway.signal, show).catch(
+      () => scrolledAway.signal.aborted || onFailure(),
+    );
     return () => {
-      stopListening();
       // With no reason given, the browser makes an error and its stack trace for every recycled row.
       scrolledAway.abort('scrolled away');
       for (const uri of uris) URL.revokeObjectURL(uri);
     };
-  }, [url, size, token]);
+  }, [url, size, token, attempt, onFailure]);
 
   // A background, since the library that draws a shared card stretches an image tag, whatever its `object-fit`.
   return (

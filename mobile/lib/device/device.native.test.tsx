@@ -1,7 +1,7 @@
 import { photoIdOf } from '@booth/core/photos';
 import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
 import sharp from 'sharp';
@@ -59,6 +59,19 @@ test('Moved folder: a waiting photo still shows and uploads, then shows from the
     uri: expect.stringContaining(`${url}?size=thumb`),
     headers: { Authorization: 'Bearer secret' },
   });
+});
+
+test('A photo that the server does not have yet is asked for again', () => {
+  jest.useFakeTimers();
+  shownSource('/photos/late');
+  const failed = screen.root;
+  fireEvent(failed, 'error');
+  act(() => jest.advanceTimersByTime(3_000));
+  expect(screen.root === failed).toBe(true);
+  act(() => jest.advanceTimersByTime(1_000));
+  expect(screen.root === failed).toBe(false);
+  expect(screen.root.props.source.uri).toContain('/photos/late');
+  jest.useRealTimers();
 });
 
 test('A cancelled or unreadable photo is an outcome, not a crash', async () => {
