@@ -196,3 +196,30 @@ test('offline: rent is raised and ended, the year is shared, and old stock leads
   await expect(shown(page, 'Oak trunk')).toBeVisible();
   await expect(shown(page, 'Tin sign')).toBeHidden();
 });
+
+test('costs typed down a long list each reach their own sale', async ({ page, openApp, vendor }) => {
+  const numbers = Array.from({ length: 30 }, (_, index) => index + 1);
+  for (const number of numbers) await vendor.addSale({ freeTitle: `Find ${number}` });
+  await openApp();
+  await openTab(page, 'Money');
+  await tap(page, /^30 sales: cost unknown/);
+
+  await field(page, 'Cost: Find 1').click();
+  for (const number of numbers) {
+    await expect(field(page, `Cost: Find ${number}`)).toBeFocused();
+    await page.keyboard.type(number === 1 ? '1.234' : String(number));
+    if (number === numbers.length) break;
+    await field(page, `Cost: Find ${number + 1}`).waitFor();
+    await page.keyboard.press(number % 2 ? 'Tab' : 'Enter');
+  }
+  await tap(page, 'Save costs');
+  await tap(page, 'Show me');
+  await expect(field(page, 'Cost: Find 1')).toBeInViewport();
+  await field(page, 'Cost: Find 1').fill('1');
+  await expectAccessible(page);
+  await tap(page, 'Save costs');
+
+  await expect
+    .poll(async () => (await vendor.rows('sales')).map(({ freeTitle, costCents }) => [freeTitle, costCents]))
+    .toEqual(numbers.map((number) => [`Find ${number}`, 100 * number]));
+});

@@ -1,7 +1,9 @@
 import { formatDay } from '@booth/core/localTime';
 import type { MissingCost } from '@booth/core/reports/missingCosts';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
+import type { InputHandle } from '@/components/InputBox';
 import { MoneyField } from '@/components/MoneyField';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/layout';
@@ -12,6 +14,8 @@ interface MissingCostCardProps {
   typed: string;
   error: string | undefined;
   onType: (text: string) => void;
+  fieldRef: Ref<InputHandle>;
+  onNext: () => void;
 }
 
 function labelFor({ latestSale, saleCount }: MissingCost): string {
@@ -19,7 +23,7 @@ function labelFor({ latestSale, saleCount }: MissingCost): string {
   return latestSale.itemId ? 'Cost of one' : `Cost of all ${latestSale.quantity}`;
 }
 
-export function MissingCostCard({ missing, typed, error, onType }: MissingCostCardProps) {
+export function MissingCostCard({ missing, typed, error, onType, fieldRef, onNext }: MissingCostCardProps) {
   const money = useMoneyFormat();
   const { title, latestSale, saleCount } = missing;
   const label = labelFor(missing);
@@ -38,11 +42,14 @@ export function MissingCostCard({ missing, typed, error, onType }: MissingCostCa
       </View>
       <View style={styles.field}>
         <MoneyField
+          ref={fieldRef}
           label={label}
           aria-label={`${label}: ${title}`}
           value={typed}
           error={error}
           onChangeText={onType}
+          enterKeyHint="next"
+          onSubmitEditing={onNext}
         />
       </View>
     </Card>

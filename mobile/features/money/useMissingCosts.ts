@@ -38,6 +38,7 @@ export function useMissingCosts(range: DayRange, boothIds: string[]) {
     hasLocked: missing.length < unknown.length,
     form,
     typedCount: typed.length,
+    mistyped,
     problem,
     save,
   };

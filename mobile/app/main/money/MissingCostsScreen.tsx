@@ -1,21 +1,25 @@
 import { formatRange } from '@booth/core/reports/periods';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import type { FlatList } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { space } from '@/constants/layout';
-import { MissingCostCard } from '@/features/money/MissingCostCard';
+import { MissingCostList } from '@/features/money/MissingCostList';
 import { useMissingCosts } from '@/features/money/useMissingCosts';
 import type { ScreenProps } from '../../navigation/routes';
 
 export default function MissingCostsScreen({ navigation, route }: ScreenProps<'MissingCosts'>) {
   const { range, boothIds } = route.params;
-  const { missing, hasLocked, form, typedCount, problem, save } = useMissingCosts(range, boothIds);
+  const { missing, hasLocked, form, typedCount, mistyped, problem, save } = useMissingCosts(range, boothIds);
+  const list = useRef<FlatList>(null);
+  const showMistyped = mistyped && {
+    label: 'Show me',
+    onPress: () => list.current?.scrollToItem({ item: mistyped, animated: false }),
+  };
   const footer = (
     <>
-      {problem && <Notice tone="red" message={problem} />}
+      {problem && <Notice tone="red" message={problem} action={showMistyped} />}
       <Button label="Save costs" disabled={typedCount === 0} busy={form.isSaving} onPress={save} />
     </>
   );
@@ -38,26 +42,8 @@ export default function MissingCostsScreen({ navigation, route }: ScreenProps<'M
           action={{ label: 'Done', onPress: navigation.goBack }}
         />
       ) : (
-        <List
-          data={missing}
-          extraData={form}
-          keyExtractor={({ id }) => id}
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={
-            <Notice message="Enter what you paid, and your past profit corrects itself. Leave a cost blank if you don’t know it; enter 0 if it was free." />
-          }
-          renderItem={({ item: cost }) => (
-            <MissingCostCard
-              missing={cost}
-              typed={form.values[cost.id] ?? ''}
-              error={form.errors[cost.id]}
-              onType={(text) => void form.change({ [cost.id]: text })}
-            />
-          )}
-        />
+        <MissingCostList ref={list} missing={missing} form={form} />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { padding: space.gutter } });
