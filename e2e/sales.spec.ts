@@ -284,3 +284,16 @@ test('two phones sell the last unit offline, and the later sale is kept without 
   await tap(other, 'Back');
   await expect(dayHeading(other, 'Today, Mar 15, 2026: $120.00')).toBeVisible();
 });
+
+test('a statement a few cents from its total after fees says so', async ({ page, openApp, vendor }) => {
+  await vendor.patch(`/booths/${vendor.boothId}`, { commissionPct: 10 });
+  await openApp();
+  await tap(page, 'Enter a statement');
+  await field(page, 'Statement total').fill('90.02');
+  await field(page, 'What sold').fill('Trunk');
+  await field(page, 'Sale price').fill('100');
+  await tap(page, 'Add line');
+  await expect(words(page, 'After fees, your lines come to $90.00.')).toBeVisible();
+  await tap(page, 'Save 1 sale');
+  await expect(page.getByRole('dialog')).toContainText('$100.00 ($90.00 after fees)');
+});

@@ -26,15 +26,25 @@ export function RunningTotal({ statement: { lines, printedTotal } }: { statement
   const totals = statementTotals(lines);
   const printed = parseAmount(printedTotal);
   const printedCents = printed.ok ? printed.cents : null;
+  const standing = printedCents === null ? null : standingAgainst(printedCents, totals);
+  // The printed total may be the one after fees, and the lines only a cent from it.
+  const showsAfterFees = standing?.is === 'over' && totals.afterFeesCents < totals.salesCents;
   return (
     <Inline role="status" aria-live="polite" style={styles.total}>
       <Text variant="heading">
         {money(totals.salesCents)}
         <Text color="muted">{printedCents === null ? ' entered' : ` of ${money(printedCents)}`}</Text>
       </Text>
-      {printedCents !== null && <StandingPill standing={standingAgainst(printedCents, totals)} />}
+      {standing && <StandingPill standing={standing} />}
+      {showsAfterFees && (
+        <Text
+          variant="hint"
+          color="muted"
+          style={styles.ownLine}
+        >{`After fees, your lines come to ${money(totals.afterFeesCents)}.`}</Text>
+      )}
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ total: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ total: { justifyContent: 'space-between' }, ownLine: { width: '100%' } });

@@ -23,9 +23,11 @@ export function useSaveStatement(statement: Statement) {
     if (!printed.ok || printed.cents === null) return true;
     const totals = statementTotals(lines);
     if (!('byCents' in standingAgainst(printed.cents, totals))) return true;
+    const afterFees =
+      totals.afterFeesCents < totals.salesCents ? ` (${money(totals.afterFeesCents)} after fees)` : '';
     return confirm({
       title: 'The totals differ',
-      message: `Your lines come to ${money(totals.salesCents)}, and the statement says ${money(printed.cents)}.`,
+      message: `Your lines come to ${money(totals.salesCents)}${afterFees}, and the statement says ${money(printed.cents)}.`,
       confirmLabel: 'Save anyway',
       cancelLabel: 'Check the lines',
       icon: 'calculator-outline',
