@@ -33,6 +33,8 @@ export function DayInput({
         minHeight: 48,
         padding: 0,
         border: 0,
+        // The box around it draws the focus ring.
+        outline: 'none',
         background: 'none',
       }}
     />
