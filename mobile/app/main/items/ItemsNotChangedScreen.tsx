@@ -7,20 +7,39 @@ import { Card } from '@/components/Card';
 import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
 import { space } from '@/constants/layout';
+import { useRunPlan } from '@/features/items/actions/useRunPlan';
 import { ItemLine } from '@/features/items/ItemLine';
 import { useRow } from '@/hooks/useBooks';
 
 export default function ItemsNotChangedScreen({ navigation, route }: ScreenProps<'ItemsNotChanged'>) {
-  const { skipped } = route.params;
+  const { skipped, done } = route.params;
+  const { undoActionFor } = useRunPlan();
+  // A double tap on Undo must not go back twice.
+  const close = () => navigation.isFocused() && navigation.goBack();
   const open = (itemId: string) => navigation.navigate('ItemDetail', { itemId });
   return (
-    <Screen title="Not changed" layout="fill" footer={<Button label="Done" onPress={navigation.goBack} />}>
+    <Screen
+      title={done ? 'Some not changed' : 'Not changed'}
+      layout="fill"
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
       <List
         data={skipped}
         renderItem={({ item }) => <Skipped {...item} onOpen={open} />}
         ListHeaderComponent={
-          <Notice tone="amber" message={`${itemCount(skipped.length)} could not be changed.`} />
+          <Stack gap="sm">
+            {done && (
+              <Notice
+                tone="green"
+                icon="checkmark-circle-outline"
+                message={done.message}
+                action={undoActionFor(done, close)}
+              />
+            )}
+            <Notice tone="amber" message={`${itemCount(skipped.length)} could not be changed.`} />
+          </Stack>
         }
         contentContainerStyle={styles.content}
       />

@@ -75,7 +75,7 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
           <EmptyState
             icon="search-outline"
             title="No items match"
-            hint="Try fewer words, or another filter."
+            hint={view.query ? 'Try fewer words, or another filter.' : 'Try another status or filter.'}
             action={{ label: 'Show all items', onPress: () => show({}) }}
           />
         }

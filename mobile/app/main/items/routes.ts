@@ -1,5 +1,6 @@
 import type { ItemFilter } from '@booth/core/inventory/filter';
 import type { SkippedItem } from '@booth/core/inventory/plan';
+import type { ItemsChanged } from '@/features/items/actions/useRunPlan';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 
@@ -10,7 +11,7 @@ export type ItemRoutes = {
   ItemDetail: { itemId: string };
   ItemForm: { itemId?: string; boothId?: string; copyOf?: string } | undefined;
   Markdown: { itemIds: string[] };
-  ItemsNotChanged: { skipped: SkippedItem[] };
+  ItemsNotChanged: { skipped: SkippedItem[]; done?: ItemsChanged };
   ScanTag: undefined;
   PhotoViewer: { urls: string[]; first: string; title: string };
 };

@@ -11,7 +11,7 @@ export type ItemChanges = ReturnType<typeof useItemChanges>;
 
 /** The changes that work alike on one item and on many. */
 export function useItemChanges(items: readonly Item[], onSaved?: () => void) {
-  const runPlan = useRunPlan();
+  const { runPlan } = useRunPlan();
   const confirm = useConfirm();
   const isIndependent = useIsIndependent();
 

@@ -8,6 +8,11 @@ import { useSave } from '@/hooks/useSave';
 import { useAppStore } from '@/hooks/useStore';
 import { useIsIndependent } from '../useIsIndependent';
 
+export interface ItemsChanged {
+  message: string;
+  undoables: Undoable[];
+}
+
 export interface Telling {
   /** The toast, given the name of what changed: “Lamp”, or 12 items. */
   done: (what: string) => string;
@@ -16,10 +21,7 @@ export interface Telling {
   onSaved?: () => void;
 }
 
-/** The toast's button, given the changed items as they were before. */
-type Offer = (changed: readonly Item[]) => { label: string; onPress: () => void } | undefined;
-
-/** Returns a function that saves a plan, says what it did, and names each item that it could not change. */
+/** `runPlan` saves a plan, says what it did, and names each item that it could not change. */
 export function useRunPlan() {
   const save = useSave();
   const store = useAppStore();
@@ -27,20 +29,22 @@ export function useRunPlan() {
   const isIndependent = useIsIndependent();
   const itemNow = (id: string) => store.getState().sync.books.row('items', id);
 
-  function tellSkipped(skipped: SkippedItem[], changedAny: boolean) {
+  function tellNoneChanged(skipped: SkippedItem[]) {
     const [first] = skipped;
-    if (!first) return;
-    if (changedAny || skipped.length > 1) return navigation.navigate('ItemsNotChanged', { skipped });
+    if (!first) return showToast({ tone: 'blue', message: 'Nothing needed changing.' });
+    if (skipped.length > 1) return navigation.navigate('ItemsNotChanged', { skipped });
     const title = itemNow(first.itemId)?.title ?? 'That item';
     showToast({ tone: 'amber', message: `“${title}” was left as it is. ${first.reason}` });
   }
 
+  /** A toast would be gone before a list of skipped items had been read, so that screen tells it all. */
+  function tellChanged(done: ItemsChanged, skipped: SkippedItem[]) {
+    if (skipped.length > 0) navigation.navigate('ItemsNotChanged', { skipped, done });
+    else showToast({ message: done.message, action: undoActionFor(done) });
+  }
+
   /** False if nothing could be stored. */
-  async function carryOut(
-    { commands, skipped }: Plan,
-    { done, onSaved }: Telling,
-    offer?: Offer,
-  ): Promise<boolean> {
+  async function runPlan({ commands, skipped }: Plan, { done, canUndo, onSaved }: Telling): Promise<boolean> {
     const planned = new Map(commands.map(({ id }) => [id, itemNow(id)]));
     const result = await save(commands, { onRefusal: 'skip' });
     if (!result.ok) {
@@ -56,23 +60,25 @@ export function useRunPlan() {
     const changed = [...planned.values()].filter((item) => item !== undefined);
 
     onSaved?.();
-    if (changed.length > 0) {
-      showToast({ message: done(nameItems(changed)), action: offer?.(changed) });
-    } else if (skipped.length + refused.length === 0) {
-      showToast({ tone: 'blue', message: 'Nothing needed changing.' });
-    }
-    tellSkipped([...skipped, ...refused], changed.length > 0);
+    const unchanged = [...skipped, ...refused];
+    const undoables = canUndo ? undoablesOf(changed) : [];
+    if (changed.length > 0) tellChanged({ message: done(nameItems(changed)), undoables }, unchanged);
+    else tellNoneChanged(unchanged);
     return true;
   }
 
-  function undoFor(changed: readonly Item[]) {
-    const undoables = changed.filter(isIndependent).flatMap((before): Undoable[] => {
+  function undoablesOf(changed: readonly Item[]): Undoable[] {
+    return changed.filter(isIndependent).flatMap((before) => {
       const after = itemNow(before.id);
       return after ? [{ id: before.id, before, after }] : [];
     });
-    const onPress = () => void carryOut(planUndo(undoables, itemNow), { done: (what) => `Put back ${what}` });
+  }
+
+  function undoActionFor({ undoables }: ItemsChanged, onSaved?: () => void) {
+    const onPress = () =>
+      void runPlan(planUndo(undoables, itemNow), { done: (what) => `Put back ${what}`, onSaved });
     return undoables.length > 0 ? { label: 'Undo', onPress } : undefined;
   }
 
-  return (plan: Plan, telling: Telling) => carryOut(plan, telling, telling.canUndo ? undoFor : undefined);
+  return { runPlan, undoActionFor };
 }

@@ -27,7 +27,7 @@ function previewOf(items: readonly Item[], markdown: Markdown | null) {
 }
 
 export function useMarkdown(itemIds: readonly string[], onSaved: () => void) {
-  const runPlan = useRunPlan();
+  const { runPlan } = useRunPlan();
   const [typed, setTyped] = useState<TypedMarkdown>({ percent: '20', wholeAmounts: false });
   const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());
   const latest = useItemsById(itemIds);
