@@ -16,7 +16,9 @@ interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
 }
 
 /**
- * Every long list. A new answer draws only the rows in view, since each row out of sight would delay it as much as
+ * A long list. Rows are reused, so none may hold a text field.
+ *
+ * A new answer draws only the rows in view, since each row out of sight would delay it as much as
  * one in sight. Those beyond follow after a rest, or a few at a time as the list scrolls.
  */
 export function List<Row>({ question = '', ...props }: ListProps<Row>) {

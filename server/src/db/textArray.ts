@@ -3,7 +3,7 @@ const NULL_LENGTH = -1;
 
 /**
  * A `text[]` parameter in PostgreSQL's binary form. The driver would write a literal, and escaping every quote
- * of a batch's JSON, for the database to unescape it, takes a seventh of the batch's time.
+ * of a batch's JSON, for the database to unescape it, takes a tenth of the batch's time.
  */
 export function textArray(values: readonly (string | null)[]): Buffer {
   const header = { dimensions: 1, mayHoldNull: 1, type: TEXT_TYPE, length: values.length, firstIndex: 1 };
