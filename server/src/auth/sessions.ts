@@ -1,8 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Context } from '../context';
-import { bulkLookUp } from '../db/bulk';
-import { inGroups } from '../db/inGroups';
+import { sharedLookUp } from '../db/sharedLookUp';
 import type { Db } from '../db/tables';
 import { accountDeleted, RequestRefused } from '../errors';
 
@@ -41,24 +40,15 @@ interface Session {
   deleted_at: string | null;
 }
 
-const sessionsWithIds = bulkLookUp<{ id: string }, Session>(
-  { id: 'text' },
-  'select sessions.id, user_id, last_used_at, deleted_at from sessions join users on users.id = user_id',
-);
-
 /**
  * Returns the check that every signed-in request passes. Requests that arrive together share one read, and
  * a session is written to once a day.
  */
 export function sessionCheck(context: Context) {
-  const findSession = inGroups(async (ids: string[]) => {
-    const rows = await sessionsWithIds(
-      context.db,
-      ids.map((id) => ({ id })),
-    );
-    const byId = new Map(rows.map((session) => [session.id, session]));
-    return ids.map((id) => byId.get(id));
-  });
+  const findSession = sharedLookUp<Session>(
+    context.db,
+    'select sessions.id, user_id, last_used_at, deleted_at from sessions join users on users.id = user_id',
+  );
 
   return async (authorization = '') => {
     const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];

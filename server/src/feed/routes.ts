@@ -1,27 +1,17 @@
 import { z } from 'zod';
 import type { Routes } from '../context';
-import { bulkLookUp } from '../db/bulk';
-import { inGroups } from '../db/inGroups';
+import { sharedLookUp } from '../db/sharedLookUp';
 import { accountDeleted } from '../errors';
 import { cursorText, parseCursor, type Cursor } from './cursor';
 import { pageReader } from './readAhead';
 
-const openFeeds = bulkLookUp<{ id: string }, Cursor & { id: string }>(
-  { id: 'text' },
-  `select id, version, (select value from meta where name = 'epoch') as epoch from feeds where closed = 0`,
-);
-
 export const feedRoutes: Routes = (app, { db }) => {
   const pages = pageReader(db);
   // Nearly every poll finds nothing new, so the polls of one moment share the query that says so.
-  const latestOf = inGroups(async (userIds: string[]) => {
-    const heads = await openFeeds(
-      db,
-      userIds.map((id) => ({ id })),
-    );
-    const byId = new Map(heads.map((head) => [head.id, head]));
-    return userIds.map((id) => byId.get(id));
-  });
+  const latestOf = sharedLookUp<Cursor & { id: string }>(
+    db,
+    `select id, version, (select value from meta where name = 'epoch') as epoch from feeds where closed = 0`,
+  );
 
   app.get(
     '/sync',
