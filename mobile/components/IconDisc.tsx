@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, touchTarget } from '@/constants/layout';
+import { groundStyle, squareStyle } from '@/constants/sheetStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 
@@ -12,9 +13,9 @@ interface IconDiscProps {
 }
 
 export function IconDisc({ icon, tone = 'primary', size = touchTarget, shape = 'round' }: IconDiscProps) {
-  const backgroundColor = useTheme().tones[tone].ground;
+  const { ground } = useTheme().tones[tone];
   return (
-    <View style={[styles.disc, styles[shape], { width: size, height: size, backgroundColor }]}>
+    <View style={[styles.disc, styles[shape], squareStyle(size), groundStyle(ground)]}>
       <Icon name={icon} tone={tone} size={Math.round(size / 2)} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { groundStyle } from '@/constants/sheetStyles';
 import { useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -12,9 +13,9 @@ interface PillProps {
 }
 
 export function Pill({ label, tone, icon }: PillProps) {
-  const backgroundColor = useTheme().tones[tone].ground;
+  const { ground } = useTheme().tones[tone];
   return (
-    <View style={[styles.pill, { backgroundColor }]}>
+    <View style={[styles.pill, groundStyle(ground)]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}

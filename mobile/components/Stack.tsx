@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/layout';
+import { gapStyle } from '@/constants/sheetStyles';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space;
@@ -7,12 +8,12 @@ interface StackProps extends ViewProps {
 
 /** Children one above the other. */
 export function Stack({ gap = 'md', style, ...rest }: StackProps) {
-  return <View {...rest} style={[{ gap: space[gap] }, style]} />;
+  return <View {...rest} style={[gapStyle(space[gap]), style]} />;
 }
 
 /** Children side by side, wrapping when they run out of room. */
 export function Inline({ gap = 'sm', style, ...rest }: StackProps) {
-  return <View {...rest} style={[styles.inline, { gap: space[gap] }, style]} />;
+  return <View {...rest} style={[styles.inline, gapStyle(space[gap]), style]} />;
 }
 
 const styles = StyleSheet.create({

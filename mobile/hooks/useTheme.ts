@@ -1,3 +1,4 @@
+import { memoize } from '@booth/core/memoize';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { lightTheme, type Theme } from '@/constants/colors';
@@ -10,12 +11,7 @@ export function useTheme(): Theme {
 
 /** Returns a hook that gives the styles for the current theme. Each sheet is built once, when first needed. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (theme: Theme) => Styles) {
-  const sheets = new Map<Theme, Styles>();
-  function sheetFor(theme: Theme): Styles {
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
-  }
+  const sheetFor = memoize((theme: Theme) => StyleSheet.create(build(theme)));
   return function useStyles(): Styles {
     return sheetFor(useTheme());
   };

@@ -5,8 +5,8 @@
  */
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { memoize } from '@booth/core/memoize';
 import { create, type Font } from 'fontkit';
-import { memoize } from './memoize';
 
 export type Weight = 'regular' | 'bold';
 

@@ -1,6 +1,6 @@
+import { memoize } from '@booth/core/memoize';
 import { FontShelf, type Weight } from './fontShelf';
 import { breakIntoLines, endWith, widthOf, type Letter } from './lineBreaks';
-import { memoize } from './memoize';
 import { directionOf, visualRuns, type Direction } from './visualRuns';
 
 export interface Box {
