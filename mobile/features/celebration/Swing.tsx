@@ -1,13 +1,28 @@
-import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 const settle = { damping: 9, stiffness: 140, mass: 0.8 };
 const widestDegrees = 18;
 
+interface SwingProps {
+  onTap: () => void;
+  children: ReactNode;
+}
+
 /** Hangs its child like a price tag: it swings in, follows a sideways drag, and springs back. */
-export function Swing({ onTap, children }: { onTap: () => void; children: ReactNode }) {
+export function Swing(props: SwingProps) {
+  // Starting the gesture and animation libraries takes twice as long as drawing the screen, so it comes second.
+  const isReleased = useDeferredValue(true, false);
+  return isReleased ? (
+    <Swinging {...props} />
+  ) : (
+    <View style={[styles.hung, styles.raised]}>{props.children}</View>
+  );
+}
+
+function Swinging({ onTap, children }: SwingProps) {
   const degrees = useSharedValue(-widestDegrees);
   useEffect(() => degrees.set(withSpring(0, settle)), [degrees]);
 
@@ -31,4 +46,8 @@ export function Swing({ onTap, children }: { onTap: () => void; children: ReactN
   );
 }
 
-const styles = StyleSheet.create({ root: { width: '100%' }, hung: { transformOrigin: 'top' } });
+const styles = StyleSheet.create({
+  root: { width: '100%' },
+  hung: { transformOrigin: 'top' },
+  raised: { transform: [{ rotate: `${-widestDegrees}deg` }] },
+});
