@@ -1,6 +1,6 @@
 import { parseAmount } from '@booth/core/money';
 import { useEffect, useRef } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
 import { DayField } from '@/components/DayField';
 import { IconButton } from '@/components/IconButton';
@@ -78,7 +78,7 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>) {
           ? 'The date stays until you change it. Your lines are kept if you leave before saving.'
           : 'Not saved yet. Tap a line to correct it.'}
       </Text>
-      <Stack gap="sm">
+      <Stack gap="sm" style={styles.lines}>
         {lines
           .map((line, index) => (
             <EnteredLine
@@ -94,3 +94,6 @@ export default function StatementScreen({ route }: ScreenProps<'Statement'>) {
     </Screen>
   );
 }
+
+// With a transform of its own, the browser moves the lines as one when the editor grows, and does not paint each again.
+const styles = StyleSheet.create({ lines: { transform: [{ translateY: 0 }] } });
