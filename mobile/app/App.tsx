@@ -3,7 +3,6 @@ import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
 import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
 import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
 import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
-import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +12,7 @@ import { ToastProvider } from '@/components/Toast';
 import { darkTheme, lightTheme } from '@/constants/colors';
 import { DrawnStoreContext } from '@/hooks/useStore';
 import { ThemeContext } from '@/hooks/useTheme';
+import { loadFonts } from '@/lib/device/fonts';
 import { whenIdle } from '@/lib/device/idle';
 import { keepAppForOffline } from '@/lib/device/offlineCopy';
 import { createPhoneStore } from '@/lib/store/phoneStore';
@@ -29,8 +29,10 @@ const fontFiles = {
 export function App() {
   const [store] = useState(createPhoneStore);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
-  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [fontsReady, setFontsReady] = useState(false);
 
+  // The books open in the system's font if ours cannot be had.
+  useEffect(() => void Promise.allSettled([loadFonts(fontFiles)]).then(() => setFontsReady(true)), []);
   useEffect(() => whenIdle(keepAppForOffline), []);
 
   return (
@@ -40,7 +42,7 @@ export function App() {
           <ThemeContext value={theme}>
             <ToastProvider>
               <ConfirmProvider>
-                <SessionGate fontsReady={fontsLoaded || fontError !== null} />
+                <SessionGate fontsReady={fontsReady} />
               </ConfirmProvider>
             </ToastProvider>
           </ThemeContext>

@@ -9,13 +9,13 @@ import { useRetries } from './useRetries';
 type Wanted = Omit<PhotoImageProps, 'fit'>;
 
 /** Shows the best copy on this device, then fetches the wanted size if that copy falls short. */
-async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (photo: Blob) => void) {
+async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (photo: Blob) => Promise<void>) {
   const thumbPath = thumbUrlOf(url);
   const [thumb, full] = await getMany<Blob | undefined>([thumbPath, url], seenPhotos);
   const enough =
     (size === 'thumb' ? thumb : undefined) ?? full ?? (await get<Blob>(photoIdOf(url), waitingPhotos));
   if (enough) return show(enough);
-  if (thumb) show(thumb);
+  if (thumb) await show(thumb);
   signal.throwIfAborted();
 
   const path = size === 'thumb' ? thumbPath : url;
@@ -27,19 +27,26 @@ async function load({ url, size, token }: Wanted, signal: AbortSignal, show: (ph
   await set(path, photo, seenPhotos).finally(() => show(photo));
 }
 
+/** A background would be loaded only as the next frame is drawn, where a screenful holds up the next key. */
+const loadedImage = (src: string) =>
+  new Promise<HTMLImageElement>((resolve, reject) => {
+    const image = Object.assign(new Image(), { src, onload: () => resolve(image), onerror: reject });
+  });
+
 /** An image tag cannot send the bearer token, so the photo is fetched, kept for offline use and shown as a blob. */
 export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
-  const [shown, setShown] = useState<{ url: string; uri: string } | null>(null);
+  const [shown, setShown] = useState<{ url: string; image: HTMLImageElement } | null>(null);
   const { attempt, onFailure } = useRetries(url);
 
   useEffect(() => {
     const scrolledAway = new AbortController();
     const uris: string[] = [];
-    function show(photo: Blob) {
-      if (scrolledAway.signal.aborted) return;
+    async function show(photo: Blob) {
+      scrolledAway.signal.throwIfAborted();
       const uri = URL.createObjectURL(photo);
       uris.push(uri);
-      setShown({ url, uri });
+      const image = await loadedImage(uri);
+      if (!scrolledAway.signal.aborted) setShown({ url, image });
     }
     load({ url, size, token }, scrolledAway.signal, show).catch(
       () => scrolledAway.signal.aborted || onFailure(),
@@ -56,7 +63,7 @@ export function PhotoImage({ url, size, fit, token }: PhotoImageProps) {
     shown?.url === url && (
       <div
         data-testid="photo"
-        style={{ ...filling, backgroundImage: `url(${shown.uri})`, backgroundSize: fit }}
+        style={{ ...filling, backgroundImage: `url(${shown.image.src})`, backgroundSize: fit }}
       />
     )
   );

@@ -1,0 +1,3 @@
+import { loadAsync } from 'expo-font';
+
+export const loadFonts = (files: Record<string, string | number>): Promise<unknown> => loadAsync(files);
