@@ -71,7 +71,7 @@ export class MemoryLedger implements Ledger {
     for (const row of rows) table.put(row);
   }
 
-  private table<K extends Kind>(kind: K): Table<K> {
+  protected table<K extends Kind>(kind: K): Table<K> {
     let table = this.tables.get(kind) as Table<K> | undefined;
     if (!table) this.tables.set(kind, (table = new Table(kind)));
     return table;

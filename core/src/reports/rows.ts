@@ -23,6 +23,12 @@ export interface CountedRows {
   itemsById: ItemCosts;
 }
 
+/** For totals of which only sales and fees are read: looking up each sale's item would be most of their work. */
+export const withoutCosts = (sales: readonly CountedSale[]): CountedRows => ({
+  sales,
+  itemsById: { get: () => undefined },
+});
+
 /** What the reports read: live rows only, in any order. */
 export interface ReportRows {
   items: readonly Item[];

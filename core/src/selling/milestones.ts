@@ -2,7 +2,7 @@
 import { monthOf, type Month } from '../calendar';
 import type { Sale } from '../records';
 import { rentCovered } from '../reports/rentCovered';
-import { inBooths, type ReportRows } from '../reports/rows';
+import { inBooths, withoutCosts, type ReportRows } from '../reports/rows';
 import { totalsByMonth } from '../reports/totals';
 
 export type Milestone =
@@ -17,12 +17,9 @@ const allTime = { from: '0000-01-01', to: '9999-12-31' };
 /** Each month's sales after returns. */
 type Takings = ReadonlyMap<Month, number>;
 
-// Costs play no part in a record, and looking up every sale's item would be most of the work.
-const noItems = { get: () => undefined };
-
 function withSales(takings: Takings, sales: readonly Sale[]): Takings {
   const sums = new Map(takings);
-  for (const [month, { salesCents }] of totalsByMonth({ sales, itemsById: noItems }, allTime)) {
+  for (const [month, { salesCents }] of totalsByMonth(withoutCosts(sales), allTime)) {
     sums.set(month, (sums.get(month) ?? 0) + salesCents);
   }
   return sums;

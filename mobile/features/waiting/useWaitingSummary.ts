@@ -25,7 +25,10 @@ export function useWaitingSummary(): WaitingSummary {
   const { pending, failed } = useAppSelector(selectWaitingCounts);
   const trouble = useAppSelector(({ sync }) => linkTrouble[sync.link]);
   const unreadable = useAppSelector(({ sync }) => sync.hasUnreadableChanges);
-  const newSkus = useAppSelector(({ sync }) => countNewSkus(sync.books.list('items')) > 0);
+  // Counting them reads every item, which the first screen must not wait for.
+  const newSkus = useAppSelector(
+    ({ sync }) => sync.link !== 'untried' && countNewSkus(sync.books.list('items')) > 0,
+  );
   const count = pending + failed;
 
   if (failed > 0 || unreadable) {

@@ -7,8 +7,9 @@ import type { Instant } from '@booth/core/calendar';
 import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
 import { kinds, type Kind, type Rows } from '@booth/core/records';
 import type { SyncPage } from '@booth/core/wire';
-import { packRows, unpackRows, type PackedRows } from './packedRows';
+import { packRows, type PackedRows } from './packedRows';
 import { readJson, removeAll, writeJson, type Storage } from './storage';
+import { PackedChunk, StoredLedger, type Chunk } from './storedLedger';
 
 // Android cannot read a value over 2 MB, which this many of the longest rows stay under.
 const rowsPerChunk = 64;
@@ -20,11 +21,6 @@ interface Bookmark {
   chunkCount: number;
   /** When a pull last reached the end of the feed. */
   syncedAt: Instant | null;
-}
-
-interface Chunk {
-  kind: Kind;
-  rows: Rows[Kind][];
 }
 
 type StoredChunk = PackedRows & Pick<Chunk, 'kind'>;
@@ -48,11 +44,10 @@ export class RowCache {
     const keys = Array.from({ length: bookmark.chunkCount }, (_, index) => chunkPrefix + index);
     const stored = await readJson<StoredChunk>(storage, keys);
     cache.bookmark = bookmark;
-    cache.chunks = stored.flatMap((chunk) =>
-      chunk?.kind ? { kind: chunk.kind, rows: unpackRows(chunk) } : [],
-    );
-    cache.isDamaged = cache.chunks.length < keys.length;
-    for (const { kind, rows } of cache.chunks) cache.ledger.putAll(kind, rows);
+    const chunks = stored.flatMap((chunk) => (chunk?.kind ? new PackedChunk(chunk.kind, chunk) : []));
+    cache.chunks = chunks;
+    cache.ledger = new StoredLedger(chunks);
+    cache.isDamaged = chunks.length < keys.length;
     return cache;
   }
 

@@ -247,3 +247,27 @@ it('lists after each save what a restart would list', async () => {
     expect(lists()).toEqual(after);
   }
 });
+
+it('shows the same stored rows after a restart, whether they are asked for singly or listed', async () => {
+  const { phone, other, item } = await twoPhones();
+  // The last of them is alone in its chunk.
+  const finds = Array.from({ length: 129 }, (_, index) => item({ title: `Find ${index}` }));
+  await other.save(...finds);
+  await other.sync();
+  await phone.sync();
+
+  await phone.restart();
+  const found = (index: number) => phone.books.row('items', finds[index].id);
+  const [first, last] = [found(0), found(128)];
+  expect([first?.title, found(70)?.title, last?.title]).toEqual(['Find 0', 'Find 70', 'Find 128']);
+  expect(phone.books.row('items', newId())).toBeUndefined();
+
+  await other.save({ type: 'item.update', id: finds[70].id, title: 'Renamed' });
+  await other.sync();
+  await phone.sync();
+  expect(found(70)?.title).toBe('Renamed');
+  expect(phone.books.list('items')[0]).toBe(first);
+
+  await phone.restart();
+  expect(finds.map((_, index) => found(index))).toEqual(other.books.list('items'));
+});

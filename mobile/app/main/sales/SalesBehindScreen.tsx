@@ -1,4 +1,5 @@
 import { formatRange } from '@booth/core/reports/periods';
+import { periodTotals } from '@booth/core/reports/totals';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -21,7 +22,7 @@ export default function SalesBehindScreen({ route }: ScreenProps<'SalesBehind'>)
     <View style={styles.header}>
       <SalesHero
         label={figureNames[figure]}
-        totals={list.totals}
+        totals={periodTotals(list.counted, range)}
         figure={figure}
         others={figures.filter((other) => other !== figure)}
       />

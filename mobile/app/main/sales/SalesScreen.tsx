@@ -1,4 +1,6 @@
 import { formatRange, rangeOf, type Period } from '@booth/core/reports/periods';
+import { withoutCosts } from '@booth/core/reports/rows';
+import { periodTotals } from '@booth/core/reports/totals';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -40,7 +42,7 @@ export default function SalesScreen() {
       {list.lines.length > 0 && (
         <SalesHero
           label={`${query ? 'Matching sales' : 'Sales'}, ${formatRange(range)}`}
-          totals={list.totals}
+          totals={periodTotals(withoutCosts(list.counted.sales), range)}
           figure="salesCents"
           others={['feeCents']}
         />

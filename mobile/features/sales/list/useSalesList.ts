@@ -1,7 +1,7 @@
-import type { DayRange } from '@booth/core/calendar';
+import { isWithin, type DayRange } from '@booth/core/calendar';
 import type { Booth, Sale } from '@booth/core/records';
-import { inBooths } from '@booth/core/reports/rows';
-import { periodTotals, totalsBy } from '@booth/core/reports/totals';
+import { inBooths, withoutCosts } from '@booth/core/reports/rows';
+import { totalsBy } from '@booth/core/reports/totals';
 import { saleLines, searchSales } from '@booth/core/selling/saleLines';
 import { useMemo } from 'react';
 import { useBooks, useCountedBooks } from '@/hooks/useBooks';
@@ -19,19 +19,20 @@ export function useSalesList(booths: readonly Pick<Booth, 'id'>[], range: DayRan
     const itemsById = { get: (id: string) => books.row('items', id) };
     const matching = (sales: readonly Sale[]) =>
       searchSales(sales.filter(inBooths(booths)), itemsById, query);
+    const isInPeriod = ({ soldOn, returnedOn }: Sale) =>
+      isWithin(soldOn, days) || (returnedOn !== null && isWithin(returnedOn, days));
     const matches = matching(books.list('sales'));
-    const counted = {
-      sales: countedBooks === books ? matches : matching(countedBooks.list('sales')),
-      itemsById,
-    };
+    const listed = matches.filter(isInPeriod);
+    const counted = countedBooks === books ? listed : matching(countedBooks.list('sales'));
     return {
       /** Changes when another booth, period or search is asked for, and not when a sale arrives. */
       question: [...booths.map(({ id }) => id), from, to, query].join(),
+      isSearched: query !== '',
       /** On any day. */
       matches,
-      lines: saleLines(matches, days),
-      totals: periodTotals(counted, days),
-      dayTotals: totalsBy(counted, days, (_sale, day) => day),
+      lines: saleLines(listed, days),
+      counted: { sales: counted, itemsById },
+      dayTotals: totalsBy(withoutCosts(counted), days, (_sale, day) => day),
     };
   }, [books, countedBooks, booths, from, to, query]);
 }
