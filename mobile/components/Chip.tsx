@@ -1,5 +1,5 @@
 import { groupThousands } from '@booth/core/money';
-import type { Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import type { View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, space, touchTarget } from '@/constants/layout';
@@ -12,7 +12,7 @@ interface ChipLook {
   label: string;
   icon?: IconName;
   tone?: Tone;
-  count?: number;
+  count?: number | ReactElement;
 }
 
 export interface Choice<Value> extends ChipLook {
@@ -52,7 +52,7 @@ export function Chip({
       </Text>
       {count !== undefined && (
         <Text variant="badge" color={selected ? 'onPrimary' : 'muted'}>
-          {groupThousands(count)}
+          {typeof count === 'number' ? groupThousands(count) : count}
         </Text>
       )}
     </Touchable>

@@ -14,37 +14,20 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-type OptionChipProps<Value> = Choice<Value> &
-  Pick<ChoiceProps<Value>, 'onChange'> & { selected: boolean; ref?: Ref<View> };
-
-/** Its own component, so that a new count on one chip does not draw the others again. */
-function OptionChip<Value>({
-  value,
-  onChange,
-  label,
-  icon,
-  tone,
-  count,
-  selected,
-  ref,
-}: OptionChipProps<Value>) {
-  const look = { label, icon, tone, count };
-  return <Chip {...look} ref={ref} role="radio" selected={selected} onPress={() => onChange(value)} />;
-}
-
 function Chips<Value>({
   options,
   value: chosen,
   onChange,
   chosenRef,
 }: ChoiceProps<Value> & { chosenRef?: Ref<View> }) {
-  return options.map((option) => (
-    <OptionChip
-      key={String(option.value)}
-      {...option}
-      ref={option.value === chosen ? chosenRef : undefined}
-      selected={option.value === chosen}
-      onChange={onChange}
+  return options.map(({ value, ...look }) => (
+    <Chip
+      key={String(value)}
+      {...look}
+      ref={value === chosen ? chosenRef : undefined}
+      role="radio"
+      selected={value === chosen}
+      onPress={() => onChange(value)}
     />
   ));
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { barTextScale, radius, space, touchTarget } from '@/constants/layout';
 import { themedStyles } from '@/hooks/useTheme';
@@ -21,6 +21,7 @@ interface IconButtonProps {
   /** Shown as a badge when above zero. Say it in the label too. */
   count?: number;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function IconButton({
@@ -30,6 +31,7 @@ export function IconButton({
   variant = 'plain',
   count = 0,
   disabled,
+  style,
 }: IconButtonProps) {
   const styles = useStyles();
   return (
@@ -37,7 +39,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant]]}
+      style={[styles.button, styles[variant], style]}
     >
       <Icon name={icon} size={22} color={inks[variant]} />
       {count > 0 && (

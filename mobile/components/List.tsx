@@ -6,36 +6,43 @@ const keepingNoPosition = { disabled: true };
 // The list measures between batches, so two rows at a time would lay the screen out five times.
 const aScreenfulAtOnce = { initialDrawBatchSize: 8 };
 const fullDrawDistance = 400;
-const drawDistancePerScroll = 80;
-/** Longer than the gap between two keys of a search. */
-const restMs = 600;
+const drawnFurther = (distance: number) => Math.min(distance + 80, fullDrawDistance);
+const restMs = 100;
+/** Longer than the gap between two keys. */
+const restInSearchMs = 600;
 
 interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
   /** Names what the rows answer, such as a search and a sort order. A new one takes the list back to its top. */
   question?: string;
+  isSearched?: boolean;
 }
 
 /**
  * A long list. Rows are reused, so none may hold a text field.
  *
- * A new answer draws only the rows in view, since each row out of sight would delay it as much as
- * one in sight. Those beyond follow after a rest, or a few at a time as the list scrolls.
+ * A new answer, or new `extraData`, draws only the rows in view, since each row out of sight would delay it as much as
+ * one in sight. Those beyond follow one or two at a time, as the list rests or scrolls.
  */
-export function List<Row>({ question = '', ...props }: ListProps<Row>) {
+export function List<Row>({ question = '', isSearched, ...props }: ListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
   const isScrolled = useRef(false);
   const [drawDistance, setDrawDistance] = useState(0);
-  const [lastQuestion, setLastQuestion] = useState(question);
-  if (question !== lastQuestion) {
-    setLastQuestion(question);
+  const { extraData } = props;
+  const [drawnFor, setDrawnFor] = useState({ question, extraData });
+  if (question !== drawnFor.question || extraData !== drawnFor.extraData) {
+    setDrawnFor({ question, extraData });
     setDrawDistance(0);
   }
 
   useEffect(() => {
     if (isScrolled.current) list.current?.scrollToTop({ animated: false });
-    const timer = setTimeout(() => setDrawDistance(fullDrawDistance), restMs);
-    return () => clearTimeout(timer);
   }, [question]);
+
+  useEffect(() => {
+    if (drawDistance === fullDrawDistance) return;
+    const timer = setTimeout(() => setDrawDistance(drawnFurther), isSearched ? restInSearchMs : restMs);
+    return () => clearTimeout(timer);
+  }, [question, isSearched, drawDistance]);
 
   return (
     <FlashList
@@ -49,7 +56,7 @@ export function List<Row>({ question = '', ...props }: ListProps<Row>) {
       maxItemsInRecyclePool={drawDistance > 0 ? 2 : 0}
       onScroll={({ nativeEvent }) => {
         isScrolled.current = nativeEvent.contentOffset.y !== 0;
-        setDrawDistance((distance) => Math.min(distance + drawDistancePerScroll, fullDrawDistance));
+        setDrawDistance(drawnFurther);
       }}
       {...props}
     />

@@ -70,6 +70,7 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
         layout={view.layout}
         tickedIds={ids}
         question={JSON.stringify([view.status, view.query, view.order, view.refinements])}
+        isSearched={view.query !== ''}
         header={header}
         empty={
           <EmptyState

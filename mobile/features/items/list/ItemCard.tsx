@@ -4,6 +4,7 @@ import { IconButton } from '@/components/IconButton';
 import { Photo } from '@/components/Photo';
 import { SyncMark } from '@/components/SyncMark';
 import { Text } from '@/components/Text';
+import { TickMark } from '@/components/TickMark';
 import { Touchable } from '@/components/Touchable';
 import { radius, shadow, space, touchTarget } from '@/constants/layout';
 import { useSyncState } from '@/hooks/useSync';
@@ -11,7 +12,6 @@ import { themedStyles } from '@/hooks/useTheme';
 import { skuAndStock } from '../ItemLine';
 import { ItemPrice } from '../ItemPrice';
 import { StatusPill } from '../StatusPill';
-import { TickMark } from '@/components/TickMark';
 import type { Layout } from './useListView';
 
 export interface ItemHandlers {
@@ -37,6 +37,7 @@ export function ItemCard({ item, boothName, layout, ticked, onOpen, onMenu, onTo
   const isSelecting = ticked !== undefined;
   const isRow = layout === 'list';
   const Content = isRow ? RowContent : TileContent;
+  const corner = isRow ? styles.topCorner : styles.bottomCorner;
   return (
     <View style={[styles.card, ticked && styles.ticked]}>
       <Touchable
@@ -48,17 +49,18 @@ export function ItemCard({ item, boothName, layout, ticked, onOpen, onMenu, onTo
       >
         <Content item={item} boothName={boothName} />
       </Touchable>
-      <View style={[styles.corner, isRow ? styles.top : styles.bottom, isSelecting && styles.untouchable]}>
-        {isSelecting ? (
+      {isSelecting ? (
+        <View style={[styles.tick, corner]}>
           <TickMark ticked={ticked} />
-        ) : (
-          <IconButton
-            icon="ellipsis-vertical"
-            label={`Actions for ${item.title}`}
-            onPress={() => onMenu(item.id)}
-          />
-        )}
-      </View>
+        </View>
+      ) : (
+        <IconButton
+          icon="ellipsis-vertical"
+          label={`Actions for ${item.title}`}
+          onPress={() => onMenu(item.id)}
+          style={corner}
+        />
+      )}
     </View>
   );
 }
@@ -135,17 +137,15 @@ const useStyles = themedStyles(({ colors }) => ({
     boxShadow: shadow.card,
   },
   ticked: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  corner: {
-    position: 'absolute',
-    right: 0,
+  tick: {
     width: touchTarget,
     height: touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
+    pointerEvents: 'none',
   },
-  top: { top: 0 },
-  bottom: { bottom: space.xs },
-  untouchable: { pointerEvents: 'none' },
+  topCorner: { position: 'absolute', right: 0, top: 0 },
+  bottomCorner: { position: 'absolute', right: 0, bottom: space.xs },
   besideCorner: { marginRight: touchTarget - inset - space.xs },
   shrinking: { flexShrink: 1 },
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: inset },

@@ -17,12 +17,13 @@ interface ItemListProps extends ItemHandlers {
   tickedIds: ReadonlySet<string> | null;
   /** The list goes back to its top whenever this changes. */
   question: string;
+  isSearched: boolean;
   header: ReactElement;
   empty: ReactElement;
 }
 
 export function ItemList(props: ItemListProps) {
-  const { items, layout, tickedIds, question, header, empty, onOpen, onMenu, onToggle } = props;
+  const { items, layout, tickedIds, question, isSearched, header, empty, onOpen, onMenu, onToggle } = props;
   const pullToRefresh = usePullToRefresh();
   const { listed } = useBoothScope();
   const { width, fontScale } = useWindowDimensions();
@@ -34,7 +35,9 @@ export function ItemList(props: ItemListProps) {
     <List
       key={`${layout}${columns}`}
       question={[question, ...listed.map(idOf)].join()}
+      isSearched={isSearched}
       data={items}
+      extraData={tickedIds !== null}
       numColumns={columns}
       renderItem={({ item }) => (
         <ItemCard

@@ -9,16 +9,18 @@ import { IconButton } from '@/components/IconButton';
 import { SearchRow } from '@/components/SearchField';
 import { space } from '@/constants/layout';
 import { statusLooks } from '../StatusPill';
+import { StatusCount, StatusCounts } from './StatusCount';
 import type { ListView } from './useListView';
+
+const statusChoices: Choice<StatusChoice>[] = [
+  { value: 'all', label: 'All', count: <StatusCount status="all" /> },
+  ...itemStatuses.map((value) => ({ value, ...statusLooks[value], count: <StatusCount status={value} /> })),
+];
 
 /** Stays in view above the list. */
 export function SearchAndStatus({ view, counts }: { view: ListView; counts: Shelf['counts'] }) {
   const navigation = useNavigation();
-  const statuses = itemStatuses.filter((status) => status !== 'removed' || view.offersRemoved);
-  const options: Choice<StatusChoice>[] = [
-    { value: 'all', label: 'All', count: counts.all },
-    ...statuses.map((value) => ({ value, ...statusLooks[value], count: counts[value] })),
-  ];
+  const options = statusChoices.filter(({ value }) => value !== 'removed' || view.offersRemoved);
   return (
     <View style={styles.bar}>
       <SearchRow
@@ -43,7 +45,9 @@ export function SearchAndStatus({ view, counts }: { view: ListView; counts: Shel
           onPress={() => navigation.navigate('QuickAdd')}
         />
       </SearchRow>
-      <ChipRow label="Status" options={options} value={view.status} onChange={view.setStatus} />
+      <StatusCounts value={counts}>
+        <ChipRow label="Status" options={options} value={view.status} onChange={view.setStatus} />
+      </StatusCounts>
     </View>
   );
 }

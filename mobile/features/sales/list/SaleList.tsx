@@ -19,7 +19,7 @@ const keyOf = (line: SaleLine) => line.key;
 const typeOf = (line: SaleLine) => (line.kind === 'day' ? 'day' : 'sale');
 
 export function SaleList({
-  list: { question, lines, dayTotals },
+  list: { question, isSearched, lines, dayTotals },
   namesBooths,
   header,
   empty,
@@ -28,6 +28,7 @@ export function SaleList({
   return (
     <List
       question={question}
+      isSearched={isSearched}
       {...refresh}
       data={lines}
       keyExtractor={keyOf}
