@@ -6,6 +6,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { findOrCreateUser } from '../account/users';
 import { emptyDatabase, ENGINES, type Engine } from '../testing/databases';
 import { openDatabase } from './open';
+import { together } from './together';
 
 async function lastingAddress(engine: Engine) {
   if (engine === 'postgres') return emptyDatabase(engine);
@@ -39,6 +40,24 @@ describe.each(ENGINES)('the database on %s', (engine) => {
       { email: 'first@example.com' },
       { email: 'last@example.com' },
     ]);
+  });
+
+  it('stores none of the steps sent together when one fails, and reports that one', async () => {
+    const { db, write } = await open(await lastingAddress(engine));
+    const now = new Date(0);
+
+    const failing = write((tx) =>
+      together(
+        tx,
+        () => findOrCreateUser(tx, 'before@example.com', now),
+        () => sql`delete from absent_table`.execute(tx),
+        () => findOrCreateUser(tx, 'after@example.com', now),
+      ),
+    );
+
+    await expect(failing).rejects.toThrow('absent_table');
+    await write((tx) => findOrCreateUser(tx, 'later@example.com', now));
+    expect(await db.selectFrom('users').select('email').execute()).toEqual([{ email: 'later@example.com' }]);
   });
 
   it('refuses a database from a newer program and leaves it as it was', async () => {

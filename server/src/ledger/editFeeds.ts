@@ -11,17 +11,13 @@ import { StoredRows } from './storedRows';
 
 type Edit<Result> = (feedOf: (ownerId: string) => Feed) => Result;
 
-/** `likelyIds` are rows that the edit will probably read. They only make it quicker. */
-export async function editLockedFeeds<Result>(
+/** Runs the edit until it has seen every row that it reads. Nothing is stored until `save`. */
+export async function settleEdit<Result>(
   tx: Db,
   heads: readonly FeedHead[],
+  stored: StoredRows,
   edit: Edit<Result>,
-  likelyIds: Iterable<string> = [],
-): Promise<Result> {
-  const stored = new StoredRows();
-  for (const id of likelyIds) stored.want(id);
-  await stored.loadMissing(tx);
-
+): Promise<{ result: Result; save: () => Promise<void> }> {
   for (;;) {
     const feeds = new Map(heads.map((head) => [head.id, new Feed(head, stored)]));
     let result: Result;
@@ -39,17 +35,21 @@ export async function editLockedFeeds<Result>(
     const records = changed.flatMap((feed) => [...recordsOf(feed)]);
     if (await stored.loadMissing(tx)) continue;
 
-    await saveFeeds(tx, changed, records);
-    return result;
+    return { result, save: () => saveFeeds(tx, changed, records) };
   }
 }
 
+/** `likelyIds` are rows that the edit will probably read. They only make it quicker. */
 export async function editFeeds<Result>(
   tx: Db,
   ownerIds: readonly string[],
   edit: Edit<Result>,
+  likelyIds: Iterable<string> = [],
 ): Promise<Result> {
-  return editLockedFeeds(tx, await lockFeeds(tx, ownerIds), edit);
+  const heads = await lockFeeds(tx, ownerIds);
+  const { result, save } = await settleEdit(tx, heads, await StoredRows.withLikely(tx, likelyIds), edit);
+  await save();
+  return result;
 }
 
 export function editFeed<Result>(tx: Db, ownerId: string, edit: (feed: Feed) => Result): Promise<Result> {

@@ -4,8 +4,7 @@ import type { Command } from '@booth/core/schemas/commands';
 import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { accountDeleted, refusalError } from '../errors';
-import { editLockedFeeds } from './editFeeds';
-import { lockFeeds } from './lockFeeds';
+import { editFeeds } from './editFeeds';
 
 export interface Acting {
   userId: string;
@@ -40,9 +39,9 @@ export async function runCommands(tx: Db, acting: Acting, commands: readonly Com
   let version = 0;
   // In parts, so that a long list never holds all of its rows at once.
   for (const part of commands.length > 0 ? chunksOf(commands) : [[]]) {
-    version = await editLockedFeeds(
+    version = await editFeeds(
       tx,
-      await lockFeeds(tx, [acting.userId]),
+      [acting.userId],
       (feedOf) => {
         const feed = feedOf(acting.userId);
         if (feed.closed) throw accountDeleted();

@@ -4,6 +4,7 @@ import { kinds, type Kind } from '@booth/core/records';
 import { bulkWrite } from '../db/bulk';
 import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
+import { together } from '../db/together';
 import { notFound } from '../errors';
 import type { Feed } from './feed';
 import type { FeedChanges } from './feedChanges';
@@ -86,8 +87,12 @@ export async function saveFeeds(
   feeds: readonly Feed[],
   records: readonly StoredRecord[],
 ): Promise<void> {
-  await saveRecords(tx, records);
   const claims = feeds.flatMap((feed) => [...feed.newPhotoIds].map((id) => ({ id, owner_id: feed.id })));
-  if (!(await claimPhotos(tx, claims))) throw notFound('photo');
-  await saveHeads(tx, feeds);
+  const [, arePhotosOwn] = await together(
+    tx,
+    () => saveRecords(tx, records),
+    () => claimPhotos(tx, claims),
+    () => saveHeads(tx, feeds),
+  );
+  if (!arePhotosOwn) throw notFound('photo');
 }

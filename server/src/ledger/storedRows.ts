@@ -2,6 +2,7 @@ import type { Ledger } from '@booth/core/ledger/ledger';
 import type { Kind, Rows, SyncedRow } from '@booth/core/records';
 import { bulkLookUp } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
+import { together } from '../db/together';
 import type { StoredRecord } from './tables';
 
 type Lookup = Pick<StoredRecord, 'owner_id' | 'kind' | 'lookup'>;
@@ -36,6 +37,14 @@ export class StoredRows {
   private readonly missingLookups: Lookup[] = [];
   private readonly missingPhotos: { id: string }[] = [];
 
+  /** Asks ahead for the rows that the rules will probably read, which saves running them once more. */
+  static async withLikely(tx: Db, ids: Iterable<string>): Promise<StoredRows> {
+    const stored = new StoredRows();
+    for (const id of ids) stored.find(id);
+    await stored.loadMissing(tx);
+    return stored;
+  }
+
   rowsOf(ownerId: string): Pick<Ledger, 'row' | 'rowsAt'> {
     return {
       row: <K extends Kind>(kind: K, id: string) => {
@@ -49,16 +58,12 @@ export class StoredRows {
     };
   }
 
-  /** Asks ahead for the row with this id, which saves running the rules once more. */
-  want(id: string): void {
-    if (this.byId.has(id)) return;
-    this.byId.set(id, undefined);
-    this.missingIds.push({ id });
-  }
-
   /** The row with this id, whoever owns it. */
   find(id: string): Found | undefined {
-    this.want(id);
+    if (!this.byId.has(id)) {
+      this.byId.set(id, undefined);
+      this.missingIds.push({ id });
+    }
     return this.byId.get(id);
   }
 
@@ -72,9 +77,12 @@ export class StoredRows {
 
   /** True if anything that was answered as absent turns out to exist. */
   async loadMissing(tx: Db): Promise<boolean> {
-    const withIds = await recordsWithIds(tx, this.missingIds.splice(0));
-    const atLookups = await recordsAtLookups(tx, this.missingLookups.splice(0));
-    const claims = await claimsOnPhotos(tx, this.missingPhotos.splice(0));
+    const [withIds, atLookups, claims] = await together(
+      tx,
+      () => recordsWithIds(tx, this.missingIds.splice(0)),
+      () => recordsAtLookups(tx, this.missingLookups.splice(0)),
+      () => claimsOnPhotos(tx, this.missingPhotos.splice(0)),
+    );
     for (const found of withIds) this.byId.set(found.id, found);
     for (const found of atLookups) this.byLookup.get(keyOf(found))?.push(this.rowOf(found));
     for (const { id, owner_id } of claims) this.photoOwners.set(id, owner_id);

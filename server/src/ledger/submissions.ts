@@ -5,13 +5,15 @@ import type { Command } from '@booth/core/schemas/commands';
 import type { Problem } from '@booth/core/wire';
 import { readEpoch } from '../db/epoch';
 import type { Db } from '../db/tables';
+import { together } from '../db/together';
 import { accountDeleted, RequestRefused } from '../errors';
 import { isFromBeforeRestore, type Cursor } from '../feed/cursor';
-import { editLockedFeeds } from './editFeeds';
+import { settleEdit } from './editFeeds';
 import type { Feed } from './feed';
 import type { FeedHead } from './feedChanges';
 import { fingerprintOf, keyReused, loadOutcomes, saveOutcomes, type StoredOutcome } from './outcomes';
 import { actedAt, commandContext, idsNamedBy, type Acting } from './run';
+import { StoredRows } from './storedRows';
 
 export interface Entry {
   key?: string;
@@ -49,26 +51,26 @@ export async function runSubmissions(
 ): Promise<Map<Submission, Outcome[] | RequestRefused>> {
   const locked = new Set(heads.map(({ id }) => id));
   const submissions = all.filter(({ userId }) => locked.has(userId));
-  const epoch = submissions.some(({ cursor }) => cursor) ? await readEpoch(tx) : '';
   const keys = submissions.flatMap(({ userId, entries }) =>
     entries.flatMap(({ key }) => (key ? { user_id: userId, key } : [])),
   );
-  const earlier = await loadOutcomes(tx, keys);
-
-  const { answers, memory } = await editLockedFeeds(
+  const commands = submissions.flatMap(({ entries }) => entries.map(({ command }) => command));
+  const [epoch, earlier, stored] = await together(
     tx,
-    heads,
-    (feedOf) => {
-      const memory = new KeyMemory(earlier);
-      const answers = submissions.map(
-        (submission) => [submission, answer(submission, feedOf(submission.userId), memory, epoch)] as const,
-      );
-      return { answers, memory };
-    },
-    idsNamedBy(submissions.flatMap(({ entries }) => entries.map(({ command }) => command))),
+    async () => (submissions.some(({ cursor }) => cursor) ? readEpoch(tx) : ''),
+    () => loadOutcomes(tx, keys),
+    () => StoredRows.withLikely(tx, idsNamedBy(commands)),
   );
-  await saveOutcomes(tx, memory.added);
-  return new Map(answers);
+
+  const { result, save } = await settleEdit(tx, heads, stored, (feedOf) => {
+    const memory = new KeyMemory(earlier);
+    const answers = submissions.map(
+      (submission) => [submission, answer(submission, feedOf(submission.userId), memory, epoch)] as const,
+    );
+    return { answers, outcomes: memory.added };
+  });
+  await together(tx, save, () => saveOutcomes(tx, result.outcomes));
+  return new Map(result.answers);
 }
 
 function answer(
