@@ -9,6 +9,8 @@ const PAGE_ROWS = 2_500;
 const PAGE_BYTES = 4 * 1024 * 1024;
 /** Even at their longest, so few rows make a page of a tolerable size. */
 const ROWS_NOT_WORTH_WEIGHING = 100;
+/** A whole page as one value is copied over and over as it arrives from PostgreSQL. */
+const VERSIONS_PER_RUN = 64;
 
 export interface Page {
   json: Buffer;
@@ -16,8 +18,14 @@ export interface Page {
   next: Cursor | undefined;
 }
 
-/** Each kind's rows, separated by commas. */
-type Lists = Partial<Record<Kind, string | null>>;
+/** Neighbouring rows of one kind. */
+interface Run {
+  kind: Kind;
+  count: number;
+  reached: number;
+  /** Separated by commas. */
+  bodies: string;
+}
 
 async function rowsThatFit(db: Db, userId: string, after: number, waiting: number): Promise<number> {
   let limit = Math.min(PAGE_ROWS, waiting);
@@ -32,12 +40,23 @@ async function rowsThatFit(db: Db, userId: string, after: number, waiting: numbe
 }
 
 /** One statement, and so one snapshot. */
-async function readLists(db: Db, userId: string, after: number, limit: number) {
-  const lists = kinds.map((kind) => `string_agg(body, ',') filter (where kind = '${kind}') as "${kind}"`);
-  const { rows } = await sql<Lists & { count: number; reached: number | null }>`
-    select count(*) as count, max(version) as reached, ${sql.raw(lists.join())}
-    from ${rowsAfter('kind, version, body', userId, after, limit)}`.execute(db);
-  return rows[0];
+async function readRuns(db: Db, userId: string, after: number, limit: number): Promise<Run[]> {
+  const { rows } = await sql<Run>`
+    select kind, count(*) as count, max(version) as reached, string_agg(body, ',' order by version) as bodies
+    from ${rowsAfter('kind, version, body', userId, after, limit)}
+    group by kind, version / ${sql.lit(VERSIONS_PER_RUN)}`.execute(db);
+  // Taken out of the driver's result, which lingers and would keep the text with it.
+  return rows.splice(0).sort((a, b) => a.reached - b.reached);
+}
+
+function jsonOf(head: object, runs: readonly Run[]): Buffer {
+  const listOf = (kind: Kind) =>
+    runs.filter((run) => run.kind === kind).flatMap(({ bodies }, index) => (index ? [',', bodies] : bodies));
+  const lists = kinds.flatMap((kind) => [`,"${kind}":[`, ...listOf(kind), ']']);
+  const parts = [JSON.stringify(head).slice(0, -1), ...lists, '}'];
+  const json = Buffer.allocUnsafe(parts.reduce((bytes, part) => bytes + Buffer.byteLength(part), 0));
+  parts.reduce((end, part) => end + json.write(part, end), 0);
+  return json;
 }
 
 /** `latest` must have been read first: everything up to it is then in the page's snapshot. */
@@ -50,15 +69,14 @@ export async function readPage(
   const reset = since !== undefined && isFromBeforeRestore(since, latest);
   const after = reset ? 0 : (since?.version ?? 0);
   const limit = await rowsThatFit(db, userId, after, latest.version - after);
-  const lists = limit > 0 ? await readLists(db, userId, after, limit) : undefined;
+  const runs = limit > 0 ? await readRuns(db, userId, after, limit) : [];
 
-  const reached = lists?.reached ?? latest.version;
-  const more = lists?.count === limit && reached < latest.version;
+  const reached = runs.at(-1)?.reached ?? latest.version;
+  const more = runs.reduce((rows, { count }) => rows + count, 0) === limit && reached < latest.version;
   const latestVersion = Math.max(reached, latest.version);
   const version = more ? reached : latestVersion;
   const end = { epoch: latest.epoch, version };
 
-  let text = JSON.stringify({ cursor: formatCursor(end), more, reset, version, latestVersion }).slice(0, -1);
-  for (const kind of kinds) text += `,"${kind}":[${lists?.[kind] ?? ''}]`;
-  return { json: Buffer.from(`${text}}`), next: more ? end : undefined };
+  const head = { cursor: formatCursor(end), more, reset, version, latestVersion };
+  return { json: jsonOf(head, runs), next: more ? end : undefined };
 }
