@@ -1,7 +1,7 @@
 import { photoUrlOf } from '@booth/core/photos';
 import * as ImagePicker from 'expo-image-picker';
 import { compressPhoto } from './compressPhoto';
-import { newId } from './newId';
+import { newPhotoId } from './newId';
 import { photoFiles } from './photoFiles';
 
 export type PhotoSource = 'camera' | 'library';
@@ -20,7 +20,7 @@ const failed: PickedPhoto = {
 async function keep(result: ImagePicker.ImagePickerResult): Promise<PickedPhoto> {
   const uri = result.assets?.[0]?.uri;
   if (!uri) return { outcome: 'cancelled' };
-  const id = newId();
+  const id = newPhotoId();
   await photoFiles.keep(id, await compressPhoto(uri));
   return { outcome: 'picked', photoUrl: photoUrlOf(id) };
 }
