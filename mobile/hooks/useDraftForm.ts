@@ -45,6 +45,16 @@ export function useDraftForm<Values extends object>(name: string, initial: Value
   const [isSaving, setIsSaving] = useState(false);
   const isSubmitting = useRef(false);
 
+  // Declared apart from the values, so that the compiler keeps it, and a key draws only its own field again.
+  function change(typed: Partial<Values>) {
+    // A typed "price" is the command's "priceCents", so a field's error goes when it is retyped.
+    const isRetyped = (field: string) => Object.keys(typed).some((typedName) => field.startsWith(typedName));
+    if (Object.keys(errors).some(isRetyped)) {
+      setErrors(Object.fromEntries(Object.entries(errors).filter(([field]) => !isRetyped(field))));
+    }
+    return keepDraft((latest) => ({ id, typed: { ...latest?.typed, ...typed } }));
+  }
+
   function discard() {
     void keepDraft(undefined);
     setId(newId());
@@ -72,7 +82,8 @@ export function useDraftForm<Values extends object>(name: string, initial: Value
       onSaved?.();
     } else {
       const { field = 'form', message } = result.refusal;
-      setErrors({ [field === 'id' ? 'form' : field]: message });
+      const shownAt = field === 'id' ? 'form' : field;
+      setErrors({ [shownAt]: message });
     }
     return result.ok;
   }
@@ -84,15 +95,7 @@ export function useDraftForm<Values extends object>(name: string, initial: Value
     wasRestored,
     isSaving,
     errors,
-    change(typed) {
-      // A typed "price" is the command's "priceCents", so a field's error goes when it is retyped.
-      const isRetyped = (field: string) =>
-        Object.keys(typed).some((typedName) => field.startsWith(typedName));
-      if (Object.keys(errors).some(isRetyped)) {
-        setErrors(Object.fromEntries(Object.entries(errors).filter(([field]) => !isRetyped(field))));
-      }
-      return keepDraft((latest) => ({ id, typed: { ...latest?.typed, ...typed } }));
-    },
+    change,
     discard,
     submit,
   };

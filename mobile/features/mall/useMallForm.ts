@@ -25,9 +25,10 @@ export function useMallForm<Values extends object, Data>(
     setErrors(read.errors);
     if (Object.keys(read.errors).length > 0) return;
     const reply = await send(request);
-    if (reply?.ok) onSaved(reply.data);
-    else if (reply)
-      setErrors({ [reply.field && reply.field in values ? reply.field : 'form']: reply.message });
+    if (!reply) return;
+    if (reply.ok) return onSaved(reply.data);
+    const shownAt = reply.field && reply.field in values ? reply.field : 'form';
+    setErrors({ [shownAt]: reply.message });
   }
 
   function choice<Name extends keyof Values & string>(name: Name) {

@@ -8,19 +8,20 @@ export type ItemPhotos = ReturnType<typeof useItemPhotos>;
 
 /** The form's photos. It must not be saved while one is on its way, which `isBusy` tells. */
 export function useItemPhotos(form: ItemForm, item: Item | undefined) {
-  const { photo } = form.values;
-  const change = (changed: Partial<PhotoChanges>) => form.change({ photo: { ...photo, ...changed } });
+  const { values, errors, isDirty, change: changeForm } = form;
+  const { photo } = values;
+  const change = (changed: Partial<PhotoChanges>) => changeForm({ photo: { ...photo, ...changed } });
   const { take, isBusy, notice } = usePhotoTaking((url) => change({ added: [...photo.added, url] }));
 
   async function add(source: PhotoSource) {
     // Android may end the app while the camera is open.
-    if (form.isDirty) await form.change({});
+    if (isDirty) await changeForm({});
     await take(source);
   }
 
   return {
     urls: photosWith(item, photo),
-    error: form.errors.photoUrl,
+    error: errors.photoUrl,
     isBusy,
     notice,
     add,
