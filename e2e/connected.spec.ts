@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { SyncPage } from '@booth/core/wire';
 import type { Page } from '@playwright/test';
 import { doMallChores } from '../server/src/reminders/mallChores';
@@ -149,6 +150,14 @@ test('with push denied, a sale is listed, and celebrated at the next open', asyn
   await tap(page, /^Payout posted/);
   await expect(shown(page, 'Paid Mar 5, 2026')).toBeVisible();
   await expect(button(page, 'Notifications')).toBeVisible();
+
+  const id = randomUUID();
+  await mall.sell({ id, freeTitle: 'Mug', quantity: 2 });
+  await mall.manager.delete(`/sales/${id}`);
+  await restart(page);
+  await finishOpening(page);
+  await tap(page, 'Notifications, 1 unread');
+  await expect(shown(page, 'Old Mill deleted the sale of 2 × Mug for $25.00.')).toBeVisible();
 });
 
 test('check 11: scheduled-day reminder', async ({ page, site, vendor, clock, openApp }) => {

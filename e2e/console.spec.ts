@@ -3,7 +3,7 @@ import type { MallOverview, PairingCode } from '@booth/core/mall/wire';
 import type { SyncPage } from '@booth/core/wire';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
-import { field, tap, shown, words } from './support/controls';
+import { button, field, tap, shown, words } from './support/controls';
 import { startMall } from './support/mall';
 import { expect, test } from './support/test';
 
@@ -121,6 +121,18 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     await tap(page, /less \$40.00 in credits/);
     await tap(page, 'Mark paid');
     await expect(shown(page, 'Paid')).toBeVisible();
+
+    await tap(page, 'Set rent');
+    await page.getByLabel('Due date').fill('2026-03-28');
+    await tap(page, /: later$/);
+    await tap(page, 'Save rent');
+    await tap(page, /^May 2026 .*due Apr 28, 2026/);
+    await tap(page, 'Delete rent');
+    await page
+      .getByRole('dialog', { name: /^Delete the rent/ })
+      .getByRole('button', { name: 'Delete rent' })
+      .click();
+    await expect(button(page, /^May 2026/)).toHaveCount(0);
     await expectAccessible(page, ['light']);
     await tap(page, 'Back');
     await tap(page, 'Back');

@@ -48,6 +48,10 @@ export function addMonths(month: Month, months: number): Month {
   return monthOf(first.toISOString());
 }
 
+const monthNumber = (month: Month) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5));
+
+export const monthsBetween = (from: Month, to: Month): number => monthNumber(to) - monthNumber(from);
+
 export function lastDayOf(month: Month): Day {
   const last = new Date(`${month}-01`);
   last.setUTCMonth(last.getUTCMonth() + 1, 0);

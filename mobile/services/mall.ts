@@ -52,6 +52,7 @@ export function mallApi(mallId: string) {
     deletePayout: (id: string) => request('DELETE', `/payouts/${id}`),
     setRent: (body: Body<'rentSchema'>) => request('POST', '/rents', body),
     changeRent: (id: string, body: Body<'rentChangeSchema'>) => request('PATCH', `/rents/${id}`, body),
+    deleteRent: (id: string) => request('DELETE', `/rents/${id}`),
     grantCredit: (body: Body<'newCreditSchema'>) => request('POST', '/credits', body),
     addWorkday: (body: Body<'newWorkdaySchema'>) => request<Workday>('POST', '/workdays', body),
     changeWorkday: (id: string, body: Body<'workdayChangeSchema'>) =>

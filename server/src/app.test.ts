@@ -98,6 +98,7 @@ function rulesFor(scene: AccessScene): Rule[] {
     ['delete', `${url}/payouts/${scene.payout}`, MANAGER],
     ['post', `${url}/rents`, MANAGER, same({ ...fields.rent, amountCents: 1 })],
     ['patch', `${url}/rents/${scene.rent}`, MANAGER, same({ paid: true })],
+    ['delete', `${url}/rents/${scene.rent}`, MANAGER],
     ['post', `${url}/credits`, MANAGER, fresh({ boothId: mallBooth, amountCents: 1 })],
     ['post', `${url}/workdays`, MANAGER, fresh(fields.workday)],
     ['patch', `${url}/workdays/${scene.workday}`, MANAGER, same({ shift: 'Late' })],

@@ -59,6 +59,9 @@ export function rowsOfBooths(rows: ReportRows, booths: readonly { id: string }[]
 export const saleTitle = ({ itemId, freeTitle }: Sale, itemsById: ItemsById): string =>
   (itemId && itemsById.get(itemId)?.title) || freeTitle || 'Item';
 
+export const withQuantity = (title: string, quantity: number): string =>
+  quantity > 1 ? `${quantity} × ${title}` : title;
+
 /** The group at this key, started if it is the first of its kind. */
 export function groupAt<Group>(groups: Map<string, Group>, key: string, start: () => Group): Group {
   let group = groups.get(key);

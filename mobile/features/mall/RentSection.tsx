@@ -28,6 +28,13 @@ export function RentSection(books: BoothBooks) {
     return `${money(amountCents)}${credits}, due ${formatDay(dueDate)}`;
   }
 
+  const deleteRent = ({ id, periodMonth }: Rent) =>
+    act(desk.api.deleteRent(id), 'Rent deleted.', {
+      title: `Delete the rent for ${formatMonth(periodMonth)}?`,
+      message: 'It leaves the vendor’s records too, and any credits applied to it can be used again.',
+      confirmLabel: 'Delete rent',
+    });
+
   function actionsFor(rent: Rent) {
     const paid = rent.status !== 'paid';
     const mark = () => act(desk.api.changeRent(rent.id, { paid }), `Marked ${paid ? 'paid' : 'unpaid'}.`);
@@ -47,6 +54,7 @@ export function RentSection(books: BoothBooks) {
           onPress: () => creditsSheet.open(rent),
         } as const),
       { title: 'Change amount or due date', icon: 'pencil-outline', onPress: () => rentSheet.open({ rent }) },
+      { title: 'Delete rent', icon: 'trash-outline', tone: 'red', onPress: () => deleteRent(rent) },
     ] as const;
   }
 

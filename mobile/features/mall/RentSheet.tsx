@@ -1,4 +1,4 @@
-import { addMonths, monthOf, sameDayIn } from '@booth/core/calendar';
+import { addMonths, monthOf, monthsBetween, sameDayIn, type Month } from '@booth/core/calendar';
 import { formatMonth } from '@booth/core/localTime';
 import type { Rent } from '@booth/core/mall/records';
 import { plainAmount } from '@booth/core/money';
@@ -9,6 +9,10 @@ import { FormSheet, type DeskSheetProps } from './FormSheet';
 import { MallMonthField } from './MallMonthField';
 import { useMallForm } from './useMallForm';
 
+/** As far from its month as the other rent's due date is from that one's. */
+const dueDateFor = (month: Month, { periodMonth, dueDate }: Pick<Rent, 'periodMonth' | 'dueDate'>) =>
+  sameDayIn(addMonths(monthOf(dueDate), monthsBetween(periodMonth, month)), dueDate);
+
 /** A new rent starts as the latest one, a month on. */
 export function RentSheet({
   desk,
@@ -17,21 +21,28 @@ export function RentSheet({
   rent,
   onClose,
 }: BoothBooks & DeskSheetProps & { rent?: Rent }) {
-  const model = rent ?? account.rents[0];
-  const periodMonth = rent?.periodMonth ?? (model ? addMonths(model.periodMonth, 1) : monthOf(desk.today));
+  const [latest] = account.rents;
+  const periodMonth = rent?.periodMonth ?? (latest ? addMonths(latest.periodMonth, 1) : monthOf(desk.today));
+  const model = rent ?? latest;
   const form = useMallForm(
     {
       periodMonth,
       amountCents: model ? plainAmount(model.amountCents) : '',
-      dueDate:
-        rent?.dueDate ??
-        (model ? sameDayIn(addMonths(monthOf(model.dueDate), 1), model.dueDate) : desk.today),
+      dueDate: model ? dueDateFor(periodMonth, model) : desk.today,
     },
     (values, read) =>
       desk.api.setRent({ ...values, boothId, amountCents: read.amount('amountCents', values.amountCents) }),
     onClose,
   );
-  const isTaken = account.rents.some((other) => other.periodMonth === form.values.periodMonth);
+  const [month, dueDate] = [form.choice('periodMonth'), form.choice('dueDate')];
+  const rentOf = (month: Month) => account.rents.find((other) => other.periodMonth === month);
+  const replaced = rentOf(month.value);
+
+  function changeMonth(chosen: Month) {
+    month.onChange(chosen);
+    dueDate.onChange(dueDateFor(chosen, rentOf(chosen) ?? form.values));
+  }
+
   return (
     <FormSheet
       title={rent ? `Rent for ${formatMonth(periodMonth)}` : 'Set rent'}
@@ -41,12 +52,17 @@ export function RentSheet({
     >
       {!rent && (
         <MallMonthField
-          hint={isTaken ? 'This month has a rent, which saving replaces.' : undefined}
-          {...form.choice('periodMonth')}
+          hint={replaced ? 'This month has a rent, which saving replaces.' : undefined}
+          {...month}
+          onChange={changeMonth}
         />
       )}
-      <MoneyField label="Amount" {...form.text('amountCents')} />
-      <DayField label="Due date" {...form.choice('dueDate')} />
+      <MoneyField
+        label="Amount"
+        hint={replaced?.status === 'paid' ? 'This rent is paid. A higher amount marks it unpaid.' : undefined}
+        {...form.text('amountCents')}
+      />
+      <DayField label="Due date" {...dueDate} />
     </FormSheet>
   );
 }

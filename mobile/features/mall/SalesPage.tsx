@@ -1,6 +1,7 @@
 import { formatDay } from '@booth/core/localTime';
 import type { MallSale } from '@booth/core/mall/wire';
 import { rangeOf, type Period } from '@booth/core/reports/periods';
+import { withQuantity } from '@booth/core/reports/rows';
 import { useState } from 'react';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -44,7 +45,7 @@ export function SalesPage({ desk: { api, today, booths, isManager } }: { desk: D
               {sales.map((sale) => (
                 <Row
                   key={sale.id}
-                  title={`${money(sale.priceCents)} · ${sale.quantity > 1 ? `${sale.quantity} × ` : ''}${sale.title}`}
+                  title={`${money(sale.priceCents)} · ${withQuantity(sale.title, sale.quantity)}`}
                   hint={`${formatDay(sale.soldOn)} · ${boothNames.get(sale.boothId)} · Fee ${money(sale.feeCents)}`}
                   trailing={
                     isManager && (

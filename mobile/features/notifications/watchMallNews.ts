@@ -72,7 +72,8 @@ export function watchMallNews({ getState, dispatch, subscribe }: AppStore, scree
 
     const owed = (idsIn('news/owed') ?? [])
       .flatMap((id) => books().row('notifications', id) ?? [])
-      .filter(({ readAt }) => !readAt);
+      // Word of a deleted sale is nothing to celebrate.
+      .filter(({ readAt, refId }) => !readAt && books().row('sales', refId));
     if (owed.length === 0 || !screens.celebrate(owed.map(({ refId }) => refId))) return;
     // Read on every phone, so that no other one celebrates them again.
     await dispatch(markRead(owed.map(({ id }) => id)));

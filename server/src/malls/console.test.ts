@@ -36,7 +36,9 @@ describeOnEachEngine('the mall console', (start) => {
 
     await accepted(manager.delete(`/sales/${sale.id}`));
     expect((await pull(vendor)).items).toMatchObject([{ status: 'available' }]);
-    expect(await accepted(vendor.get('/notifications'))).toEqual({ notifications: [], unreadCount: 0 });
+    expect(await accepted(vendor.get('/notifications'))).toMatchObject({
+      notifications: [{ title: 'Sale deleted', refId: sale.id }],
+    });
   });
 
   it('does not restore an item removed from a mall booth', async () => {
@@ -89,6 +91,28 @@ describeOnEachEngine('the mall console', (start) => {
     expect(await change({ creditsAppliedCents: 8000 })).toMatchObject({ status: 'overdue' });
     await change({ paid: true });
     expect(await change({ creditsAppliedCents: 7000 })).toMatchObject({ status: 'paid' });
+    expect([(await setRent(8500)).status, (await setRent(9500)).status]).toEqual(['paid', 'overdue']);
+  });
+
+  it('deletes a mistaken rent, frees its credits and tells the vendor', async () => {
+    const { url, manager, vendor, boothId } = await openMall(await start());
+    const april = { boothId, periodMonth: '2026-04', amountCents: 9000, dueDate: '2026-04-01' };
+    const rent = `${url}/rents/${(await accepted<Rent>(manager.post(`${url}/rents`, april))).id}`;
+    await create(manager, `${url}/credits`, { boothId, amountCents: 2500 });
+    await accepted(manager.patch(rent, { creditsAppliedCents: 2000 }));
+
+    await accepted(manager.delete(rent));
+
+    expect(await accepted(vendor.get('/schedule'))).toMatchObject({ creditBalanceCents: 2500 });
+    const { notifications } = await accepted<NotificationsReply>(vendor.get('/notifications'));
+    expect(notifications.filter(({ type }) => type === 'rent')).toMatchObject([
+      { title: 'Rent deleted', message: '$90.00 for Booth 7, April 2026, no longer counts.' },
+    ]);
+    expect((await manager.patch(rent, { paid: true })).statusCode).toBe(404);
+    expect(await accepted(manager.post(`${url}/rents`, april))).toMatchObject({
+      creditsAppliedCents: 0,
+      deletedAt: null,
+    });
   });
 
   it('finds a SKU in every booth that has it, and nothing of a vendor’s independent booth', async () => {

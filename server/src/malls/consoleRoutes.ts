@@ -7,10 +7,11 @@ import type { App, Context } from '../context';
 import { atDesk } from './atDesk';
 import { addBooth, changeBooth } from './booths';
 import { boothAccount, itemsBySku, overview, salesIn } from './consoleViews';
+import { deleteMistaken } from './deleteMistaken';
 import { requireRole, type Desk } from './desk';
 import { appoint, changeSettings, revoke } from './members';
 import { issueCode } from './pairingCodes';
-import { deletePayout, postPayout } from './payouts';
+import { postPayout } from './payouts';
 import { changeRent, grantCredit, setRent } from './rent';
 import { addWorkday, cancelWorkday, changeWorkday, readWorkdays } from './workdays';
 
@@ -93,13 +94,18 @@ export function addConsoleRoutes(app: App, context: Context): void {
     issueCode(desk, boothIds),
   );
   change('POST /payouts', 'Post a payout', schemas.newPayoutSchema, postPayout);
-  change('DELETE /payouts/:id', 'Delete a mistaken payout', null, (desk, _, id) => deletePayout(desk, id));
+  change('DELETE /payouts/:id', 'Delete a mistaken payout', null, (desk, _, id) =>
+    deleteMistaken(desk, 'payouts', id),
+  );
   change('POST /rents', 'Set a booth’s rent for a month', schemas.rentSchema, setRent);
   change(
     'PATCH /rents/:id',
     'Mark rent paid, or apply credits to it',
     schemas.rentChangeSchema,
     (desk, body, id) => changeRent(desk, id, body),
+  );
+  change('DELETE /rents/:id', 'Delete a mistaken rent', null, (desk, _, id) =>
+    deleteMistaken(desk, 'rents', id),
   );
   change('POST /credits', 'Grant a work credit', schemas.newCreditSchema, grantCredit);
   change('POST /workdays', 'Add a workday', schemas.newWorkdaySchema, addWorkday);

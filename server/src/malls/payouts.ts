@@ -3,8 +3,6 @@ import type { Payout } from '@booth/core/mall/records';
 import type { newPayoutSchema } from '@booth/core/mall/schemas';
 import { newRow } from '@booth/core/records';
 import type { z } from 'zod';
-import { readRows } from '../ledger/read';
-import { withdraw } from '../notifications/notify';
 import type { Desk } from './desk';
 import { feedIdOf, readMallRow } from './mallRows';
 
@@ -18,12 +16,4 @@ export async function postPayout(desk: Desk, input: z.infer<typeof newPayoutSche
     title: 'Payout posted',
     message: (money) => `${money(payout.amountCents)} for ${booth.name}, ${formatMonth(payout.periodMonth)}.`,
   });
-}
-
-export async function deletePayout(desk: Desk, id: string): Promise<Payout> {
-  const payout = await readMallRow(desk.tx, desk.mall.id, 'payouts', id);
-  const feedId = feedIdOf(await readMallRow(desk.tx, desk.mall.id, 'booths', payout.boothId));
-  const told = await readRows(desk.tx, feedId, 'notifications');
-  await desk.edit(feedId, (feed) => withdraw(feed, told, id, desk.at));
-  return desk.save(feedId, 'payouts', { ...payout, deletedAt: desk.at });
 }

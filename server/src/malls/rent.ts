@@ -25,6 +25,7 @@ function saveRent(desk: Desk, booth: Booth, rent: Rent, isMarkedPaid: boolean): 
   const owedCents = owedOn(rent);
   const paid = isMarkedPaid || owedCents === 0;
   const status = paid ? 'paid' : rent.dueDate < desk.today ? 'overdue' : 'due';
+  const { creditsAppliedCents } = rent;
   const when = paid ? '' : `, due ${formatDay(rent.dueDate)}`;
   return desk.save(
     feedIdOf(booth),
@@ -34,7 +35,11 @@ function saveRent(desk: Desk, booth: Booth, rent: Rent, isMarkedPaid: boolean): 
       type: 'rent',
       refId: rent.id,
       title: titles[status],
-      message: (money) => `${money(owedCents)} for ${booth.name}, ${formatMonth(rent.periodMonth)}${when}.`,
+      message(money) {
+        const credits =
+          creditsAppliedCents > 0 ? ` That is after ${money(creditsAppliedCents)} in credits.` : '';
+        return `${money(owedCents)} for ${booth.name}, ${formatMonth(rent.periodMonth)}${when}.${credits}`;
+      },
     },
   );
 }
@@ -59,7 +64,8 @@ export async function setRent(desk: Desk, input: z.infer<typeof rentSchema>): Pr
       'amountCents',
     );
   }
-  return saveRent(desk, booth, rent, wasMarkedPaid(earlier));
+  const isRaised = rent.amountCents > (earlier?.amountCents ?? 0);
+  return saveRent(desk, booth, rent, wasMarkedPaid(earlier) && !isRaised);
 }
 
 /** With no change given, it only brings the status up to today. */

@@ -1,5 +1,7 @@
 import type { Membership } from '@booth/core/mall/records';
 import { worksAtMall } from '@booth/core/mall/roles';
+import type { Sale } from '@booth/core/records';
+import { withQuantity } from '@booth/core/reports/rows';
 import type { Command, CommandOf } from '@booth/core/schemas/commands';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import type { Db } from '../db/tables';
@@ -42,8 +44,8 @@ export async function runAtTill(
   // The rules compare days as text, which fails for one that the mall's zone takes past the year 9999.
   if (isNew && differenceInDays(command.soldAt, now) > 1)
     throw notAllowed('Choose today or an earlier day.', 'soldAt');
-  const { boothId } = isNew ? command : await readMallRow(tx, mall.id, 'sales', command.id);
-  const booth = await readMallRow(tx, mall.id, 'booths', boothId);
+  const sale = isNew ? command : await readMallRow(tx, mall.id, 'sales', command.id);
+  const booth = await readMallRow(tx, mall.id, 'booths', sale.boothId);
   const told = isNew ? [] : await readRows(tx, feedIdOf(booth), 'notifications');
 
   const { version } = await desk.edit(feedIdOf(booth), (feed) => {
@@ -66,17 +68,27 @@ export async function runAtTill(
       },
     });
     if (refusal) throw refusalError(refusal);
-    return isNew ? saleNews(feed, command, mall.name) : withdraw(feed, told, command.id, desk.at);
+    withdraw(feed, told, command.id, desk.at);
+    return saleNews(feed, sale, mall.name, !isNew);
   });
   return { version };
 }
 
-function saleNews(feed: Feed, sale: CommandOf<'sale.create'>, mallName: string): News {
-  const title = sale.itemId ? feed.row('items', sale.itemId)?.title : sale.freeTitle;
+function saleNews(
+  feed: Feed,
+  sale: Sale | CommandOf<'sale.create'>,
+  mallName: string,
+  isDeleted: boolean,
+): News {
+  const { id, itemId, freeTitle, quantity = 1, priceCents } = sale;
+  const what = withQuantity((itemId ? feed.row('items', itemId)?.title : freeTitle) ?? 'An item', quantity);
   return {
     type: 'sale',
-    refId: sale.id,
-    title: 'You made a sale',
-    message: (money) => `${title} sold for ${money(sale.priceCents)} at ${mallName}.`,
+    refId: id,
+    title: isDeleted ? 'Sale deleted' : 'You made a sale',
+    message: (money) =>
+      isDeleted
+        ? `${mallName} deleted the sale of ${what} for ${money(priceCents)}.`
+        : `${what} sold for ${money(priceCents)} at ${mallName}.`,
   };
 }
