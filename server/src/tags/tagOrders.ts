@@ -1,10 +1,15 @@
 import { formatMoney } from '@booth/core/money';
+import type { Booth } from '@booth/core/records';
 import { planTags, tagLimits, tooManyTags } from '@booth/core/tags/plan';
 import type { TagsRequest } from '@booth/core/tags/requests';
 import type { Db } from '../db/tables';
 import { RequestRefused, notFound } from '../errors';
 import { readProfile, readRows, readRowsById } from '../ledger/read';
 import type { TagOrder } from './tagSheets';
+
+/** A connected mall's till knows a booth by its name. A vendor's own name for theirs means nothing to a cashier. */
+const boothOnTag = ({ mallId, label, name }: Booth) =>
+  mallId && label ? `${name} · ${label}` : (label ?? name);
 
 /** What goes on each tag, in the order asked for. */
 export async function readTagOrders(db: Db, userId: string, request: TagsRequest): Promise<TagOrder[]> {
@@ -28,7 +33,7 @@ export async function readTagOrders(db: Db, userId: string, request: TagsRequest
 
   const { currency } = await readProfile(db, userId);
   const booths = await readRows(db, userId, 'booths');
-  const boothLabels = new Map(booths.map(({ id, label, name }) => [id, label ?? name]));
+  const boothLabels = new Map(booths.map((booth) => [booth.id, boothOnTag(booth)]));
   return tagged.map(({ item: { id, boothId, title, sku, priceCents }, copies }) => ({
     itemId: id,
     priceCents,

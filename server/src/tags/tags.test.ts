@@ -3,6 +3,7 @@ import type { PdfReply, TagsReply } from '@booth/core/tags/requests';
 import { TAG_STOCK_IDS, TAG_STOCKS } from '@booth/core/tags/stocks';
 import { describe, expect, it } from 'vitest';
 import { addBooth, addItem, sendBatch } from '../testing/books';
+import { openMall } from '../testing/mall';
 import { describeOnEachEngine, startServer, type TestServer } from '../testing/server';
 import { readPages, scanLabels } from './testing/printedPages';
 
@@ -46,6 +47,18 @@ describe('barcodes', () => {
 });
 
 describe('sheets', () => {
+  it('names a connected booth as the mall’s till does, and an independent one by its location', async () => {
+    const { url, manager, vendor, boothId } = await openMall(await startServer());
+    await manager.patch(`${url}/booths/${boothId}`, { label: 'Aisle C' });
+    const own = await addBooth(vendor, { name: 'Mine', label: 'B12' });
+    const itemIds = [await addItem(vendor, boothId), await addItem(vendor, own)];
+
+    const { pdfBase64 } = (await vendor.post('/tags', { stock: 'roll', itemIds })).json<TagsReply>();
+
+    expect(textOf(pdfBase64).join(' ')).toMatch(/Booth 7 · Aisle C.* B12/);
+    expect(textOf(pdfBase64)).not.toContain('Mine');
+  });
+
   it('fills Avery 5160 from the starting label, one tag a unit', async () => {
     const vendor = await vendorWith(await startServer(), [{ quantity: 30 }, {}]);
     const thirty = vendor.itemIds.slice(0, 1);
