@@ -50,7 +50,7 @@ export function Celebration({ sales }: { sales: Celebrated }) {
       </ScrollView>
       <View style={styles.actions}>
         <ToastSpot />
-        <Columns minWidth={150}>
+        <Columns>
           <Button label="Share card" icon="share-outline" variant="onNavy" busy={isSharing} onPress={share} />
           <Button label="Done" variant="accent" onPress={navigation.goBack} />
         </Columns>

@@ -15,8 +15,8 @@ const paperColors = [colors.brandOrange, tones.amber.ink, tones.green.ink, tones
 const pieceCount = 36;
 const flightMs = 2400;
 
-/** Multiples of an irrational number scatter evenly over 0 to 1, and are the same on every render. */
-const scatter = (index: number, step: number) => (index * step) % 1;
+/** From 0 to 1, and the same on every render. Plain multiples would put the pieces in rows. */
+const scatter = (index: number, step: number) => ((index + 1) ** 2 * step) % 1;
 
 function Piece({ index, progress }: { index: number; progress: SharedValue<number> }) {
   const { width, height } = useWindowDimensions();

@@ -1,11 +1,11 @@
 import { formatDay } from '@booth/core/localTime';
 import type { Sale } from '@booth/core/records';
 import { formatRange } from '@booth/core/reports/periods';
-import { saleTitle } from '@booth/core/reports/rows';
+import { saleTitle, withQuantity } from '@booth/core/reports/rows';
 import { spanOf } from '@booth/core/selling/saleLines';
 import { statementTotals } from '@booth/core/selling/statement';
 import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
@@ -18,10 +18,15 @@ import { ThemeContext } from '@/hooks/useTheme';
 
 export type Celebrated = readonly [Sale, ...Sale[]];
 
+// On a short phone the picture gives way, so that the price stays in view.
+const heightAroundPicture = 460;
+const shortestPicture = 120;
+
 /** The picture that gets shared. It is the same in light and dark, and holds no fee, cost or profit. */
 export function SoldCard({ sales, ref }: { sales: Celebrated; ref: Ref<View> }) {
   const books = useBooks();
   const money = useMoneyFormat();
+  const pictureRoom = Math.max(shortestPicture, useWindowDimensions().height - heightAroundPicture);
   const [first] = sales;
   const itemsById = { get: (id: string) => books.row('items', id) };
   const dearestFirst = [...sales].sort((a, b) => b.priceCents - a.priceCents);
@@ -40,7 +45,7 @@ export function SoldCard({ sales, ref }: { sales: Celebrated; ref: Ref<View> }) 
       <View ref={ref} collapsable={false} testID="sold-card" style={styles.mount}>
         <View style={styles.tag}>
           <View style={styles.hole} />
-          <View style={[styles.picture, shown.length === 0 && styles.drawing]}>
+          <View style={[styles.picture, shown.length === 0 && styles.drawing, { maxHeight: pictureRoom }]}>
             {shown.length === 0 && <Icon name="bag-check-outline" size={84} color="brandOrange" />}
             {shown.map((url) => (
               <Photo
@@ -58,7 +63,7 @@ export function SoldCard({ sales, ref }: { sales: Celebrated; ref: Ref<View> }) 
             </Text>
           </View>
           <Text variant="heading" align="center" numberOfLines={3}>
-            {sales.length === 1 && first.quantity > 1 ? `${first.quantity} × ${title}` : title}
+            {sales.length === 1 ? withQuantity(title, first.quantity) : title}
           </Text>
           <Text variant="hero" color="accent" align="center">
             {money(statementTotals(sales).salesCents)}
