@@ -35,6 +35,10 @@ test('check 4: independent totals', async ({ page, vendor, openApp }) => {
   await expectAccessible(page);
   await total(page, 'Fees').click();
   await expect(shown(page, '1 sale · $25.00 in sales')).toBeVisible();
+  await tap(page, 'Back');
+  await total(page, 'Cost of goods').click();
+  await expect(button(page, /^Brass table lamp \$10\.00 .*Sold \$25\.00/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^Today, .*: \$10\.00/ })).toBeVisible();
 });
 
 test('a vendor’s month: two booths, a statement, a typo, a return and rent', async ({

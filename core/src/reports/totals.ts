@@ -3,7 +3,7 @@
  * plain sum, so months add up to the year and booths add up to the account.
  */
 import { monthOf, type Day, type DayRange, type Month } from '../calendar';
-import { groupAt, type CountedRows, type CountedSale } from './rows';
+import { groupAt, type CountedRows, type CountedSale, type ItemCosts } from './rows';
 import { saleCost } from './saleProfit';
 
 export interface Totals {
@@ -49,6 +49,13 @@ function addReturn(totals: Totals, sale: CountedSale, costCents: number | null):
   totals.feeCents -= refundedFeeCents;
   totals.costCents -= costCents ?? 0;
   totals.netCents -= sale.priceCents - refundedFeeCents - (costCents ?? 0);
+}
+
+/** What one sale, or its return, adds to its day. */
+export function lineTotals(kind: 'sale' | 'return', sale: CountedSale, itemsById: ItemCosts): Totals {
+  const totals = noTotals();
+  (kind === 'sale' ? addSale : addReturn)(totals, sale, saleCost(sale, itemsById));
+  return totals;
 }
 
 /** Adds each sale and each return in the range to the totals that `totalsFor` picks. */

@@ -2,7 +2,7 @@ import type { Booth } from '@booth/core/records';
 import { periodReport } from '@booth/core/reports/periodReport';
 import { periodOfMonth, rangeOf, wholeMonthOf, type Period } from '@booth/core/reports/periods';
 import { useNavigation } from '@react-navigation/native';
-import type { SalesFigure } from '@/features/sales/list/SalesHero';
+import type { SalesFigure } from '@/features/sales/list/salesFigure';
 import { useToday } from '@/hooks/useToday';
 import { ArchivedRentNotices } from '../expenses/ArchivedRentNotices';
 import { BoothComparison } from './BoothComparison';

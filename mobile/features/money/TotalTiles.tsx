@@ -1,7 +1,7 @@
 import type { PeriodReport } from '@booth/core/reports/periodReport';
 import { Columns } from '@/components/Columns';
 import { Tile } from '@/components/Tile';
-import type { SalesFigure } from '@/features/sales/list/SalesHero';
+import type { SalesFigure } from '@/features/sales/list/salesFigure';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { countOf } from '@booth/core/countOf';
 

@@ -1,7 +1,7 @@
 import type { DayRange } from '@booth/core/calendar';
 import type { Booth } from '@booth/core/records';
 import { useNavigation } from '@react-navigation/native';
-import type { SalesFigure } from '@/features/sales/list/SalesHero';
+import type { SalesFigure } from '@/features/sales/list/salesFigure';
 
 /** Returns a function that lists the sales and returns that make up a total. */
 export function useOpenSalesBehind(range: DayRange) {

@@ -1,3 +1,4 @@
+import { withQuantity } from '@booth/core/reports/rows';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -10,24 +11,17 @@ interface LineCardProps {
   leading: ReactNode;
   title: string;
   quantity: number;
-  /** Negative for a return. */
-  amountCents: number;
-  feeNote: string;
+  /** Negative for a return, and null when unknown. */
+  amountCents: number | null;
+  /** Beneath the amount. */
+  note: string;
   onPress: () => void;
   /** Small print and pills beneath the title. */
   children: ReactNode;
 }
 
 /** One sale in a list, saved or not. */
-export function LineCard({
-  leading,
-  title,
-  quantity,
-  amountCents,
-  feeNote,
-  onPress,
-  children,
-}: LineCardProps) {
+export function LineCard({ leading, title, quantity, amountCents, note, onPress, children }: LineCardProps) {
   const money = useMoneyFormat();
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -35,10 +29,10 @@ export function LineCard({
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="strong" numberOfLines={2} style={styles.lead}>
-            {quantity > 1 ? `${quantity} × ${title}` : title}
+            {withQuantity(title, quantity)}
           </Text>
-          <Text variant="strong" tone={amountCents < 0 ? 'red' : 'primary'}>
-            {money(amountCents)}
+          <Text variant="strong" tone={(amountCents ?? 0) < 0 ? 'red' : 'primary'}>
+            {amountCents === null ? '–' : money(amountCents)}
           </Text>
         </View>
         <View style={styles.line}>
@@ -46,7 +40,7 @@ export function LineCard({
             {children}
           </Inline>
           <Text variant="hint" color="muted">
-            {feeNote}
+            {note}
           </Text>
         </View>
       </View>

@@ -5,7 +5,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { space } from '@/constants/layout';
 import { SaleList } from '@/features/sales/list/SaleList';
-import { SalesHero, type SalesFigure } from '@/features/sales/list/SalesHero';
+import type { SalesFigure } from '@/features/sales/list/salesFigure';
+import { SalesHero } from '@/features/sales/list/SalesHero';
 import { useSalesList } from '@/features/sales/list/useSalesList';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -17,6 +18,7 @@ export default function SalesBehindScreen({ route }: ScreenProps<'SalesBehind'>)
   const list = useSalesList(
     boothIds.map((id) => ({ id })),
     range,
+    figure,
   );
   const header = (
     <View style={styles.header}>

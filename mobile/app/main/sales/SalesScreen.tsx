@@ -29,7 +29,7 @@ export default function SalesScreen() {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
   const range = rangeOf(period, today);
-  const list = useSalesList(listed, range, query);
+  const list = useSalesList(listed, range, 'salesCents', query);
   const canRecord = listed.some(({ mallId, archived }) => mallId === null && !archived);
 
   async function open(screen: 'SaleForm' | 'Statement', question: string) {

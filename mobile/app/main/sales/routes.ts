@@ -1,5 +1,5 @@
 import type { DayRange } from '@booth/core/calendar';
-import type { SalesFigure } from '@/features/sales/list/SalesHero';
+import type { SalesFigure } from '@/features/sales/list/salesFigure';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';
 

@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/useToday';
 
 const recentDays = ['Today', 'Yesterday'];
 
-export function DayHeading({ day, salesCents }: { day: Day; salesCents: number }) {
+export function DayHeading({ day, amountCents }: { day: Day; amountCents: number }) {
   const money = useMoneyFormat();
   const name = recentDays[daysBetween(day, useToday())] ?? weekdayName(day);
   const title = `${name}, ${formatDay(day)}`;
@@ -17,14 +17,14 @@ export function DayHeading({ day, salesCents }: { day: Day; salesCents: number }
       accessible
       role="heading"
       aria-level={2}
-      aria-label={`${title}: ${money(salesCents)}`}
+      aria-label={`${title}: ${money(amountCents)}`}
       style={styles.heading}
     >
       <Text variant="label" color="secondary" style={styles.day}>
         {title}
       </Text>
-      <Text variant="strong" color={salesCents < 0 ? 'danger' : 'secondary'}>
-        {money(salesCents)}
+      <Text variant="strong" color={amountCents < 0 ? 'danger' : 'secondary'}>
+        {money(amountCents)}
       </Text>
     </View>
   );

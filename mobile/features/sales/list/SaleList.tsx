@@ -19,7 +19,7 @@ const keyOf = (line: SaleLine) => line.key;
 const typeOf = (line: SaleLine) => (line.kind === 'day' ? 'day' : 'sale');
 
 export function SaleList({
-  list: { question, isSearched, lines, dayTotals },
+  list: { question, isSearched, lines, figure, dayTotals },
   namesBooths,
   header,
   empty,
@@ -35,9 +35,9 @@ export function SaleList({
       getItemType={typeOf}
       renderItem={({ item: line }) =>
         line.kind === 'day' ? (
-          <DayHeading day={line.day} salesCents={dayTotals.get(line.day)?.salesCents ?? 0} />
+          <DayHeading day={line.day} amountCents={dayTotals.get(line.day)?.[figure] ?? 0} />
         ) : (
-          <SaleRow sale={line.sale} kind={line.kind} namesBooth={namesBooths} />
+          <SaleRow sale={line.sale} kind={line.kind} figure={figure} namesBooth={namesBooths} />
         )
       }
       ListHeaderComponent={header}

@@ -1,5 +1,7 @@
 import type { Sale } from '@booth/core/records';
 import { saleTitle } from '@booth/core/reports/rows';
+import { saleCost } from '@booth/core/reports/saleProfit';
+import { lineTotals } from '@booth/core/reports/totals';
 import type { SaleEvent } from '@booth/core/selling/saleLines';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -13,29 +15,37 @@ import { useSyncState } from '@/hooks/useSync';
 import { LineCard } from '../LineCard';
 import { SaleThumb } from '../SaleThumb';
 import { feeNote, sourceNames } from '../saleWords';
+import { countsCosts, type SalesFigure } from './salesFigure';
 
 interface SaleRowProps {
   sale: Sale;
   kind: SaleEvent['kind'];
+  /** Which of the sale's amounts to show. */
+  figure: SalesFigure;
   namesBooth: boolean;
 }
 
-export function SaleRow({ sale, kind, namesBooth }: SaleRowProps) {
+export function SaleRow({ sale, kind, figure, namesBooth }: SaleRowProps) {
   const navigation = useNavigation();
   const money = useMoneyFormat();
   const item = useRow('items', sale.itemId);
   const booth = useRow('booths', namesBooth ? sale.boothId : null);
   const syncState = useSyncState(sale.id);
   const isReturn = kind === 'return';
-  const returnNote = `${feeNote(sale.feeCents, money)} ${sale.feeRefunded ? 'back' : 'kept'}`;
+  const itemsById = { get: () => item };
+  const totals = lineTotals(kind, sale, itemsById);
+  const lacksCost = saleCost(sale, itemsById) === null;
+  const feeFate = isReturn && sale.feeCents > 0 ? (sale.feeRefunded ? ' back' : ' kept') : '';
   return (
     <View style={styles.spaced}>
       <LineCard
         leading={<SaleThumb item={item} isReturn={isReturn} />}
-        title={saleTitle(sale, { get: () => item })}
+        title={saleTitle(sale, itemsById)}
         quantity={sale.quantity}
-        amountCents={isReturn ? -sale.priceCents : sale.priceCents}
-        feeNote={isReturn && sale.feeCents > 0 ? returnNote : feeNote(sale.feeCents, money)}
+        amountCents={lacksCost && figure === 'costCents' ? null : totals[figure]}
+        note={
+          figure === 'salesCents' ? feeNote(sale.feeCents, money) + feeFate : `Sold ${money(sale.priceCents)}`
+        }
         onPress={() => navigation.navigate('SaleDetail', { saleId: sale.id })}
       >
         {isReturn ? (
@@ -44,6 +54,7 @@ export function SaleRow({ sale, kind, namesBooth }: SaleRowProps) {
           <Pill label={sourceNames[sale.source]} tone={sale.source === 'mall' ? 'blue' : 'purple'} />
         )}
         {!isReturn && sale.returnedOn !== null && <Pill label="Returned" tone="slate" />}
+        {lacksCost && countsCosts(figure) && <Pill label="Cost unknown" tone="amber" />}
         <SyncMark state={syncState} />
         {booth && (
           <Text variant="hint" color="muted" numberOfLines={1} style={styles.booth}>

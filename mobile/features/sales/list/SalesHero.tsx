@@ -3,6 +3,7 @@ import type { Totals } from '@booth/core/reports/totals';
 import { HeroCard } from '@/components/HeroCard';
 import { Text } from '@/components/Text';
 import { useMoneyFormat } from '@/hooks/useCurrency';
+import type { SalesFigure } from './salesFigure';
 
 const afterAmount = {
   salesCents: 'in sales',
@@ -10,8 +11,6 @@ const afterAmount = {
   costCents: 'cost of goods',
   netCents: 'net',
 };
-
-export type SalesFigure = keyof typeof afterAmount;
 
 interface SalesHeroProps {
   label: string;

@@ -5,11 +5,17 @@ import { totalsBy } from '@booth/core/reports/totals';
 import { saleLines, searchSales } from '@booth/core/selling/saleLines';
 import { useMemo } from 'react';
 import { useBooks, useCountedBooks } from '@/hooks/useBooks';
+import { countsCosts, type SalesFigure } from './salesFigure';
 
 export type SalesList = ReturnType<typeof useSalesList>;
 
 /** A sale that the server refused is listed, so that it can be fixed, but is in no total. */
-export function useSalesList(booths: readonly Pick<Booth, 'id'>[], range: DayRange, query = '') {
+export function useSalesList(
+  booths: readonly Pick<Booth, 'id'>[],
+  range: DayRange,
+  figure: SalesFigure,
+  query = '',
+) {
   const books = useBooks();
   const countedBooks = useCountedBooks();
   const { from, to } = range;
@@ -23,7 +29,10 @@ export function useSalesList(booths: readonly Pick<Booth, 'id'>[], range: DayRan
       isWithin(soldOn, days) || (returnedOn !== null && isWithin(returnedOn, days));
     const matches = matching(books.list('sales'));
     const listed = matches.filter(isInPeriod);
-    const counted = countedBooks === books ? listed : matching(countedBooks.list('sales'));
+    const counted = {
+      sales: countedBooks === books ? listed : matching(countedBooks.list('sales')),
+      itemsById,
+    };
     return {
       /** Changes when another booth, period or search is asked for, and not when a sale arrives. */
       question: [...booths.map(({ id }) => id), from, to, query].join(),
@@ -31,8 +40,13 @@ export function useSalesList(booths: readonly Pick<Booth, 'id'>[], range: DayRan
       /** On any day. */
       matches,
       lines: saleLines(listed, days),
-      counted: { sales: counted, itemsById },
-      dayTotals: totalsBy(withoutCosts(counted), days, (_sale, day) => day),
+      counted,
+      figure,
+      dayTotals: totalsBy(
+        countsCosts(figure) ? counted : withoutCosts(counted.sales),
+        days,
+        (_sale, day) => day,
+      ),
     };
-  }, [books, countedBooks, booths, from, to, query]);
+  }, [books, countedBooks, booths, from, to, figure, query]);
 }

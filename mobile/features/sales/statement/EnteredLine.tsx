@@ -30,7 +30,7 @@ export const EnteredLine = memo(function EnteredLine({ line, number, isOpen, onO
       title={item?.title ?? line.freeTitle ?? 'Item'}
       quantity={line.quantity}
       amountCents={line.priceCents}
-      feeNote={feeNote(line.feeCents, money)}
+      note={feeNote(line.feeCents, money)}
       onPress={() => onOpen(line)}
     >
       <Text variant="hint" color="muted">
