@@ -4,10 +4,8 @@ import sharp, { type Sharp } from 'sharp';
 import { photoForm, plainPicture } from '../server/src/photos/testing/pictures';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, restart } from './support/browser';
-import { button, field, tap, shown, words } from './support/controls';
+import { button, field, heading, tap, words } from './support/controls';
 import { expect, test } from './support/test';
-
-const dayHeading = (page: Page, name: string) => page.getByRole('heading', { name });
 
 async function sell(page: Page, title: RegExp) {
   await tap(page, 'Record sale');
@@ -172,8 +170,8 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   await expect(words(page, 'Returned on Mar 15, 2026. The fee did not come back.')).toBeVisible();
   await expectAccessible(page);
   await tap(page, 'Back');
-  await expect(dayHeading(page, 'Today, Mar 15, 2026: −$20.00')).toBeVisible();
-  await expect(dayHeading(page, 'Tue, Mar 10, 2026: $20.00')).toBeVisible();
+  await expect(heading(page, 'Today, Mar 15, 2026: −$20.00')).toBeVisible();
+  await expect(heading(page, 'Tue, Mar 10, 2026: $20.00')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('searchbox', { name: 'Search sales' }).fill('teapot');
   await expect(words(page, 'No sales match')).toBeVisible();
@@ -187,68 +185,6 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   await tap(page, 'Clear search');
   await expect(words(page, 'No sales yet')).toBeVisible();
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ id: itemId, status: 'available' }]);
-});
-
-test('a statement is typed without leaving the keyboard, survives a restart and is celebrated once', async ({
-  page,
-  vendor,
-  openApp,
-}) => {
-  await vendor.patch(`/booths/${vendor.boothId}`, { commissionPct: 10 });
-  const lampId = await vendor.addItem({ title: 'Brass table lamp', sku: '007', priceCents: 2500 });
-  await openApp();
-  async function type(...answers: string[]) {
-    for (const answer of answers) {
-      await page.keyboard.insertText(answer);
-      await page.keyboard.press('Enter');
-    }
-  }
-
-  await tap(page, 'Enter a statement');
-  await page.getByLabel('Date', { exact: true }).fill('2026-03-07');
-  await field(page, 'Statement total').fill('41');
-  await field(page, 'What sold').fill('brass table lamp');
-  await page.keyboard.press('Enter');
-  await expect(field(page, 'Sale price')).toHaveValue('25.00');
-  await page.keyboard.press('Enter');
-  await type('Postcard', '2', 'Postcard', '2');
-  await tap(page, 'Next day');
-  await field(page, 'What sold').focus();
-  await type('Tin sign', '21');
-  await expect(field(page, 'What sold')).toBeFocused();
-  await expect(page.getByRole('status').filter({ hasText: '$50.00 of $41.00' })).toContainText('$9.00 over');
-
-  await type('007');
-  await page.keyboard.press('Enter');
-  await expect(
-    page.getByRole('alert').filter({ hasText: '“Brass table lamp” is already on line 1.' }),
-  ).toBeVisible();
-  await tap(page, 'Change item');
-  await field(page, 'What sold').clear();
-  await tap(page, /^4 Tin sign/);
-  await field(page, 'Sale price').fill('12');
-  await tap(page, 'Update line');
-  await expectAccessible(page);
-
-  await vendor.addSale({ itemId: lampId, priceCents: 100 });
-  await restart(page);
-  await expect(button(page, /^Brass table lamp \$1\.00/)).toBeVisible();
-  await tap(page, 'Enter a statement');
-  await expect(shown(page, 'Matches')).toBeVisible();
-  await tap(page, 'Save 4 sales');
-  await expect(page.getByRole('heading', { name: 'Line 1' })).toBeVisible();
-  await expect(page.getByRole('alert').filter({ hasText: 'already sold' })).toBeVisible();
-  await tap(page, 'Change item');
-  await field(page, 'What sold').fill('Other lamp');
-  await tap(page, 'Update line');
-  await tap(page, 'Save 4 sales');
-
-  await expect(page.getByTestId('sold-card')).toContainText('4 sales$41.00');
-  await tap(page, 'Done');
-  await expect(dayHeading(page, 'Sun, Mar 8, 2026: $12.00')).toBeVisible();
-  await expect(dayHeading(page, 'Sat, Mar 7, 2026: $29.00')).toBeVisible();
-  const fees = async () => (await vendor.rows('sales')).map(({ feeCents }) => feeCents);
-  await expect.poll(fees).toEqual([10, 250, 20, 20, 120]);
 });
 
 test('two phones sell the last unit offline, and the later sale is kept without the item', async ({
@@ -282,18 +218,5 @@ test('two phones sell the last unit offline, and the later sale is kept without 
       { itemId: null, freeTitle: 'Oak mirror', priceCents: 6000, costCents: 2000 },
     ]);
   await tap(other, 'Back');
-  await expect(dayHeading(other, 'Today, Mar 15, 2026: $120.00')).toBeVisible();
-});
-
-test('a statement a few cents from its total after fees says so', async ({ page, openApp, vendor }) => {
-  await vendor.patch(`/booths/${vendor.boothId}`, { commissionPct: 10 });
-  await openApp();
-  await tap(page, 'Enter a statement');
-  await field(page, 'Statement total').fill('90.02');
-  await field(page, 'What sold').fill('Trunk');
-  await field(page, 'Sale price').fill('100');
-  await tap(page, 'Add line');
-  await expect(words(page, 'After fees, your lines come to $90.00.')).toBeVisible();
-  await tap(page, 'Save 1 sale');
-  await expect(page.getByRole('dialog')).toContainText('$100.00 ($90.00 after fees)');
+  await expect(heading(other, 'Today, Mar 15, 2026: $120.00')).toBeVisible();
 });

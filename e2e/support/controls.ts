@@ -13,6 +13,12 @@ export const tapInSheet = (page: Page, name: Name) =>
 
 export const field = (page: Page, name: Name) => page.getByRole('textbox', { name, exact: true });
 
+export const row = (page: Page, title: string) => button(page, new RegExp(`^${title}`));
+
+export const chip = (page: Page, name: string) => page.getByRole('radio', { name });
+
+export const heading = (page: Page, name: Name) => page.getByRole('heading', { name, exact: true });
+
 /** Any text that holds this. Covered screens are left out, since when a tab is drawn ahead is a matter of timing. */
 export const words = (page: Page, text: Name, options?: { exact: boolean }) =>
   page.getByText(text, options).filter({ visible: true });

@@ -20,3 +20,7 @@ export function SystemInput({
     />
   );
 }
+
+export function selectText(input: TextInput, length: number): void {
+  if (input instanceof HTMLInputElement) input.setSelectionRange(0, length);
+}

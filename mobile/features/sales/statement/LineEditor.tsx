@@ -1,9 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { Button } from '@/components/Button';
 import type { InputHandle } from '@/components/InputBox';
 import { Notice } from '@/components/Notice';
 import { SectionCard } from '@/components/SectionCard';
+import { selectText } from '@/lib/device/SystemInput';
 import { AmountFields } from '../form/AmountFields';
+import { shownAmounts } from '../form/saleEntry';
 import { WhatSoldField } from '../form/WhatSoldField';
 import { DayNudger } from './DayNudger';
 import type { Statement } from './useStatement';
@@ -14,6 +16,14 @@ export function LineEditor({ statement }: { statement: Statement }) {
   const [linesAtOpening] = useState(lines.length);
   const isCorrecting = correctedIndex >= 0;
   const fields = { entry, errors, unitsFree, onChange: change };
+
+  // The price takes the cursor before a picked item fills it, and what is typed next must replace the asking price.
+  const selectPrice = useEffectEvent(() => {
+    if (priceRef.current?.isFocused())
+      selectText(priceRef.current, shownAmounts(entry, item, rates).price.length);
+  });
+  useLayoutEffect(() => selectPrice(), [entry.itemId]);
+
   return (
     <SectionCard
       title={`Line ${(isCorrecting ? correctedIndex : lines.length) + 1}`}
