@@ -20,17 +20,16 @@ interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
 /**
  * A long list. Rows are reused, so none may hold a text field.
  *
- * A new answer, or new `extraData`, draws only the rows in view, since each row out of sight would delay it as much as
+ * A new answer draws only the rows in view, since each row out of sight would delay it as much as
  * one in sight. Those beyond follow one or two at a time, as the list rests or scrolls.
  */
 export function List<Row>({ question = '', isSearched, ...props }: ListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
   const isScrolled = useRef(false);
   const [drawDistance, setDrawDistance] = useState(0);
-  const { extraData } = props;
-  const [drawnFor, setDrawnFor] = useState({ question, extraData });
-  if (question !== drawnFor.question || extraData !== drawnFor.extraData) {
-    setDrawnFor({ question, extraData });
+  const [lastQuestion, setLastQuestion] = useState(question);
+  if (question !== lastQuestion) {
+    setLastQuestion(question);
     setDrawDistance(0);
   }
 

@@ -41,8 +41,6 @@ export function ItemCard({ item, boothName, layout, ticked, onOpen, onMenu, onTo
   return (
     <View style={[styles.card, ticked && styles.ticked]}>
       <Touchable
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-checked={ticked}
         onPress={() => (isSelecting ? onToggle : onOpen)(item.id)}
         onLongPress={() => onToggle(item.id)}
         style={isRow ? styles.row : styles.tile}
@@ -50,9 +48,16 @@ export function ItemCard({ item, boothName, layout, ticked, onOpen, onMenu, onTo
         <Content item={item} boothName={boothName} />
       </Touchable>
       {isSelecting ? (
-        <View style={[styles.tick, corner]}>
+        // Not the row itself: on the web a new role makes a new element, which loses the press that began selecting.
+        <Touchable
+          role="checkbox"
+          aria-label={item.title}
+          aria-checked={ticked}
+          onPress={() => onToggle(item.id)}
+          style={[styles.tick, corner]}
+        >
           <TickMark ticked={ticked} />
-        </View>
+        </Touchable>
       ) : (
         <IconButton
           icon="ellipsis-vertical"
@@ -142,7 +147,6 @@ const useStyles = themedStyles(({ colors }) => ({
     height: touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'none',
   },
   topCorner: { position: 'absolute', right: 0, top: 0 },
   bottomCorner: { position: 'absolute', right: 0, bottom: space.xs },

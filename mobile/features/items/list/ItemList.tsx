@@ -37,7 +37,6 @@ export function ItemList(props: ItemListProps) {
       question={[question, ...listed.map(idOf)].join()}
       isSearched={isSearched}
       data={items}
-      extraData={tickedIds !== null}
       numColumns={columns}
       renderItem={({ item }) => (
         <ItemCard
