@@ -36,6 +36,7 @@ export function Tile({ icon, tone, figure, label, hint, onPress }: TileProps) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: space.sm, padding: space.md },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // Room for a label of two lines, so that neighbouring figures stay level.
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 40 },
   label: { flex: 1 },
 });

@@ -60,7 +60,11 @@ export function ExpenseList({ booths, period, onChangePeriod }: ExpenseListProps
         <EmptyState
           icon="receipt-outline"
           title="Nothing spent in this period"
-          hint="Add your rent once and it repeats every month. Supplies and travel go here too."
+          hint={
+            listed.length > 0
+              ? 'Choose another period, or add an expense.'
+              : 'Add your rent once and it repeats every month. Supplies and travel go here too.'
+          }
         />
       }
       ListFooterComponent={
