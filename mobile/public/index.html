@@ -22,12 +22,13 @@
       /*
        * React Navigation hides a covered screen with display: none. A list inside it then measures every row as
        * zero high and draws hundreds more. This keeps the screen's layout, out of sight and of the keyboard's
-       * reach. The second selector is a tab that is not showing.
+       * reach. Under content-visibility, Chromium still measures a new row as zero now and then. The second selector
+       * is a tab that is not showing.
        */
       [aria-hidden='true'][style*='display: none'],
       [style*='z-index: -1'] > [aria-hidden='true'] {
         display: flex !important;
-        content-visibility: hidden;
+        visibility: hidden;
       }
     </style>
   </head>
