@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 
@@ -25,6 +26,7 @@ interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
  */
 export function List<Row>({ question = '', isSearched, ...props }: ListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
+  const isShown = useIsFocused();
   const isScrolled = useRef(false);
   const [drawDistance, setDrawDistance] = useState(0);
   const [lastQuestion, setLastQuestion] = useState(question);
@@ -38,10 +40,10 @@ export function List<Row>({ question = '', isSearched, ...props }: ListProps<Row
   }, [question]);
 
   useEffect(() => {
-    if (drawDistance === fullDrawDistance) return;
+    if (!isShown || drawDistance === fullDrawDistance) return;
     const timer = setTimeout(() => setDrawDistance(drawnFurther), isSearched ? restInSearchMs : restMs);
     return () => clearTimeout(timer);
-  }, [question, isSearched, drawDistance]);
+  }, [question, isSearched, isShown, drawDistance]);
 
   return (
     <FlashList
