@@ -152,7 +152,10 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
   });
 
   expect(await vendor.get<SyncPage>('/sync?since=')).toMatchObject({
-    rents: [{ periodMonth: '2026-03', amountCents: 15000, creditsAppliedCents: 4000, status: 'paid' }],
+    rents: [
+      { periodMonth: '2026-03', amountCents: 15000, creditsAppliedCents: 4000, status: 'paid' },
+      { periodMonth: '2026-05', deletedAt: expect.any(String) },
+    ],
     payouts: [{ periodMonth: '2026-02', amountCents: 21250, paidAt: '2026-03-15' }],
     workdays: [{ date: '2026-04-02', shift: 'Morning' }],
   });

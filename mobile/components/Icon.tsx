@@ -19,7 +19,11 @@ interface IconProps {
  */
 export function Icon({ name, size = 20, color = 'secondary', tone }: IconProps) {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.icon, fontSizeStyle(size), useInk(color, tone)]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.icon, fontSizeStyle(size), useInk(color, tone)]}
+    >
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
