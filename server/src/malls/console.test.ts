@@ -38,6 +38,7 @@ describeOnEachEngine('the mall console', (start) => {
     expect((await pull(vendor)).items).toMatchObject([{ status: 'available' }]);
     expect(await accepted(vendor.get('/notifications'))).toMatchObject({
       notifications: [{ title: 'Sale deleted', refId: sale.id }],
+      unreadCount: 1,
     });
   });
 
