@@ -40,16 +40,23 @@ export async function settleEdit<Result>(
 }
 
 /** `likelyIds` are rows that the edit will probably read. They only make it quicker. */
+export async function editLockedFeeds<Result>(
+  tx: Db,
+  heads: readonly FeedHead[],
+  edit: Edit<Result>,
+  likelyIds: Iterable<string> = [],
+): Promise<Result> {
+  const { result, save } = await settleEdit(tx, heads, await StoredRows.withLikely(tx, likelyIds), edit);
+  await save();
+  return result;
+}
+
 export async function editFeeds<Result>(
   tx: Db,
   ownerIds: readonly string[],
   edit: Edit<Result>,
-  likelyIds: Iterable<string> = [],
 ): Promise<Result> {
-  const heads = await lockFeeds(tx, ownerIds);
-  const { result, save } = await settleEdit(tx, heads, await StoredRows.withLikely(tx, likelyIds), edit);
-  await save();
-  return result;
+  return editLockedFeeds(tx, await lockFeeds(tx, ownerIds), edit);
 }
 
 export function editFeed<Result>(tx: Db, ownerId: string, edit: (feed: Feed) => Result): Promise<Result> {

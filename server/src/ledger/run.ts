@@ -4,7 +4,8 @@ import type { Command } from '@booth/core/schemas/commands';
 import { chunksOf } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { accountDeleted, refusalError } from '../errors';
-import { editFeeds } from './editFeeds';
+import { editLockedFeeds } from './editFeeds';
+import { lockFeeds } from './lockFeeds';
 
 export interface Acting {
   userId: string;
@@ -39,9 +40,9 @@ export async function runCommands(tx: Db, acting: Acting, commands: readonly Com
   let version = 0;
   // In parts, so that a long list never holds all of its rows at once.
   for (const part of commands.length > 0 ? chunksOf(commands) : [[]]) {
-    version = await editFeeds(
+    version = await editLockedFeeds(
       tx,
-      [acting.userId],
+      await lockFeeds(tx, [acting.userId]),
       (feedOf) => {
         const feed = feedOf(acting.userId);
         if (feed.closed) throw accountDeleted();

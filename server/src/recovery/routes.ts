@@ -6,7 +6,7 @@ import type { Routes } from '../context';
 import type { Db } from '../db/tables';
 import { accountDeleted } from '../errors';
 import { cursorText, parseCursor } from '../feed/cursor';
-import { editFeeds } from '../ledger/editFeeds';
+import { editLockedFeeds } from '../ledger/editFeeds';
 import { lockFeeds } from '../ledger/lockFeeds';
 import { commandContext } from '../ledger/run';
 import { restoreMarkOf } from './marks';
@@ -15,7 +15,7 @@ import { Recovery } from './recovery';
 const epochOf = (cursor: string | undefined) => parseCursor(cursor)?.epoch ?? '';
 
 async function recover(tx: Db, userId: string, now: Date, epoch: string, rows: RecoverableChange[]) {
-  await lockFeeds(tx, [userId]);
+  const heads = await lockFeeds(tx, [userId]);
   const { restoredUpTo } = await restoreMarkOf(tx, userId, epoch);
   const ids = rows.flatMap(({ kind, row }) => [
     row.id,
@@ -30,9 +30,9 @@ async function recover(tx: Db, userId: string, now: Date, epoch: string, rows: R
   const earlierById = new Map(earlier.map((row) => [row.id, row]));
   const context = commandContext({ userId, now, mode: 'sync' });
 
-  const { recovered, noted } = await editFeeds(
+  const { recovered, noted } = await editLockedFeeds(
     tx,
-    [userId],
+    heads,
     (feedOf) => {
       if (feedOf(userId).closed) throw accountDeleted();
       const recovery = new Recovery(feedOf(userId), context, { epoch, restoredUpTo }, earlierById);
