@@ -60,6 +60,18 @@ describe.each(ENGINES)('the database on %s', (engine) => {
     expect(await db.selectFrom('users').select('email').execute()).toEqual([{ email: 'later@example.com' }]);
   });
 
+  it('refuses a transaction inside a write, and stores none of that write', async () => {
+    const { db, write } = await open(await lastingAddress(engine));
+
+    const nesting = write(async (tx) => {
+      await findOrCreateUser(tx, 'early@example.com', new Date(0));
+      await tx.transaction().execute(async () => {});
+    });
+
+    await expect(nesting).rejects.toThrow(/transaction/i);
+    expect(await db.selectFrom('users').select('email').execute()).toEqual([]);
+  });
+
   it('refuses a database from a newer program and leaves it as it was', async () => {
     const address = await lastingAddress(engine);
     const { db } = await open(address);

@@ -1,12 +1,25 @@
-import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Database, Db, Tables } from './tables';
 
-const kyselyOn = (pool: PostgresPool) => new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+/** Kysely's own `tx` would hold each statement back until the one before it is answered. */
+class PipelinedTransaction extends Kysely<Tables> {
+  constructor(client: pg.PoolClient) {
+    const lent = { query: client.query.bind(client), release() {} };
+    super({ dialect: new PostgresDialect({ pool: { connect: async () => lent, end: async () => {} } }) });
+  }
 
-function lendingOnly(client: pg.PoolClient): PostgresPool {
-  const lent = { query: client.query.bind(client), release() {} };
-  return { connect: async () => lent, end: async () => {} };
+  run<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
+    return super.transaction().execute(() => work(this));
+  }
+
+  override transaction(): never {
+    throw new Error('A transaction inside a write would commit that write early.');
+  }
+
+  override startTransaction(): never {
+    return this.transaction();
+  }
 }
 
 export function openPostgres(connectionString: string): Database {
@@ -23,14 +36,12 @@ export function openPostgres(connectionString: string): Database {
 
   async function write<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
-    // Kysely's own `tx` would hold each statement back until the one before it is answered.
-    const tx = kyselyOn(lendingOnly(client));
     try {
-      return await tx.transaction().execute(() => work(tx));
+      return await new PipelinedTransaction(client).run(work);
     } finally {
       client.release(client.getTransactionStatus() !== 'I');
     }
   }
 
-  return { engine: 'postgres', db: kyselyOn(pool), write };
+  return { engine: 'postgres', db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }), write };
 }
