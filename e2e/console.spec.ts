@@ -109,12 +109,15 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
     for (const [open, amount, save] of [
       ['Grant credit', '40', 'Save credit'],
       ['Set rent', '150', 'Save rent'],
-      ['Post payout', '212.50', 'Save payout'],
     ] as const) {
       await tap(page, open);
       await field(page, 'Amount').fill(amount);
       await tap(page, save);
     }
+    await tap(page, 'Post payout');
+    await field(page, 'Amount').fill('212.50');
+    await expect(page.getByText('would be $212.50 more than its sales less fees')).toBeVisible();
+    await tap(page, 'Save payout');
     await tap(page, /^March 2026/);
     await tap(page, 'Apply credits');
     await tap(page, 'Save credits');
@@ -170,6 +173,7 @@ test('a manager takes a booth from pairing to rent, payout and leaving', async (
       soldAt: site.context.now().toISOString(),
     });
     await tap(page, /^Mall sales/);
+    await expect(page.getByText('1 sale$9.00', { exact: true })).toBeVisible();
     await tap(page, 'Delete the sale of Jug');
     await tap(page, 'Delete sale');
     await expect(words(page, 'No sales in this period')).toBeVisible();

@@ -1,10 +1,13 @@
+import { countOf } from '@booth/core/countOf';
 import { formatDay } from '@booth/core/localTime';
 import type { MallSale } from '@booth/core/mall/wire';
 import { rangeOf, type Period } from '@booth/core/reports/periods';
 import { withQuantity } from '@booth/core/reports/rows';
 import { useState } from 'react';
 import { Card } from '@/components/Card';
+import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
+import { FactRow } from '@/components/FactRow';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
@@ -42,6 +45,18 @@ export function SalesPage({ desk: { api, today, booths, isManager } }: { desk: D
             />
           ) : (
             <Card>
+              {more ? (
+                <Notice
+                  message={`These are the latest ${sales.length}. Choose fewer days to see the rest, and their total.`}
+                />
+              ) : (
+                <FactRow
+                  variant="total"
+                  label={countOf(sales.length, 'sale')}
+                  value={money(sales.reduce((cents, sale) => cents + sale.priceCents, 0))}
+                />
+              )}
+              <Divider />
               {sales.map((sale) => (
                 <Row
                   key={sale.id}
@@ -58,11 +73,6 @@ export function SalesPage({ desk: { api, today, booths, isManager } }: { desk: D
                   }
                 />
               ))}
-              {more && (
-                <Notice
-                  message={`These are the latest ${sales.length}. Choose fewer days to see the rest.`}
-                />
-              )}
             </Card>
           )
         }
