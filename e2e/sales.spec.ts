@@ -187,6 +187,24 @@ test('a refused sale says why at the field and loses nothing; then it is returne
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ id: itemId, status: 'available' }]);
 });
 
+test('a sale edited down from three to two loses a third of its amounts, unless they are typed over', async ({
+  page,
+  vendor,
+  openApp,
+}) => {
+  await vendor.addSale({ freeTitle: 'Mug', quantity: 3, priceCents: 3000, feeCents: 300, costCents: 900 });
+  await openApp();
+  await tap(page, /^3 × Mug/);
+  await tap(page, 'Edit sale');
+  await field(page, 'Your cost').fill('7');
+  await tap(page, 'One fewer');
+  await expect(field(page, 'Sale price')).toHaveValue('20.00');
+  await tap(page, 'Save sale');
+  await expect
+    .poll(() => vendor.rows('sales'))
+    .toMatchObject([{ quantity: 2, priceCents: 2000, feeCents: 200, costCents: 700 }]);
+});
+
 test('two phones sell the last unit offline, and the later sale is kept without the item', async ({
   page,
   vendor,

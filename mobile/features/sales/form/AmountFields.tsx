@@ -16,6 +16,7 @@ interface AmountFieldsProps {
   unitsFree: (item: Item) => number;
   rates: Rates;
   onChange: (typed: Partial<SaleEntry>) => void;
+  onQuantity: (quantity: number) => void;
   /** The keyboard's return key, in any of the amounts. */
   onEnter?: () => void;
   priceRef?: Ref<InputHandle>;
@@ -28,7 +29,7 @@ function ratesNote({ commissionPct, cardFeePct }: Rates, paidByCard: boolean): s
 }
 
 export function AmountFields(props: AmountFieldsProps) {
-  const { entry, errors, item, unitsFree, rates, onChange, onEnter, priceRef } = props;
+  const { entry, errors, item, unitsFree, rates, onChange, onQuantity, onEnter, priceRef } = props;
   const { price, fee, usualFee } = shownAmounts(entry, item, rates);
   const usualRates = ratesNote(rates, entry.paidByCard);
   const forAll = entry.quantity > 1 ? `For all ${entry.quantity}` : undefined;
@@ -73,12 +74,7 @@ export function AmountFields(props: AmountFieldsProps) {
       )}
       {hasQuantity && (
         <Columns minWidth={136}>
-          <Stepper
-            label="Quantity"
-            value={entry.quantity}
-            onChange={(quantity) => onChange({ quantity })}
-            error={errors.quantity}
-          />
+          <Stepper label="Quantity" value={entry.quantity} onChange={onQuantity} error={errors.quantity} />
           {!entry.itemId && (
             <MoneyField
               {...keys}

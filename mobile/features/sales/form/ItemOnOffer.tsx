@@ -1,4 +1,5 @@
 import type { Item } from '@booth/core/records';
+import { unitsLeft } from '@booth/core/stock';
 import type { ReactNode } from 'react';
 import { ItemLine } from '@/features/items/ItemLine';
 import { useRow } from '@/hooks/useBooks';
@@ -14,6 +15,7 @@ interface ItemOnOfferProps {
 
 export function ItemOnOffer({ item, unitsFree, saleBoothId, ...line }: ItemOnOfferProps) {
   const otherBooth = useRow('booths', item.boothId === saleBoothId ? null : item.boothId);
-  const facts = [item.sku, unitsFree > 1 && `${unitsFree} left`, otherBooth && `in ${otherBooth.name}`];
+  const stock = `${unitsFree} ${unitsFree > unitsLeft(item) ? 'before this sale' : 'left'}`;
+  const facts = [item.sku, unitsFree > 1 && stock, otherBooth && `in ${otherBooth.name}`];
   return <ItemLine {...line} item={item} hint={facts.filter(Boolean).join(' · ')} />;
 }

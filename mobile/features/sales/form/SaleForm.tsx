@@ -17,7 +17,7 @@ import { useSaleForm, type SaleStart } from './useSaleForm';
 import { WhatSoldField } from './WhatSoldField';
 
 export function SaleForm(start: SaleStart) {
-  const { form, item, booth, today, unitsFree, save } = useSaleForm(start);
+  const { form, item, booth, today, unitsFree, changeQuantity, save } = useSaleForm(start);
   const { values, errors, change } = form;
   const booths = useBoothScope().open.filter(({ mallId }) => mallId === null);
   const refusal = useRefusalOf(start.sale?.id);
@@ -65,7 +65,7 @@ export function SaleForm(start: SaleStart) {
         <WhatSoldField {...fields} boothId={values.boothId} start="browse" />
       </Card>
       <SectionCard title="Price and fee" tone="accent">
-        <AmountFields {...fields} item={item} rates={rates} />
+        <AmountFields {...fields} item={item} rates={rates} onQuantity={changeQuantity} />
       </SectionCard>
       <Card>
         <DayField

@@ -59,7 +59,7 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
         {picked ? (
           <ItemOnOffer item={picked} unitsFree={unitsFree(picked)} saleBoothId={boothId} trailing={unpick} />
         ) : (
-          <Row title="This item is not on this device" trailing={unpick} />
+          <Row title="This item is not in your books" trailing={unpick} />
         )}
       </Field>
     );

@@ -51,6 +51,20 @@ export const entryOf = (sale: SaleFigures, rates: Rates): SaleEntry => ({
   sold: sale.soldOn,
 });
 
+/** A saved sale's amounts follow its quantity, each until it is typed over. */
+export function amountsAtQuantity(sale: SaleFigures, entry: SaleEntry, quantity: number) {
+  function follow<Typed>(typed: Typed, savedCents: number | null) {
+    if (savedCents === null) return typed;
+    const shareOf = (units: number) => plainAmount(Math.round((savedCents * units) / sale.quantity));
+    return typed === shareOf(entry.quantity) ? shareOf(quantity) : typed;
+  }
+  return {
+    price: follow(entry.price, sale.priceCents),
+    fee: follow(entry.fee, sale.feeCents),
+    cost: follow(entry.cost, sale.costCents),
+  };
+}
+
 /** What the price and fee fields show. An item that still needs a price suggests none. */
 export function shownAmounts(entry: SaleEntry, item: Item | undefined, rates: Rates) {
   const price = entry.price ?? (item?.priceCents ? plainAmount(item.priceCents * entry.quantity) : '');

@@ -4,10 +4,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useRow } from '@/hooks/useBooks';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { announce } from '@/lib/device/announce';
 import { editSale, recordSale } from './saleCommands';
-import { blankEntry, entryOf, noRates, readEntry } from './saleEntry';
+import { amountsAtQuantity, blankEntry, entryOf, noRates, readEntry } from './saleEntry';
 
 export interface SaleStart {
   /** The sale being edited. */
@@ -31,6 +32,11 @@ export function useSaleForm({ sale, isLinking, itemId, boothId }: SaleStart) {
   const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
   const item = useRow('items', form.values.itemId);
   const booth = useRow('booths', form.values.boothId);
+  const counted = useAppSelector(({ sync }) => sync.countedBooks.row('sales', sale?.id));
+
+  // A sale being linked has its amounts from the statement, and only its count is still to be told.
+  const changeQuantity = (quantity: number) =>
+    form.change({ quantity, ...(sale && !isLinking && amountsAtQuantity(sale, form.values, quantity)) });
 
   function leave() {
     allowLeaving();
@@ -53,7 +59,7 @@ export function useSaleForm({ sale, isLinking, itemId, boothId }: SaleStart) {
 
   /** The units that the sale being edited holds are its own to use again. */
   const unitsFree = (candidate: Item) =>
-    unitsLeft(candidate) + (sale?.itemId === candidate.id && !sale.returnedOn ? sale.quantity : 0);
+    unitsLeft(candidate) + (counted?.itemId === candidate.id && !counted.returnedOn ? counted.quantity : 0);
 
-  return { form, item, booth, today, unitsFree, save };
+  return { form, item, booth, today, unitsFree, changeQuantity, save };
 }

@@ -39,7 +39,14 @@ export function LineEditor({ statement }: { statement: Statement }) {
         start={!isCorrecting && lines.length > linesAtOpening ? 'type' : 'wait'}
         onDone={() => priceRef.current?.focus()}
       />
-      <AmountFields {...fields} item={item} rates={rates} priceRef={priceRef} onEnter={statement.commit} />
+      <AmountFields
+        {...fields}
+        item={item}
+        rates={rates}
+        priceRef={priceRef}
+        onQuantity={(quantity) => change({ quantity })}
+        onEnter={statement.commit}
+      />
       {isCorrecting && (
         <Button
           label="Remove line"
