@@ -67,6 +67,29 @@ test('staff pick between two booths’ SKUs, and a retry records one sale', asyn
   await expect(page.getByRole('button', { name: /^Delete/ })).toHaveCount(0);
 });
 
+test('the till and the workdays say when a vendor has been revoked', async ({
+  page,
+  site,
+  vendor,
+  openApp,
+}) => {
+  const mall = await openMall(site);
+  await mall.pair(vendor);
+  await vendor.addItem({ boothId: mall.east, title: 'Jug', sku: '007' });
+  await mall.manager.patch(mall.url, { scheduleEnabled: true });
+  await mall.post('/workdays', { userId: vendor.id, date: '2026-03-28', shift: 'Morning' });
+  await mall.manager.delete(`${mall.url}/members/${vendor.id}`);
+  await openApp(mall.manager);
+
+  await tap(page, /^Workdays/);
+  await expect(shown(page, 'Mar 28, 2026 · Not covered')).toBeVisible();
+  await tap(page, 'Back');
+  await tap(page, /^Record sale/);
+  await page.getByRole('searchbox').fill('007');
+  await tap(page, /^Jug/);
+  await expect(words(page, 'This booth’s vendor was revoked')).toBeVisible();
+});
+
 test('a manager takes a booth from pairing to rent, payout and leaving', async ({
   page,
   site,

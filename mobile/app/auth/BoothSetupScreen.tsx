@@ -2,16 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { WelcomeFrame } from '@/features/auth/WelcomeFrame';
 import { BoothNameFields } from '@/features/booths/BoothNameFields';
 import { BoothRateFields } from '@/features/booths/BoothRateFields';
 import { useBoothForm } from '@/features/booths/useBoothForm';
+import { useEndedAccess } from '@/features/pairing/useEndedAccess';
 
 /** Shown until the account has a booth, which then replaces it with the tabs. */
 export default function BoothSetupScreen() {
   const navigation = useNavigation();
   const form = useBoothForm();
+  const ended = useEndedAccess();
   const [naming, setNaming] = useState(false);
 
   if (naming) {
@@ -28,6 +31,7 @@ export default function BoothSetupScreen() {
   }
   return (
     <WelcomeFrame title="Set up your booth" hint="How do you keep track of what sells?">
+      {ended && <Notice tone="amber" title={ended} message="Ask its manager if that is a mistake." />}
       <Card>
         <Row
           icon="storefront-outline"

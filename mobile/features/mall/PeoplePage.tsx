@@ -13,15 +13,20 @@ export function PeoplePage({ desk }: { desk: Desk }) {
   const sheet = useOpenSheet(desk.reload);
   const act = useMallAction(desk.reload);
 
+  const boothsOf = (userId: string) => desk.booths.filter(({ vendorUserId }) => vendorUserId === userId);
+
   function describe({ userId, role, status }: Member) {
-    const booths = desk.booths.filter(({ vendorUserId }) => vendorUserId === userId).map(({ name }) => name);
+    const booths = boothsOf(userId).map(({ name }) => name);
     return [status === 'revoked' ? 'Revoked' : roleNames[role], ...booths].join(' · ');
   }
 
   const revoke = (userId: string) =>
     act(desk.api.revoke(userId), 'Access revoked.', {
       title: `Revoke ${emailOf(desk, userId)}?`,
-      message: 'They lose access to this mall, and keep their monthly summaries. The mall’s records stay.',
+      message:
+        boothsOf(userId).length > 0
+          ? 'They lose access to this mall, and keep their monthly summaries. The till still finds their items until you archive their booths.'
+          : 'They lose access to this mall. The mall’s records stay.',
       confirmLabel: 'Revoke',
     });
 

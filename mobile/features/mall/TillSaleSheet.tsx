@@ -4,8 +4,10 @@ import { parseAmount, percentOf, plainAmount } from '@booth/core/money';
 import { useState } from 'react';
 import { Columns } from '@/components/Columns';
 import { MoneyField } from '@/components/MoneyField';
+import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Stepper } from '@/components/Stepper';
+import { isRevoked } from './desk';
 import { FormSheet, type DeskSheetProps } from './FormSheet';
 import { useMallForm } from './useMallForm';
 
@@ -53,10 +55,17 @@ export function TillSaleSheet({
     onSold,
   );
   const { price, fee } = amountsOf(form.values);
+  const booth = desk.booths.find(({ id }) => id === item.boothId);
 
   return (
     <FormSheet title="Record sale" submitLabel="Save sale" form={form} onClose={onClose}>
       <Row icon="pricetag-outline" title={item.title} hint={`${item.boothName} · SKU ${item.sku}`} />
+      {isRevoked(desk, booth?.vendorUserId) && (
+        <Notice
+          tone="amber"
+          message="This booth’s vendor was revoked, and will not be told of the sale. Check with a manager first."
+        />
+      )}
       {item.unitsLeft > 1 && (
         <Stepper
           label="Quantity"

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
-import { emailOf, type Desk } from './desk';
+import { emailOf, isRevoked, type Desk } from './desk';
 import { Fetched } from './Fetched';
 import { MallMonthField } from './MallMonthField';
 import { useMallAction } from './useMallAction';
@@ -33,7 +33,7 @@ export function WorkdaysPage({ desk }: { desk: Desk }) {
   const cancel = ({ id, userId, date }: Workday) =>
     act(desk.api.cancelWorkday(id), 'Workday cancelled.', {
       title: `Cancel the workday on ${formatDay(date)}?`,
-      message: `${emailOf(desk, userId)} will be told.`,
+      message: `${emailOf(desk, userId)} ${isRevoked(desk, userId) ? 'no longer sees it' : 'will be told'}.`,
       confirmLabel: 'Cancel workday',
       cancelLabel: 'Keep it',
     });
@@ -47,6 +47,7 @@ export function WorkdaysPage({ desk }: { desk: Desk }) {
   function rowOf(workday: Workday) {
     const email = emailOf(desk, workday.userId);
     const named = `the workday of ${email} on ${formatDay(workday.date)}`;
+    const isUncovered = workday.date >= desk.today && isRevoked(desk, workday.userId);
     const tools = (
       <>
         <IconButton icon="pencil-outline" label={`Edit ${named}`} onPress={() => setEditing({ workday })} />
@@ -56,8 +57,8 @@ export function WorkdaysPage({ desk }: { desk: Desk }) {
     return (
       <Row
         key={workday.id}
-        title={formatDay(workday.date)}
-        hint={`${workday.shift} · ${email}`}
+        title={formatDay(workday.date) + (isUncovered ? ' · Not covered' : '')}
+        hint={`${workday.shift} · ${email}${isUncovered ? ' was revoked' : ''}`}
         trailing={desk.isManager && tools}
       />
     );

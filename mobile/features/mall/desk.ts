@@ -13,6 +13,9 @@ export function emailOf({ members }: Desk, userId: string): string {
   return members.find((member) => member.userId === userId)?.email ?? 'Deleted account';
 }
 
+export const isRevoked = ({ members }: Desk, userId: string | null | undefined): boolean =>
+  members.some((member) => member.userId === userId && member.status === 'revoked');
+
 export function vendorOf(desk: Desk, { vendorUserId }: { vendorUserId: string | null }): string {
   return vendorUserId ? emailOf(desk, vendorUserId) : 'No vendor yet';
 }

@@ -45,7 +45,13 @@ export async function changeWorkday(
 ): Promise<Workday> {
   const workday = await readMallRow(desk.tx, desk.mall.id, 'workdays', id);
   requireSchedule(desk);
-  return saveWorkday(desk, patched(workday, change), 'Workday changed');
+  const changed = patched(workday, change);
+  const isMoved = changed.date !== workday.date;
+  return saveWorkday(
+    desk,
+    changed,
+    isMoved ? `Workday moved from ${formatDay(workday.date)}` : 'Workday changed',
+  );
 }
 
 export async function cancelWorkday(desk: Desk, id: string): Promise<Workday> {

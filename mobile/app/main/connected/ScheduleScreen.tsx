@@ -1,6 +1,7 @@
 import { RefreshControl } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
+import { UnlessAccessEnded } from '@/features/pairing/UnlessAccessEnded';
 import { MallSyncNote } from '@/features/sales/list/MallSyncNote';
 import { CreditBalances } from '@/features/schedule/CreditBalances';
 import { WorkdayCalendar } from '@/features/schedule/WorkdayCalendar';
@@ -21,11 +22,13 @@ export default function ScheduleScreen() {
       {scheduling.length > 0 ? (
         <WorkdayCalendar malls={scheduling} />
       ) : (
-        <EmptyState
-          icon="calendar-outline"
-          title="Your mall has not enabled scheduling"
-          hint="Workdays show here when a connected mall assigns them."
-        />
+        <UnlessAccessEnded>
+          <EmptyState
+            icon="calendar-outline"
+            title="Your mall has not enabled scheduling"
+            hint="Workdays show here when a connected mall assigns them."
+          />
+        </UnlessAccessEnded>
       )}
       {malls.length > 0 && <MallSyncNote />}
     </Page>

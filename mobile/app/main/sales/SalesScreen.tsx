@@ -11,6 +11,7 @@ import { SearchRow } from '@/components/SearchField';
 import { Stack } from '@/components/Stack';
 import { space } from '@/constants/layout';
 import { PeriodChips } from '@/features/money/PeriodChips';
+import { UnlessAccessEnded } from '@/features/pairing/UnlessAccessEnded';
 import { MallSyncNote } from '@/features/sales/list/MallSyncNote';
 import { NoSales } from '@/features/sales/list/NoSales';
 import { SaleList } from '@/features/sales/list/SaleList';
@@ -51,13 +52,15 @@ export default function SalesScreen() {
     </Stack>
   );
   const empty = (
-    <NoSales
-      range={range}
-      isSearching={query !== ''}
-      elsewhere={list.matches}
-      canRecord={canRecord}
-      onWiden={setPeriod}
-    />
+    <UnlessAccessEnded>
+      <NoSales
+        range={range}
+        isSearching={query !== ''}
+        elsewhere={list.matches}
+        canRecord={canRecord}
+        onWiden={setPeriod}
+      />
+    </UnlessAccessEnded>
   );
   const recordSale = canRecord && (
     <FloatingAction

@@ -4,6 +4,7 @@ import { Divider } from '@/components/Divider';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { Row } from '@/components/Row';
+import { UnlessAccessEnded } from '@/features/pairing/UnlessAccessEnded';
 import { UnfinishedFind } from './UnfinishedFind';
 import { useAddItem } from './useAddItem';
 
@@ -13,12 +14,14 @@ export function FirstFind() {
   return (
     <Page>
       <UnfinishedFind />
-      <EmptyState
-        icon="pricetags-outline"
-        title="Add your first find"
-        hint="A title and a price are enough. It works with no signal, too."
-        action={{ label: 'Add item', icon: 'add', onPress: addItem }}
-      />
+      <UnlessAccessEnded>
+        <EmptyState
+          icon="pricetags-outline"
+          title="Add your first find"
+          hint="A title and a price are enough. It works with no signal, too."
+          action={{ label: 'Add item', icon: 'add', onPress: addItem }}
+        />
+      </UnlessAccessEnded>
       <Card>
         <Row
           title="Quick add"
