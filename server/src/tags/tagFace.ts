@@ -35,6 +35,7 @@ const FACES: Record<TagStockId, Face> = {
 };
 
 const GAP = 6;
+const SMALLEST_SIZE = 5.5;
 /** The most of a band's width that the price or the SKU takes before it is set smaller. */
 const PRICE_SHARE = 0.45;
 const SKU_SHARE = 0.65;
@@ -75,6 +76,7 @@ export function drawTag(
     : 0;
   if (!hasBarcode)
     type.line(words.sku, band(barcode), { size: barcode.height / 1.6, weight: 'bold', align: 'center' });
-  type.paragraph(words.boothLabel, beside(band(footing), skuWidth), [footing.size], 'left');
+  const boothSizes = [footing.size, SMALLEST_SIZE];
+  type.paragraph(words.boothLabel, beside(band(footing), skuWidth), boothSizes, 'left');
   return { hasBarcode, hasAllLetters: Object.values(words).every((text) => type.canPrint(text)) };
 }
