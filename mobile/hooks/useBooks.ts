@@ -1,4 +1,4 @@
-import type { Kind, Profile, Rows } from '@booth/core/records';
+import type { Item, Kind, Profile, Rows, Sale } from '@booth/core/records';
 import type { Books } from '@/lib/sync/books';
 import { useAppSelector } from './useStore';
 
@@ -13,6 +13,10 @@ export const useRows = <K extends Kind>(kind: K): readonly Rows[K][] =>
 
 export const useRow = <K extends Kind>(kind: K, id: string | null | undefined): Rows[K] | undefined =>
   useAppSelector((state) => state.sync.books.row(kind, id));
+
+/** A refused sale can name an item that another phone has deleted. */
+export const useSoldItem = ({ itemId }: Sale): Item | undefined =>
+  useAppSelector((state) => state.sync.books.lastKnown('items', itemId));
 
 /** Undefined until the first sync has brought it. */
 export const useProfile = (): Profile | undefined =>

@@ -62,7 +62,7 @@ export class Run {
 
   existing<K extends Kind>(kind: K, id: string, field?: string): Rows[K] {
     const row = this.ledger.row(kind, id);
-    if (row && !row.deletedAt) return row;
+    if (row && (!row.deletedAt || this.context.mode === 'replay')) return row;
     const message = `That ${nouns[kind] ?? 'record'} was not found. It may have been deleted.`;
     throw new Refused({ code: 'not_found', message, field });
   }

@@ -1,19 +1,23 @@
+import { formatDay } from '@booth/core/localTime';
 import type { Command } from '@booth/core/schemas/commands';
 import type { Problem } from '@booth/core/wire';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Hint } from '@/components/Hint';
 import { Row } from '@/components/Row';
 import { Inline } from '@/components/Stack';
 import { SyncMark } from '@/components/SyncMark';
 import { Text } from '@/components/Text';
 import { useBooks } from '@/hooks/useBooks';
-import { keepSaleWithoutItem, retryFailed } from '@/lib/store/writes';
+import { useMoneyFormat } from '@/hooks/useCurrency';
+import { retryFailed } from '@/lib/store/writes';
 import type { Books } from '@/lib/sync/books';
 import type { OutboxEntry } from '@/lib/sync/entry';
 import { describeChange } from './describeChange';
 import { DiscardSheet } from './DiscardSheet';
+import { useRemedy } from './useRemedy';
 import { useRepair } from './useRepair';
 
 /** The form in which the refused record can be corrected, if it has one. */
@@ -33,18 +37,20 @@ export function FailedChange({ entry, problem }: { entry: OutboxEntry; problem: 
   const repair = useRepair();
   const [discarding, setDiscarding] = useState(false);
   const form = formFor(command, books);
-  const itemIsGone = problem.code === 'already_sold' || problem.code === 'not_found';
+  const remedy = useRemedy(entry);
+  const money = useMoneyFormat();
+  const sale = books.lastKnown('sales', command.id);
   return (
     <Card>
-      <Row {...describeChange(command, books)} tone="red" trailing={<SyncMark state="failed" />} />
+      <Row
+        {...describeChange(command, books)}
+        hint={sale && `${money(sale.priceCents)} · ${formatDay(sale.soldOn)}`}
+        tone="red"
+        trailing={<SyncMark state="failed" />}
+      />
       <Text tone="red">{problem.message}</Text>
-      {command.type === 'sale.create' && command.itemId && itemIsGone && (
-        <Button
-          label="Keep as a sale without the item"
-          size="small"
-          onPress={() => repair(keepSaleWithoutItem(key))}
-        />
-      )}
+      <Hint text={remedy?.caution} />
+      {remedy && <Button label={remedy.label} size="small" onPress={remedy.onPress} />}
       <Inline>
         {form && (
           <Button

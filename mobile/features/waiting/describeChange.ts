@@ -1,3 +1,4 @@
+import { withQuantity } from '@booth/core/reports/rows';
 import type { Command } from '@booth/core/schemas/commands';
 import type { IconName } from '@/components/Icon';
 import type { Books } from '@/lib/sync/books';
@@ -36,15 +37,16 @@ const subjectOf = (command: Command) => command.type.split('.')[0] as keyof type
 function nameOf(command: Command, books: Books): string | null | undefined {
   switch (subjectOf(command)) {
     case 'booth':
-      return books.row('booths', command.id)?.name;
+      return books.lastKnown('booths', command.id)?.name;
     case 'item':
-      return books.row('items', command.id)?.title ?? ('title' in command ? command.title : null);
+      return books.lastKnown('items', command.id)?.title ?? ('title' in command ? command.title : null);
     case 'sale': {
-      const sale = books.row('sales', command.id) ?? (command.type === 'sale.create' ? command : null);
-      return books.row('items', sale?.itemId)?.title ?? sale?.freeTitle;
+      const sale = books.lastKnown('sales', command.id) ?? (command.type === 'sale.create' ? command : null);
+      const title = books.lastKnown('items', sale?.itemId)?.title ?? sale?.freeTitle;
+      return title && withQuantity(title, sale?.quantity ?? 1);
     }
     case 'expense':
-      return books.row('expenses', command.id)?.note;
+      return books.lastKnown('expenses', command.id)?.note;
     default:
       return null;
   }

@@ -30,6 +30,9 @@ const repair =
 /** Each of these rejects if the phone cannot store the change. */
 export const retryFailed = (key: string) => repair((engine) => engine.retry(key));
 export const keepSaleWithoutItem = (key: string) => repair((engine) => engine.keepSaleWithoutItem(key));
+export const restoreSoldItem = (key: string) => repair((engine) => engine.restoreSoldItem(key));
+export const sendFindToBooth = (key: string, boothId: string) =>
+  repair((engine) => engine.sendFindToBooth(key, boothId));
 export const discardFailed = (key: string, sales: 'keep' | 'drop') =>
   repair((engine) => engine.discard(key, sales));
 export const retryPhotos = () => repair((engine) => engine.retryPhotos());

@@ -2,9 +2,9 @@ import { dayOf } from '@booth/core/calendar';
 import { applyCommand } from '@booth/core/commands/apply';
 import { skuLookup } from '@booth/core/ledger/ledger';
 import { MemoryLedger } from '@booth/core/ledger/memoryLedger';
-import { LedgerOverlay } from '@booth/core/ledger/overlay';
 import type { Change, Item, Kind, Rows, Sale } from '@booth/core/records';
 import type { OutboxEntry } from './entry';
+import { ReplayLedger } from './replayLedger';
 
 // A list is copied for each change put in it, so a bulk action has it made afresh instead.
 const fewEntries = 8;
@@ -14,13 +14,16 @@ export interface Books {
   /** The live rows, in the order they reached this phone. */
   list<K extends Kind>(kind: K): readonly Rows[K][];
   row<K extends Kind>(kind: K, id: string | null | undefined): Rows[K] | undefined;
+  /** The row even if it has been deleted, for naming a change that came too late. */
+  lastKnown<K extends Kind>(kind: K, id: string | null | undefined): Rows[K] | undefined;
+  /** The sales that count against the item's stock. */
   salesOf(itemId: string): readonly Sale[];
   itemWithSku(boothId: string, sku: string): Item | undefined;
 }
 
 /** The outbox replayed over the confirmed rows. */
 export class BooksView {
-  ledger: LedgerOverlay;
+  ledger: ReplayLedger;
   books = this.snapshot();
   private readonly lists = new Map<Kind, readonly Rows[Kind][] | undefined>();
   private replayedKinds = new Set<Kind>();
@@ -29,15 +32,18 @@ export class BooksView {
     private readonly userId: string,
     private confirmed = new MemoryLedger(),
   ) {
-    this.ledger = new LedgerOverlay(confirmed);
+    this.ledger = new ReplayLedger(confirmed);
   }
 
   /** Replays entries on top of those already shown, at a cost that does not grow with the books. */
   add(entries: readonly OutboxEntry[]): void {
-    for (const { command, at } of entries) {
+    for (const { command, at, delivery } of entries) {
       const context = { userId: this.userId, at, latestDay: dayOf(at), mode: 'replay' } as const;
+      if (delivery.state === 'failed' && command.type.startsWith('sale.'))
+        this.ledger.freezeStockOf(command.id);
       const result = applyCommand(this.ledger, command, context);
       for (const change of result.ok ? result.changes : []) {
+        if (change.kind === 'items' && this.ledger.isStockFrozen(command.id)) continue;
         this.lists.set(change.kind, entries.length > fewEntries ? undefined : this.listAfter(change));
         this.ledger.put(change);
         this.replayedKinds.add(change.kind);
@@ -50,7 +56,7 @@ export class BooksView {
     if (confirmed !== this.confirmed) this.lists.clear();
     for (const kind of [...pulledKinds, ...this.replayedKinds]) this.lists.delete(kind);
     this.confirmed = confirmed;
-    this.ledger = new LedgerOverlay(confirmed);
+    this.ledger = new ReplayLedger(confirmed);
     this.replayedKinds = new Set();
     this.add(entries);
   }
@@ -67,12 +73,14 @@ export class BooksView {
   }
 
   private snapshot(): Books {
+    const lastKnown: Books['lastKnown'] = (kind, id) => (id ? this.ledger.row(kind, id) : undefined);
     return {
       list: (kind) => this.list(kind),
       row: (kind, id) => {
-        const row = id ? this.ledger.row(kind, id) : undefined;
+        const row = lastKnown(kind, id);
         return row?.deletedAt ? undefined : row;
       },
+      lastKnown,
       salesOf: (itemId) => this.ledger.rowsAt('sales', itemId),
       itemWithSku: (boothId, sku) => this.ledger.rowsAt('items', skuLookup(boothId, sku))[0],
     };

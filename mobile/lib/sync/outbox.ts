@@ -15,6 +15,9 @@ const partKey = (save: number, part: number) =>
 const saveOf = (key: string) => Number(key.split('/')[1]);
 const firstPartOf = (key: string) => partKey(saveOf(key), 0);
 
+/** Gives what takes the entry's place: itself, other entries, or null for none. */
+export type Rewrite = (entry: OutboxEntry) => OutboxEntry | OutboxEntry[] | null;
+
 export class Outbox {
   entries: readonly OutboxEntry[] = [];
 
@@ -56,11 +59,10 @@ export class Outbox {
     this.entries = this.entries.concat(entries);
   }
 
-  /** Replaces entries in place, or drops those for which `change` gives null. */
-  async rewrite(change: (entry: OutboxEntry) => OutboxEntry | null): Promise<void> {
+  async rewrite(change: Rewrite): Promise<void> {
     const rewritten = new Map<string, readonly OutboxEntry[]>();
     for (const [key, part] of this.parts) {
-      const changed = part.map(change);
+      const changed = part.flatMap(change);
       if (changed.some((entry, index) => entry !== part[index])) {
         rewritten.set(
           key,

@@ -2,6 +2,7 @@
 import { limits } from '@booth/core/limits';
 import type { Command } from '@booth/core/schemas/commands';
 import { dependantsOf, hasFailed, isCreate, isDelete, pending, type OutboxEntry } from './entry';
+import type { Rewrite } from './outbox';
 import type { Replica } from './replica';
 import type { SaveTools } from './save';
 
@@ -34,21 +35,46 @@ export async function mendFailedEntries(
       const fields: unknown = Object.assign({}, ...JSON.parse(JSON.stringify([failed.command, ...edits])));
       const mended = tools.parse({ ...(fields as Command), type: failed.command.type });
       if (mended.ok)
-        await replica.rewrite((entry) => (entry === failed ? resent(entry, tools, mended.command) : entry));
+        await replaceFailed(replica, failed.key, (entry) => resent(entry, tools, mended.command));
     }
   }
 }
 
-export function retryEntry(replica: Replica, ids: Ids, key: string): Promise<void> {
+function replaceFailed(replica: Replica, key: string, change: Rewrite): Promise<void> {
   const failed = failedEntry(replica, key);
-  return replica.rewrite((entry) => (entry === failed ? resent(entry, ids) : entry));
+  return replica.rewrite((entry) => (entry === failed ? change(entry) : entry));
+}
+
+export function retryEntry(replica: Replica, ids: Ids, key: string): Promise<void> {
+  return replaceFailed(replica, key, (entry) => resent(entry, ids));
+}
+
+/** No edit can do this, since an item never moves out of a mall's booth. */
+export function sendFindToBooth(replica: Replica, ids: Ids, key: string, boothId: string): Promise<void> {
+  return replaceFailed(replica, key, (entry) =>
+    entry.command.type === 'item.create' ? resent(entry, ids, { ...entry.command, boothId }) : entry,
+  );
+}
+
+/** For a sale whose item another phone has removed. */
+export function restoreSoldItem(replica: Replica, ids: Ids, key: string): Promise<void> {
+  return replaceFailed(replica, key, (entry) => {
+    const id = entry.command.type === 'sale.create' && entry.command.itemId;
+    if (!id) return entry;
+    const restoring = resent({ ...entry, rowIds: [id] }, ids, {
+      type: 'item.update',
+      id,
+      status: 'available',
+    });
+    return [restoring, resent(entry, ids)];
+  });
 }
 
 /** The sale under its item's title and cost, no longer counted against stock. */
 function withoutItem(replica: Replica, ids: Ids, entry: OutboxEntry): OutboxEntry {
   const { command } = entry;
   if (command.type !== 'sale.create' || !command.itemId) return entry;
-  const item = replica.view.books.row('items', command.itemId);
+  const item = replica.view.books.lastKnown('items', command.itemId);
   const lineCost = item?.costCents == null ? null : item.costCents * (command.quantity ?? 1);
   const freeText: Command = {
     ...command,
@@ -60,8 +86,7 @@ function withoutItem(replica: Replica, ids: Ids, entry: OutboxEntry): OutboxEntr
 }
 
 export function keepSaleWithoutItem(replica: Replica, ids: Ids, key: string): Promise<void> {
-  const failed = failedEntry(replica, key);
-  return replica.rewrite((entry) => (entry === failed ? withoutItem(replica, ids, entry) : entry));
+  return replaceFailed(replica, key, (entry) => withoutItem(replica, ids, entry));
 }
 
 /** Drops a failed entry and whatever depends on it, except that a discarded item's sales can be kept. */
@@ -81,5 +106,5 @@ export async function discardEntry(
     if (!dependants.has(entry)) return entry;
     return keepsSales && entry.command.type.startsWith('sale.') ? withoutItem(replica, ids, entry) : null;
   });
-  await replica.rewrite((entry) => (entry === failed ? null : entry));
+  await replaceFailed(replica, key, () => null);
 }

@@ -3,7 +3,7 @@ import type { Kind } from '@booth/core/records';
 import { BooksView, type Books } from './books';
 import { RowCache } from './cache';
 import { hasFailed, type OutboxEntry } from './entry';
-import { Outbox } from './outbox';
+import { Outbox, type Rewrite } from './outbox';
 import type { Storage } from './storage';
 
 export class Replica {
@@ -45,7 +45,7 @@ export class Replica {
     this.onChange();
   }
 
-  async rewrite(change: (entry: OutboxEntry) => OutboxEntry | null): Promise<void> {
+  async rewrite(change: Rewrite): Promise<void> {
     const before = this.outbox.entries;
     try {
       await this.outbox.rewrite(change);

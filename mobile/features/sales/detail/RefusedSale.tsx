@@ -1,31 +1,25 @@
+import type { Problem } from '@booth/core/wire';
 import { Notice } from '@/components/Notice';
-import { useRepair } from '@/features/waiting/useRepair';
+import { useRemedy } from '@/features/waiting/useRemedy';
 import { useAppSelector } from '@/hooks/useStore';
-import { useRefusalOf } from '@/hooks/useSync';
-import { keepSaleWithoutItem } from '@/lib/store/writes';
-import { hasFailed } from '@/lib/sync/entry';
+import { hasFailed, type OutboxEntry } from '@/lib/sync/entry';
 
 /** Draws nothing unless the server refused this sale. */
 export function RefusedSale({ saleId }: { saleId: string }) {
-  const repair = useRepair();
-  const refusal = useRefusalOf(saleId);
-  const failed = useAppSelector(({ sync }) =>
-    sync.outbox.find((entry) => entry.command.id === saleId && hasFailed(entry)),
+  const entry = useAppSelector(({ sync }) =>
+    sync.outbox.find((waiting) => waiting.command.id === saleId && hasFailed(waiting)),
   );
-  if (!refusal || !failed) return null;
+  return entry?.delivery.state === 'failed' && <Refusal entry={entry} problem={entry.delivery.problem} />;
+}
 
-  const keep = {
-    label: 'Keep as a sale without the item',
-    onPress: () => repair(keepSaleWithoutItem(failed.key)),
-  };
-  const isNewSale = failed.command.type === 'sale.create';
-  const namesItem = failed.command.type === 'sale.create' && Boolean(failed.command.itemId);
+function Refusal({ entry, problem }: { entry: OutboxEntry; problem: Problem }) {
+  const remedy = useRemedy(entry);
   return (
     <Notice
       tone="red"
-      title={isNewSale ? 'Not in your totals yet' : 'Your change was not accepted'}
-      message={refusal}
-      action={namesItem ? keep : undefined}
+      title={entry.command.type === 'sale.create' ? 'Not in your totals yet' : 'Your change was not accepted'}
+      message={remedy?.caution ? `${problem.message} ${remedy.caution}` : problem.message}
+      action={remedy}
     />
   );
 }

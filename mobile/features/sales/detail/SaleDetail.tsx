@@ -14,7 +14,7 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { SyncMark } from '@/components/SyncMark';
 import { Text } from '@/components/Text';
-import { useRow } from '@/hooks/useBooks';
+import { useSoldItem } from '@/hooks/useBooks';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { useSyncState } from '@/hooks/useSync';
 import { RefusedSale } from './RefusedSale';
@@ -24,7 +24,9 @@ import { SaleFacts } from './SaleFacts';
 export function SaleDetail({ sale }: { sale: Sale }) {
   const navigation = useNavigation();
   const money = useMoneyFormat();
-  const item = useRow('items', sale.itemId);
+  const item = useSoldItem(sale);
+  const openItem =
+    item?.deletedAt === null ? () => navigation.navigate('ItemDetail', { itemId: item.id }) : undefined;
   const syncState = useSyncState(sale.id);
   const isOwn = sale.source === 'self';
   const feeFate = sale.feeRefunded ? 'The fee came back.' : 'The fee did not come back.';
@@ -48,10 +50,7 @@ export function SaleDetail({ sale }: { sale: Sale }) {
   return (
     <Screen title="Sale" actions={sale.returnedOn === null && share} footer={isOwn && edit}>
       <RefusedSale saleId={sale.id} />
-      <Card
-        style={styles.summary}
-        onPress={item && (() => navigation.navigate('ItemDetail', { itemId: item.id }))}
-      >
+      <Card style={styles.summary} onPress={openItem}>
         {item?.photoUrl && <Photo url={item.photoUrl} style={styles.photo} />}
         <Stack gap="xs" style={styles.words}>
           <Heading>{saleTitle(sale, { get: () => item })}</Heading>
@@ -60,7 +59,7 @@ export function SaleDetail({ sale }: { sale: Sale }) {
           </Text>
           <SyncMark state={syncState} />
         </Stack>
-        {item && <Icon name="chevron-forward" color="muted" />}
+        {openItem && <Icon name="chevron-forward" color="muted" />}
       </Card>
       {sale.returnedOn && (
         <Notice

@@ -9,7 +9,7 @@ import { Pill } from '@/components/Pill';
 import { SyncMark } from '@/components/SyncMark';
 import { Text } from '@/components/Text';
 import { space } from '@/constants/layout';
-import { useRow } from '@/hooks/useBooks';
+import { useRow, useSoldItem } from '@/hooks/useBooks';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import { useSyncState } from '@/hooks/useSync';
 import { LineCard } from '../LineCard';
@@ -28,14 +28,14 @@ interface SaleRowProps {
 export function SaleRow({ sale, kind, figure, namesBooth }: SaleRowProps) {
   const navigation = useNavigation();
   const money = useMoneyFormat();
-  const item = useRow('items', sale.itemId);
+  const item = useSoldItem(sale);
   const booth = useRow('booths', namesBooth ? sale.boothId : null);
   const syncState = useSyncState(sale.id);
   const isReturn = kind === 'return';
   const itemsById = { get: () => item };
   const totals = lineTotals(kind, sale, itemsById);
   const lacksCost = saleCost(sale, itemsById) === null;
-  const feeFate = isReturn && sale.feeCents > 0 ? (sale.feeRefunded ? ' back' : ' kept') : '';
+  const feeFate = isReturn && sale.feeCents > 0 ? (sale.feeRefunded ? ' back' : ' lost') : '';
   return (
     <View style={styles.spaced}>
       <LineCard
