@@ -4,7 +4,7 @@ import type { SyncPage } from '@booth/core/wire';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
 import { button, field, tap, shown, words } from './support/controls';
-import { startMall } from './support/mall';
+import { openMall, startMall } from './support/mall';
 import { expect, test } from './support/test';
 
 test('staff pick between two booths’ SKUs, and a retry records one sale', async ({
