@@ -58,15 +58,16 @@ export function bulkWrite<Given>(
 /**
  * The rows of `select` that have any of the given keys. `offset 0` holds PostgreSQL to one index probe for each:
  * given a few hundred keys and a join, it would rather read a whole table of 30,000 rows, at seven times the cost.
+ * Only PostgreSQL is given the `lock`, which it takes in the order of the keys.
  */
-export function bulkLookUp<Key, Found>(types: ColumnTypes<Key>, select: string) {
+export function bulkLookUp<Key, Found>(types: ColumnTypes<Key>, select: string, lock = '') {
   const matching = (valueOf: (column: string) => string) =>
     `select * from (${select}) as candidates where ${Object.keys(types)
       .map((column) => `${column} = ${valueOf(column)}`)
       .join(' and ')}`;
   const run = overRows<Key, Found>(
     types,
-    `select found.* from ${unnested(types)}, lateral (${matching((column) => `given.${column}`)} offset 0) as found`,
+    `select found.* from ${unnested(types)}, lateral (${matching((column) => `given.${column}`)} offset 0 ${lock}) as found`,
     matching(() => '?'),
   );
   return async (db: Db, keys: readonly Key[]) => (await run(db, keys)).rows;

@@ -2,8 +2,9 @@ import { isPostgres } from './isPostgres';
 import type { Db } from './tables';
 
 /**
- * Runs steps of a write whose order does not matter. PostgreSQL is sent them all at once. SQLite takes them in
- * turn, because a failure there can end the transaction, and a later step would then be stored on its own.
+ * Runs steps of a write that need nothing from each other's answers. PostgreSQL is sent them in order, without
+ * waiting. SQLite takes them in turn, because a failure there can end the transaction, and a later step would
+ * then be stored on its own.
  */
 export async function together<Results extends unknown[]>(
   tx: Db,

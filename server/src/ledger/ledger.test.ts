@@ -82,6 +82,16 @@ describeOnEachEngine('writing', (start) => {
     ]);
   });
 
+  it('lets a large batch that waited for the feed see what was stored meanwhile', async () => {
+    const { vendor, boothId } = await withBooth();
+    const id = await addItem(vendor, boothId);
+    const edits = Array(60).fill({ type: 'item.update', id, priceCents: 100 });
+    const restock = () => ({ type: 'item.restock', id, restockId: randomUUID(), units: 1 });
+
+    await Promise.all([1, 2, 3, 4].map(() => sendBatch(vendor, [restock(), ...edits])));
+    expect((await pull(vendor)).items.map(unitsLeft)).toEqual([5]);
+  });
+
   it('runs a batch in order, and refuses only the commands at fault', async () => {
     const { vendor, boothId } = await withBooth();
     const id = randomUUID();

@@ -1,9 +1,16 @@
 import type { Selectable } from 'kysely';
+import { bulkLookUp } from '../db/bulk';
 import type { Db, Tables } from '../db/tables';
-import { rowLock } from '../db/rowLock';
 import type { FeedHead } from './feedChanges';
 
-const headOf = ({ id, version, counts, closed }: Selectable<Tables['feeds']>): FeedHead => ({
+type StoredFeed = Selectable<Tables['feeds']>;
+export type WhenBusy = keyof typeof lockedFeeds;
+
+const feedsUnder = (lock: string) =>
+  bulkLookUp<{ id: string }, StoredFeed>({ id: 'text' }, 'select * from feeds', lock);
+const lockedFeeds = { wait: feedsUnder('for update'), skip: feedsUnder('for update skip locked') };
+
+const headOf = ({ id, version, counts, closed }: StoredFeed): FeedHead => ({
   id,
   version,
   counts: JSON.parse(counts) as FeedHead['counts'],
@@ -32,15 +39,8 @@ export async function createFeed(tx: Db, id: string): Promise<boolean> {
 export async function lockFeeds(
   tx: Db,
   ids: readonly string[],
-  whenBusy: 'wait' | 'skip' = 'wait',
+  whenBusy: WhenBusy = 'wait',
 ): Promise<FeedHead[]> {
-  if (ids.length === 0) return [];
-  const heads = await tx
-    .selectFrom('feeds')
-    .selectAll()
-    .where('id', 'in', ids)
-    .orderBy('id')
-    .modifyEnd(rowLock(tx, whenBusy))
-    .execute();
-  return heads.map(headOf);
+  const keys = [...new Set(ids)].sort().map((id) => ({ id }));
+  return (await lockedFeeds[whenBusy](tx, keys)).map(headOf);
 }

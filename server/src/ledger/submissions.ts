@@ -10,7 +10,7 @@ import { accountDeleted, RequestRefused } from '../errors';
 import { isFromBeforeRestore, type Cursor } from '../feed/cursor';
 import { settleEdit } from './editFeeds';
 import type { Feed } from './feed';
-import type { FeedHead } from './feedChanges';
+import { lockFeeds, type WhenBusy } from './lockFeeds';
 import { fingerprintOf, keyReused, loadOutcomes, saveOutcomes, type StoredOutcome } from './outcomes';
 import { actedAt, commandContext, idsNamedBy, type Acting } from './run';
 import { StoredRows } from './storedRows';
@@ -43,30 +43,34 @@ const restored = () =>
     'The server was restored from a backup. Sync first, then send this again.',
   );
 
-/** Runs each submission whose feed is among `heads`. It is answered with an outcome for each entry, or refused whole. */
+/** Runs each submission whose feed it can lock. It is answered with an outcome for each entry, or refused whole. */
 export async function runSubmissions(
   tx: Db,
-  heads: readonly FeedHead[],
-  all: readonly Submission[],
+  submissions: readonly Submission[],
+  whenBusy: WhenBusy,
 ): Promise<Map<Submission, Outcome[] | RequestRefused>> {
-  const locked = new Set(heads.map(({ id }) => id));
-  const submissions = all.filter(({ userId }) => locked.has(userId));
+  const userIds = submissions.map(({ userId }) => userId);
   const keys = submissions.flatMap(({ userId, entries }) =>
     entries.flatMap(({ key }) => (key ? { user_id: userId, key } : [])),
   );
   const commands = submissions.flatMap(({ entries }) => entries.map(({ command }) => command));
-  const [epoch, earlier, stored] = await together(
+  const [heads, earlier, stored, epoch] = await together(
     tx,
-    async () => (submissions.some(({ cursor }) => cursor) ? readEpoch(tx) : ''),
+    // First, so that the rest is read under the lock.
+    () => lockFeeds(tx, userIds, whenBusy),
     () => loadOutcomes(tx, keys),
     () => StoredRows.withLikely(tx, idsNamedBy(commands)),
+    async () => (submissions.some(({ cursor }) => cursor) ? readEpoch(tx) : ''),
   );
+  const locked = new Set(heads.map(({ id }) => id));
 
   const { result, save } = await settleEdit(tx, heads, stored, (feedOf) => {
     const memory = new KeyMemory(earlier);
-    const answers = submissions.map(
-      (submission) => [submission, answer(submission, feedOf(submission.userId), memory, epoch)] as const,
-    );
+    const answers = submissions
+      .filter(({ userId }) => locked.has(userId))
+      .map(
+        (submission) => [submission, answer(submission, feedOf(submission.userId), memory, epoch)] as const,
+      );
     return { answers, outcomes: memory.added };
   });
   await together(tx, save, () => saveOutcomes(tx, result.outcomes));

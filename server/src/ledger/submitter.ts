@@ -1,7 +1,7 @@
 import { inGroups } from '../db/inGroups';
 import type { Database } from '../db/tables';
 import { accountDeleted, RequestRefused } from '../errors';
-import { lockFeeds } from './lockFeeds';
+import type { WhenBusy } from './lockFeeds';
 import { runSubmissions, type Outcome, type Submission } from './submissions';
 
 /** A larger batch gains nothing from company, and would hold up the others. */
@@ -15,11 +15,8 @@ export type Submit = (submission: Submission) => Promise<Outcome[]>;
  * busy, say with an import, and never fails for one member's fault: those run again on their own.
  */
 export function submitter({ write, engine }: Database): Submit {
-  const run = (submissions: Submission[], whenBusy: 'wait' | 'skip') =>
-    write(async (tx) => {
-      const userIds = new Set(submissions.map(({ userId }) => userId));
-      return runSubmissions(tx, await lockFeeds(tx, [...userIds], whenBusy), submissions);
-    });
+  const run = (submissions: Submission[], whenBusy: WhenBusy) =>
+    write((tx) => runSubmissions(tx, submissions, whenBusy));
 
   async function runGroup(submissions: Submission[]) {
     const answers = await run(submissions, 'skip').catch(() => undefined);
