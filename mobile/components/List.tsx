@@ -9,8 +9,8 @@ const aScreenfulAtOnce = { initialDrawBatchSize: 8 };
 const fullDrawDistance = 400;
 const drawnFurther = (distance: number) => Math.min(distance + 80, fullDrawDistance);
 const restMs = 100;
-/** Longer than the gap between two keys. */
-const restInSearchMs = 600;
+/** Longer than the gap between two keys, or a screen's slide out of sight. */
+const longRestMs = 600;
 
 interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
   /** Names what the rows answer, such as a search and a sort order. A new one takes the list back to its top. */
@@ -22,7 +22,8 @@ interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
  * A long list. Rows are reused, so none may hold a text field.
  *
  * A new answer draws only the rows in view, since each row out of sight would delay it as much as
- * one in sight. Those beyond follow one or two at a time, as the list rests or scrolls.
+ * one in sight. Those beyond follow one or two at a time, as the list rests or scrolls. A covered list
+ * lets them go again, so that they do not delay its return.
  */
 export function List<Row>({ question = '', isSearched, ...props }: ListProps<Row>) {
   const list = useRef<FlashListRef<Row>>(null);
@@ -40,8 +41,9 @@ export function List<Row>({ question = '', isSearched, ...props }: ListProps<Row
   }, [question]);
 
   useEffect(() => {
-    if (!isShown || drawDistance === fullDrawDistance) return;
-    const timer = setTimeout(() => setDrawDistance(drawnFurther), isSearched ? restInSearchMs : restMs);
+    const next = isShown ? drawnFurther(drawDistance) : 0;
+    if (next === drawDistance) return;
+    const timer = setTimeout(() => setDrawDistance(next), isSearched || !isShown ? longRestMs : restMs);
     return () => clearTimeout(timer);
   }, [question, isSearched, isShown, drawDistance]);
 
