@@ -227,3 +227,26 @@ test('costs typed down a long list each reach their own sale', async ({ page, op
     .poll(async () => (await vendor.rows('sales')).map(({ freeTitle, costCents }) => [freeTitle, costCents]))
     .toEqual(numbers.map((number) => [`Find ${number}`, 100 * number]));
 });
+
+test('a mistyped earlier rent is corrected, and the later rise stays', async ({ page, vendor, openApp }) => {
+  const id = randomUUID();
+  const rent = { kind: 'rent', amountCents: 10_000, spentOn: '2026-01-01', monthly: true };
+  await vendor.post('/expenses', { id, boothId: vendor.boothId, ...rent });
+  await vendor.post(`/expenses/${id}/amounts`, { fromMonth: '2026-03', amountCents: 12_000 });
+  await openApp();
+  await openTab(page, 'Money');
+  await page.getByRole('radio', { name: 'This year' }).click();
+  await total(page, 'Expenses').click();
+
+  await tap(page, /^Rent Feb 1/);
+  await expect(field(page, 'Amount')).toHaveValue('100.00');
+  await field(page, 'Amount').fill('105');
+  await expect(words(page, 'It is charged until the change in March 2026.')).toBeVisible();
+  await tap(page, 'Save');
+  await expect(button(page, /^Rent /)).toHaveText([
+    /Mar 1.*120/s,
+    /Feb 1.*105/s,
+    /Jan 1.*105/s,
+    /Apr 1.*120/s,
+  ]);
+});

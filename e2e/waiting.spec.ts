@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { editFeed } from '../server/src/ledger/editFeeds';
 import { expectAccessible } from './support/accessibility';
 import { goOffline, goOnline, openTab } from './support/browser';
 import { button, field, row, tap, tapInSheet, words } from './support/controls';
@@ -124,4 +126,31 @@ test('a revoked vendor is told so, and moves a waiting find to a booth of their 
   await tap(page, 'Put it in another booth');
   await tapInSheet(page, /^Barn/);
   await expect.poll(() => vendor.rows('items')).toMatchObject([{ title: 'Teapot', boothId }]);
+});
+
+test('an item left with more sales than stock by a restore is flagged until one is deleted', async ({
+  page,
+  site,
+  vendor,
+  openApp,
+}) => {
+  const itemId = await vendor.addItem({ title: 'Stool' });
+  await vendor.addSale({ itemId });
+  const [[item], [sale]] = [await vendor.rows('items'), await vendor.rows('sales')];
+  await site.context.write((tx) =>
+    editFeed(tx, vendor.id, (feed) => {
+      feed.put({ kind: 'sales', row: { ...sale!, id: randomUUID(), priceCents: 2000 } });
+      feed.put({ kind: 'items', row: { ...item!, unitsSold: 2 } });
+    }),
+  );
+  await openApp();
+
+  await tap(page, 'Waiting to sync: An item needs checking');
+  await tap(page, /^Sold twice: Stool/);
+  await expect(words(page, 'Delete a sale that was recorded twice')).toBeVisible();
+  await tap(page, /^Sold for \$20\.00/);
+  await tap(page, /^Delete sale/);
+  await tap(page, 'Delete');
+  await expect(button(page, /^Sold for/)).toHaveCount(1);
+  await expect(words(page, 'It has more sales than stock')).toBeHidden();
 });

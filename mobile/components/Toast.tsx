@@ -64,7 +64,13 @@ export function ToastSpot() {
 }
 
 function ToastIfFocused(toast: Toast) {
-  return useIsFocused() && <ToastCard {...toast} />;
+  const isFocused = useIsFocused();
+  const [wasShownHere] = useState(isFocused);
+  // On the next screen it would cover a control, and its Undo would seem to be about that screen.
+  useEffect(() => {
+    if (wasShownHere && !isFocused) hideMessage();
+  }, [wasShownHere, isFocused]);
+  return isFocused && <ToastCard {...toast} />;
 }
 
 /** A sheet covers its screen's toast, so it repeats one that tells of a failure since it opened. */

@@ -15,7 +15,7 @@ export const useRow = <K extends Kind>(kind: K, id: string | null | undefined): 
   useAppSelector((state) => state.sync.books.row(kind, id));
 
 /** A refused sale can name an item that another phone has deleted. */
-export const useSoldItem = ({ itemId }: Sale): Item | undefined =>
+export const useSoldItem = ({ itemId }: Pick<Sale, 'itemId'>): Item | undefined =>
   useAppSelector((state) => state.sync.books.lastKnown('items', itemId));
 
 /** Undefined until the first sync has brought it. */

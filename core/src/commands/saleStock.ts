@@ -2,10 +2,19 @@ import type { Item, Sale } from '../records';
 import { unitsLeft, withSalesCounted } from '../stock';
 import type { Run } from './run';
 
-function refuseShortage(run: Run, item: Item): void {
+function refuseShortage(run: Run, item: Item, sale: Sale): void {
   const left = unitsLeft(item);
+  const isRaised = run.ledger
+    .rowsAt('sales', item.id)
+    .some(({ id, returnedOn }) => id === sale.id && !returnedOn);
   if (item.status === 'removed') {
     run.refuse('already_sold', `“${item.title}” was removed, so none are left to sell.`, 'itemId');
+  } else if (isRaised) {
+    run.refuse(
+      'already_sold',
+      `${left > 0 ? `Only ${left}` : 'No'} more of “${item.title}” left.`,
+      'quantity',
+    );
   } else if (left <= 0) {
     run.refuse('already_sold', `“${item.title}” is already sold.`, 'itemId');
   } else {
@@ -29,7 +38,7 @@ export function recountStock(run: Run, itemId: string, sale: Sale): void {
   if (sale.itemId === itemId && !sale.deletedAt) sales.push(sale);
 
   const recounted = withSalesCounted(item, sales);
-  if (recounted.unitsSold > item.unitsSold && unitsLeft(recounted) < 0) refuseShortage(run, item);
+  if (recounted.unitsSold > item.unitsSold && unitsLeft(recounted) < 0) refuseShortage(run, item, sale);
   if (recounted === item) return;
   const isReturnTakenBack = !sale.returnedOn && run.ledger.row('sales', sale.id)?.returnedOn;
   const isRemovedAgain = isReturnTakenBack && recounted.status === 'sold' && wasRemovedLast(item, sales);

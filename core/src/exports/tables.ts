@@ -45,7 +45,7 @@ function itemTable({ booths, items }: ExportedBooks) {
       Status: (item) => statusLabels[item.status],
       Price: (item) => ({ cents: item.priceCents }),
       Cost: (item) => ({ cents: item.costCents }),
-      Quantity: unitsLeft,
+      Quantity: (item) => Math.max(0, unitsLeft(item)),
       Tags: (item) => ({ list: item.tags }),
       Description: (item) => item.description,
       'Date acquired': (item) => item.acquiredOn,

@@ -4,7 +4,6 @@
  */
 import { addDays, isWithin, type Day, type DayRange } from '../calendar';
 import type { Item, Sale } from '../records';
-import { unitsAcquired } from '../stock';
 import { groupAt, type ReportRows } from './rows';
 import { addAtCost, noCost, type CostValue } from './stockOnHand';
 
@@ -33,8 +32,8 @@ function unitsBoughtBy(day: Day, item: Item, firstSoldOn: Day, unitsGone: number
   if (item.restocks.length > 0) {
     for (const { addedOn, units } of item.restocks) if (addedOn <= day) bought += units;
   }
-  // A restock written down after its units had gone still bought them no later than they went.
-  return bought >= unitsGone ? bought : Math.min(unitsGone, unitsAcquired(item));
+  // Units that have gone were bought by then, even if their restock was written down later or never.
+  return bought >= unitsGone ? bought : unitsGone;
 }
 
 /** What a free-text sale sold was never in the inventory, so it is bought as it sells and un-bought as it returns. */

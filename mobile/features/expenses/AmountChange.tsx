@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { FactRow } from '@/components/FactRow';
 import { useMoneyFormat } from '@/hooks/useCurrency';
 import type { DraftForm } from '@/hooks/useDraftForm';
-import { changesSeriesAmount, type ExpenseDraft } from './expenseDraft';
+import { changesKept, changesSeriesAmount, startOfAmount, type ExpenseDraft } from './expenseDraft';
 import { MonthField } from '@/components/MonthField';
 
 /** A series' amounts so far, and the month from which a newly typed one applies. */
@@ -14,6 +14,9 @@ export function AmountChange({ expense, form }: { expense: Expense; form: DraftF
   const money = useMoneyFormat();
   const { fromMonth, spentOn } = form.values;
   const firstMonth = monthOf(spentOn);
+  const start = startOfAmount(expense, form.values);
+  const [next] = changesKept(expense, form.values);
+  const lasting = next ? `until the change in ${formatMonth(next.fromMonth)}` : 'from then on';
   const laterMonths = expense.amountChanges
     .map((change) => change.fromMonth)
     .filter((month) => month > firstMonth);
@@ -23,22 +26,18 @@ export function AmountChange({ expense, form }: { expense: Expense; form: DraftF
         <>
           <MonthField
             label="New amount starts in"
-            hint={
-              fromMonth > firstMonth
-                ? 'Earlier months keep their amount.'
-                : 'Every month gets the new amount.'
-            }
+            hint={`It is charged ${lasting}.${fromMonth > firstMonth ? ' Earlier months keep their amount.' : ''}`}
             value={fromMonth}
             earliest={firstMonth}
             error={form.errors.fromMonth}
             onChange={(month) => form.change({ fromMonth: month })}
           />
-          {fromMonth > firstMonth && (
+          {fromMonth > start && (
             <Button
-              label="Correct it from the start"
+              label={`Correct it from ${start === firstMonth ? 'the start' : formatMonth(start)}`}
               variant="plain"
               size="small"
-              onPress={() => form.change({ fromMonth: firstMonth })}
+              onPress={() => form.change({ fromMonth: start })}
             />
           )}
         </>

@@ -1,3 +1,5 @@
+import { monthOf, type Day } from '@booth/core/calendar';
+import { formatDay } from '@booth/core/localTime';
 import type { Expense } from '@booth/core/records';
 import { expenseKindNames } from '@booth/core/reports/expenses';
 import { useNavigation } from '@react-navigation/native';
@@ -14,16 +16,20 @@ import { expenseLooks } from './expenseLooks';
 interface ExpenseCardProps {
   expense: Expense;
   amountCents: number;
-  when: string;
+  day: Day;
   /** Given when several booths are listed together. */
   boothName: string | undefined;
 }
 
-export function ExpenseCard({ expense, amountCents, when, boothName }: ExpenseCardProps) {
+export function ExpenseCard({ expense, amountCents, day, boothName }: ExpenseCardProps) {
   const navigation = useNavigation();
   const syncState = useSyncState(expense.id);
+  const when = formatDay(day) + (expense.monthly ? ' · Monthly' : '');
   return (
-    <Card onPress={() => navigation.navigate('ExpenseForm', { expenseId: expense.id })} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('ExpenseForm', { expenseId: expense.id, month: monthOf(day) })}
+      style={styles.card}
+    >
       <Row
         {...expenseLooks[expense.kind]}
         title={expenseKindNames[expense.kind]}

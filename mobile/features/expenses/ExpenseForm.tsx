@@ -1,3 +1,4 @@
+import type { Month } from '@booth/core/calendar';
 import { expenseKinds, type Expense } from '@booth/core/records';
 import { expenseKindNames } from '@booth/core/reports/expenses';
 import { Button } from '@/components/Button';
@@ -20,9 +21,10 @@ const kindChoices = expenseKinds.map((kind) => ({
   ...expenseLooks[kind],
 }));
 
-export function ExpenseForm({ expense }: { expense: Expense | undefined }) {
-  const { form, booths, isSecondRent, save, remove } = useExpenseForm(expense);
+export function ExpenseForm({ expense, month }: { expense: Expense | undefined; month: Month | undefined }) {
+  const { form, booths, isSecondRent, save, remove } = useExpenseForm(expense, month);
   const { values, errors, change } = form;
+  const { shownMonth, fromMonth } = values;
   const refusal = useRefusalOf(expense?.id);
   const problem = errors.form ?? refusal;
   return (
@@ -65,7 +67,8 @@ export function ExpenseForm({ expense }: { expense: Expense | undefined }) {
           label="Amount"
           value={values.amount}
           error={errors.amountCents}
-          onChangeText={(amount) => change({ amount })}
+          // With its months, so that a draft restored from another month's row still means the same.
+          onChangeText={(amount) => change({ amount, shownMonth, fromMonth })}
         />
         {expense?.monthly && <AmountChange expense={expense} form={form} />}
         <DayField

@@ -1,4 +1,3 @@
-import { formatDay } from '@booth/core/localTime';
 import type { Booth } from '@booth/core/records';
 import { allKinds, chargesIn, expensesByKind, nextCharges, type Charge } from '@booth/core/reports/expenses';
 import { formatRange, rangeOf, upToToday, type Period } from '@booth/core/reports/periods';
@@ -38,7 +37,7 @@ export function ExpenseList({ booths, period, onChangePeriod }: ExpenseListProps
     <ExpenseCard
       expense={expense}
       amountCents={amountCents}
-      when={formatDay(day) + (expense.monthly ? ' · Monthly' : '')}
+      day={day}
       boothName={booths.length > 1 ? booths.find(({ id }) => id === expense.boothId)?.name : undefined}
     />
   );

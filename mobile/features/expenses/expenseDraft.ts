@@ -1,6 +1,7 @@
 import { monthOf, type Day, type Month } from '@booth/core/calendar';
 import { parseAmount, plainAmount } from '@booth/core/money';
 import type { Expense, ExpenseKind } from '@booth/core/records';
+import { amountIn } from '@booth/core/reports/expenses';
 import type { Command } from '@booth/core/schemas/commands';
 import { changedFields } from '@/lib/forms/changedFields';
 import type { FieldReader } from '@/lib/forms/fieldReader';
@@ -13,12 +14,23 @@ export interface ExpenseDraft {
   note: string;
   monthly: boolean;
   endMonth: Month | null;
+  /** The month whose amount a series' form opened with. */
+  shownMonth: Month;
   /** When a series' new amount starts. */
   fromMonth: Month;
 }
 
-const latestAmount = ({ amountCents, amountChanges }: Expense) =>
-  amountChanges.at(-1)?.amountCents ?? amountCents;
+/** The first month of the amount that the form shows. */
+export const startOfAmount = (
+  { amountChanges }: Expense,
+  { shownMonth, spentOn }: Pick<ExpenseDraft, 'shownMonth' | 'spentOn'>,
+): Month =>
+  amountChanges.filter(({ fromMonth }) => fromMonth <= shownMonth && fromMonth > monthOf(spentOn)).at(-1)
+    ?.fromMonth ?? monthOf(spentOn);
+
+/** The later rises, which a correction to an earlier amount leaves as they are. */
+export const changesKept = ({ amountChanges }: Expense, draft: ExpenseDraft) =>
+  amountChanges.filter(({ fromMonth }) => fromMonth > draft.shownMonth && fromMonth > draft.fromMonth);
 
 /** Rent comes first, and once it is set up the next expense is more likely a one-off. */
 export function newDraft(boothId: string | null, hasRent: boolean, today: Day): ExpenseDraft {
@@ -30,28 +42,34 @@ export function newDraft(boothId: string | null, hasRent: boolean, today: Day): 
     note: '',
     monthly: !hasRent,
     endMonth: null,
+    shownMonth: monthOf(today),
     fromMonth: monthOf(today),
   };
 }
 
-export function draftOf(expense: Expense, today: Day): ExpenseDraft {
+/** A new figure for the latest amount is taken as a rise from now, and one for an earlier amount as a correction. */
+export function draftOf(expense: Expense, today: Day, shownMonth = monthOf(today)): ExpenseDraft {
   const { boothId, kind, spentOn, monthly, endMonth } = expense;
   const thisMonth = monthOf(spentOn > today ? spentOn : today);
+  const isLatest = expense.amountChanges.every(({ fromMonth }) => fromMonth <= shownMonth);
+  const start = startOfAmount(expense, { shownMonth, spentOn });
+  const riseMonth = endMonth !== null && endMonth < thisMonth ? endMonth : thisMonth;
   return {
     boothId,
     kind,
-    amount: plainAmount(latestAmount(expense)),
+    amount: plainAmount(amountIn(expense, shownMonth)),
     spentOn,
     note: expense.note ?? '',
     monthly,
     endMonth,
-    fromMonth: endMonth !== null && endMonth < thisMonth ? endMonth : thisMonth,
+    shownMonth,
+    fromMonth: isLatest && riseMonth > start ? riseMonth : start,
   };
 }
 
 export function changesSeriesAmount(expense: Expense, draft: ExpenseDraft): boolean {
   const typed = parseAmount(draft.amount);
-  return expense.monthly && !(typed.ok && typed.cents === latestAmount(expense));
+  return expense.monthly && !(typed.ok && typed.cents === amountIn(expense, draft.shownMonth));
 }
 
 export function expenseCommands(
@@ -73,7 +91,8 @@ export function expenseCommands(
   if (changesSeriesAmount(expense, draft)) {
     if (endMonth !== null && fromMonth > endMonth)
       read.fail('fromMonth', 'Choose a month before this expense ends.');
-    commands.push({ type: 'expense.changeAmount', id: expense.id, fromMonth, amountCents });
+    for (const change of [{ fromMonth, amountCents }, ...changesKept(expense, draft)])
+      commands.push({ type: 'expense.changeAmount', id: expense.id, ...change });
   }
   return commands;
 }

@@ -1,3 +1,4 @@
+import type { Month } from '@booth/core/calendar';
 import type { Expense } from '@booth/core/records';
 import { runsOn } from '@booth/core/reports/expenses';
 import { useNavigation } from '@react-navigation/native';
@@ -11,7 +12,7 @@ import { useSave } from '@/hooks/useSave';
 import { useToday } from '@/hooks/useToday';
 import { draftOf, expenseCommands, newDraft } from './expenseDraft';
 
-export function useExpenseForm(expense: Expense | undefined) {
+export function useExpenseForm(expense: Expense | undefined, month: Month | undefined) {
   const navigation = useNavigation();
   const today = useToday();
   const confirm = useConfirm();
@@ -26,7 +27,7 @@ export function useExpenseForm(expense: Expense | undefined) {
   const hasRent = rents.some(({ boothId }) => boothId === (usualBoothId ?? boothId));
   const form = useDraftForm(
     `expense/${expense?.id ?? 'new'}`,
-    expense ? draftOf(expense, today) : newDraft(usualBoothId, hasRent, today),
+    expense ? draftOf(expense, today, month) : newDraft(usualBoothId, hasRent, today),
   );
   const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
 

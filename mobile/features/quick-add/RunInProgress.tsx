@@ -39,7 +39,8 @@ export function RunInProgress({ run, change, onFinished }: RunInProgressProps) {
     void nextFind.change({ photoUrl });
     titleRef.current?.focus();
   });
-  const prices = useRunPrices(useItemsById(run.itemIds), run.typedPrices, change);
+  const kept = useItemsById(run.itemIds).filter(({ status }) => status !== 'removed');
+  const prices = useRunPrices(kept, run.typedPrices, change);
   const { finds } = prices;
   const lot = useLot(run.lot, finds, change);
 

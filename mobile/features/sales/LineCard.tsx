@@ -13,6 +13,8 @@ interface LineCardProps {
   quantity: number;
   /** Negative for a return, and null when unknown. */
   amountCents: number | null;
+  /** Strikes the amount out. */
+  isUncounted?: boolean;
   /** Beneath the amount. */
   note: string;
   onPress: () => void;
@@ -21,7 +23,8 @@ interface LineCardProps {
 }
 
 /** One sale in a list, saved or not. */
-export function LineCard({ leading, title, quantity, amountCents, note, onPress, children }: LineCardProps) {
+export function LineCard(props: LineCardProps) {
+  const { leading, title, quantity, amountCents, isUncounted, note, onPress, children } = props;
   const money = useMoneyFormat();
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -31,7 +34,11 @@ export function LineCard({ leading, title, quantity, amountCents, note, onPress,
           <Text variant="strong" numberOfLines={2} style={styles.lead}>
             {withQuantity(title, quantity)}
           </Text>
-          <Text variant="strong" tone={(amountCents ?? 0) < 0 ? 'red' : 'primary'}>
+          <Text
+            variant="strong"
+            tone={(amountCents ?? 0) < 0 ? 'red' : 'primary'}
+            style={isUncounted && styles.struck}
+          >
             {amountCents === null ? '–' : money(amountCents)}
           </Text>
         </View>
@@ -50,6 +57,7 @@ export function LineCard({ leading, title, quantity, amountCents, note, onPress,
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: space.md, paddingVertical: 10 },
+  struck: { textDecorationLine: 'line-through' },
   words: { flex: 1, minWidth: 0, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
   // Under large text, the figure beside it drops to the next line.

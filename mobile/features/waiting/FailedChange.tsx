@@ -1,4 +1,3 @@
-import { formatDay } from '@booth/core/localTime';
 import type { Command } from '@booth/core/schemas/commands';
 import type { Problem } from '@booth/core/wire';
 import { CommonActions, useNavigation } from '@react-navigation/native';
@@ -15,7 +14,7 @@ import { useMoneyFormat } from '@/hooks/useCurrency';
 import { retryFailed } from '@/lib/store/writes';
 import type { Books } from '@/lib/sync/books';
 import type { OutboxEntry } from '@/lib/sync/entry';
-import { describeChange } from './describeChange';
+import { describeChange, figuresOf } from './describeChange';
 import { DiscardSheet } from './DiscardSheet';
 import { useRemedy } from './useRemedy';
 import { useRepair } from './useRepair';
@@ -39,17 +38,16 @@ export function FailedChange({ entry, problem }: { entry: OutboxEntry; problem: 
   const form = formFor(command, books);
   const remedy = useRemedy(entry);
   const money = useMoneyFormat();
-  const sale = books.lastKnown('sales', command.id);
   return (
     <Card>
       <Row
         {...describeChange(command, books)}
-        hint={sale && `${money(sale.priceCents)} · ${formatDay(sale.soldOn)}`}
+        hint={figuresOf(command, books, money)}
         tone="red"
         trailing={<SyncMark state="failed" />}
       />
       <Text tone="red">{problem.message}</Text>
-      <Hint text={remedy?.caution} />
+      <Hint text={remedy?.advice} />
       {remedy && <Button label={remedy.label} size="small" onPress={remedy.onPress} />}
       <Inline>
         {form && (

@@ -1,3 +1,5 @@
+import { formatDay } from '@booth/core/localTime';
+import { expenseKindNames } from '@booth/core/reports/expenses';
 import { withQuantity } from '@booth/core/reports/rows';
 import type { Command } from '@booth/core/schemas/commands';
 import type { IconName } from '@/components/Icon';
@@ -56,4 +58,22 @@ function nameOf(command: Command, books: Books): string | null | undefined {
 export function describeChange(command: Command, books: Books): { title: string; icon: IconName } {
   const name = nameOf(command, books);
   return { title: actions[command.type] + (name ? `: ${name}` : ''), icon: icons[subjectOf(command)] };
+}
+
+/** Enough to recognise a refused change by, or to enter it again. */
+export function figuresOf(
+  command: Command,
+  books: Books,
+  money: (cents: number) => string,
+): string | undefined {
+  if (command.type === 'item.restock') return `${command.units} more`;
+  const sale = books.lastKnown('sales', command.id);
+  if (sale) return `${money(sale.priceCents)} · ${formatDay(sale.soldOn)}`;
+  const expense = books.lastKnown('expenses', command.id);
+  if (expense) {
+    const { amountCents } = command.type === 'expense.changeAmount' ? command : expense;
+    return `${money(amountCents)} · ${expenseKindNames[expense.kind]}`;
+  }
+  const item = books.lastKnown('items', command.id);
+  return item && money(item.priceCents);
 }

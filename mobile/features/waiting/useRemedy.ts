@@ -1,16 +1,16 @@
+import { unitsLeft } from '@booth/core/stock';
 import { use } from 'react';
 import { AskBoothContext } from '@/hooks/useAskBooth';
 import { useBooks } from '@/hooks/useBooks';
 import { useBoothScope } from '@/hooks/useBoothScope';
-import { keepSaleWithoutItem, restoreSoldItem, sendFindToBooth } from '@/lib/store/writes';
+import { keepSaleWithoutItem, restoreSoldItem, retryFailed, sendToBooth } from '@/lib/store/writes';
 import type { OutboxEntry } from '@/lib/sync/entry';
 import { useRepair } from './useRepair';
 
 interface Remedy {
   label: string;
   onPress: () => void;
-  /** When not to take it. */
-  caution?: string;
+  advice?: string;
 }
 
 /** The likeliest way to keep a refused record, where that is neither editing it nor sending it again. */
@@ -21,22 +21,31 @@ export function useRemedy({ key, command, delivery }: OutboxEntry): Remedy | und
   const repair = useRepair();
 
   async function chooseBooth() {
-    const boothId = await askBooth({ title: 'Which booth does it go to?', booths: open });
-    if (boothId) await repair(sendFindToBooth(key, boothId));
+    const booths = open.filter(({ mallId }) => mallId === null || command.type === 'item.create');
+    const boothId = await askBooth({ title: 'Which booth does it go to?', booths });
+    if (boothId) await repair(sendToBooth(key, boothId));
   }
 
-  if (command.type === 'item.create' && !open.some(({ id }) => id === command.boothId))
+  if (command.type !== 'item.create' && command.type !== 'sale.create') return undefined;
+  if (!open.some(({ id }) => id === command.boothId))
     return { label: 'Put it in another booth', onPress: chooseBooth };
 
   const code = delivery.state === 'failed' && delivery.problem.code;
-  const isItemGone = code === 'already_sold' || code === 'not_found';
-  if (command.type !== 'sale.create' || !command.itemId || !isItemGone) return undefined;
-  // Kept without its item, the sale would count that item's cost a second time, beside its removal.
-  if (books.row('items', command.itemId)?.status === 'removed')
+  const sale = books.row('sales', command.id) ?? (command.type === 'sale.create' ? command : undefined);
+  if (!sale?.itemId || (code !== 'already_sold' && code !== 'not_found')) return undefined;
+  // In these two cases, keeping the sale without its item would count that item's cost twice.
+  const item = books.row('items', sale.itemId);
+  if (item?.status === 'removed')
     return { label: 'Restore the item and sell it', onPress: () => repair(restoreSoldItem(key)) };
+  if (item && unitsLeft(item) >= (sale.quantity ?? 1))
+    return {
+      label: 'Sell it from stock',
+      onPress: () => repair(retryFailed(key)),
+      advice: 'There is enough in stock now.',
+    };
   return {
     label: 'Keep as a sale without the item',
     onPress: () => repair(keepSaleWithoutItem(key)),
-    caution: code === 'already_sold' ? 'Keep it only if no other device recorded this same sale.' : undefined,
+    advice: code === 'already_sold' ? 'Keep it only if no other device recorded this same sale.' : undefined,
   };
 }

@@ -1,5 +1,6 @@
 import { countOf } from '@booth/core/countOf';
 import { following } from '@booth/core/following';
+import { needsChecking } from '@booth/core/inventory/flags';
 import type { Item } from '@booth/core/records';
 import type { IconName } from '@/components/Icon';
 import { useAppSelector } from '@/hooks/useStore';
@@ -14,8 +15,8 @@ interface WaitingSummary {
   needsNotice: boolean;
 }
 
-const countNewSkus = following(
-  (items: readonly Item[]) => items.filter((item) => item.replacedSku).length,
+const countToCheck = following(
+  (items: readonly Item[]) => items.filter(needsChecking).length,
   (last, gone, added) => last - gone + added,
 );
 
@@ -26,8 +27,8 @@ export function useWaitingSummary(): WaitingSummary {
   const trouble = useAppSelector(({ sync }) => linkTrouble[sync.link]);
   const unreadable = useAppSelector(({ sync }) => sync.hasUnreadableChanges);
   // Counting them reads every item, which the first screen must not wait for.
-  const newSkus = useAppSelector(
-    ({ sync }) => sync.link !== 'untried' && countNewSkus(sync.books.list('items')) > 0,
+  const hasItemToCheck = useAppSelector(
+    ({ sync }) => sync.link !== 'untried' && countToCheck(sync.books.list('items')) > 0,
   );
   const count = pending + failed;
 
@@ -39,8 +40,8 @@ export function useWaitingSummary(): WaitingSummary {
     const words = pending > 0 ? `${trouble.title}, ${changes(pending)} waiting` : trouble.title;
     return { words, icon: 'cloud-offline-outline', count, needsNotice: true };
   }
-  if (newSkus)
-    return { words: 'An item was given a new SKU', icon: 'barcode-outline', count, needsNotice: true };
+  if (hasItemToCheck)
+    return { words: 'An item needs checking', icon: 'pricetag-outline', count, needsNotice: true };
   return pending > 0
     ? { words: `Sending ${changes(pending)}`, icon: 'cloud-upload-outline', count, needsNotice: false }
     : { words: 'Everything is synced', icon: 'cloud-done-outline', count, needsNotice: false };

@@ -31,8 +31,8 @@ const repair =
 export const retryFailed = (key: string) => repair((engine) => engine.retry(key));
 export const keepSaleWithoutItem = (key: string) => repair((engine) => engine.keepSaleWithoutItem(key));
 export const restoreSoldItem = (key: string) => repair((engine) => engine.restoreSoldItem(key));
-export const sendFindToBooth = (key: string, boothId: string) =>
-  repair((engine) => engine.sendFindToBooth(key, boothId));
+export const sendToBooth = (key: string, boothId: string) =>
+  repair((engine) => engine.sendToBooth(key, boothId));
 export const discardFailed = (key: string, sales: 'keep' | 'drop') =>
   repair((engine) => engine.discard(key, sales));
 export const retryPhotos = () => repair((engine) => engine.retryPhotos());

@@ -1,63 +1,9 @@
-import { localInstant } from '@booth/core/localTime';
 import { photoUrlOf } from '@booth/core/photos';
 import type { Command } from '@booth/core/schemas/commands';
 import { randomUUID as newId } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { plainPicture } from '../../../server/src/photos/testing/pictures';
-import type { Deliver } from './testing/network';
-import { Phone, type PhoneSetup } from './testing/phone';
-import { startWorld } from './testing/world';
-
-const email = 'vendor@example.com';
-const lost = () => Promise.reject(new TypeError('Network request failed'));
-
-async function twoPhones(photoFiles?: PhoneSetup['photoFiles']) {
-  const world = await startWorld('sqlite');
-  const boothId = newId();
-  await (await world.signIn(email)).post('/booths', { id: boothId, name: 'Booth 14' });
-  /** Stands between the first phone and the server. */
-  const line: { interfere?: (request: Request, deliver: Deliver) => Promise<Response> } = {};
-  const common = { signIn: () => world.signIn(email), now: () => world.clock.now };
-  const deliver: Deliver = (request) => line.interfere?.(request, world.deliver) ?? world.deliver(request);
-  const phone = await new Phone({ ...common, name: 'first', deliver, photoFiles }).restart();
-  const other = await new Phone({ ...common, name: 'second', deliver: world.deliver }).restart();
-  await Promise.all([phone.sync(), other.sync()]);
-
-  const item = (fields = {}): Command => ({
-    type: 'item.create',
-    id: newId(),
-    boothId,
-    title: 'Lamp',
-    priceCents: 2500,
-    ...fields,
-  });
-  const sale = (itemId: string | null, fields = {}): Command => ({
-    type: 'sale.create',
-    id: newId(),
-    boothId,
-    itemId,
-    freeTitle: itemId ? null : 'Postcard',
-    priceCents: 2500,
-    soldAt: localInstant(world.clock.now),
-    ...fields,
-  });
-  const dropReplies = () => (line.interfere = (request, send) => send(request).then(lost));
-  const mend = () => (line.interfere = undefined);
-  return {
-    world,
-    boothId,
-    phone,
-    other,
-    line,
-    item,
-    sale,
-    dropReplies,
-    mend,
-    stored: () => world.rowsOf(email),
-  };
-}
-
-const states = (phone: Phone) => phone.outbox.map(({ delivery }) => delivery.state);
+import { lost, states, twoPhones } from './testing/twoPhones';
 
 it('stores each sale once when a reply is lost', async () => {
   const { phone, sale, dropReplies, mend, stored } = await twoPhones();
@@ -125,44 +71,6 @@ it('parks an entry that the server keeps failing on, sends the rest, and deliver
   mend();
   await phone.sync();
   expect((await stored()).items.find(({ id }) => id === cursed.id)?.priceCents).toBe(1);
-});
-
-it('keeps the later sale of a last unit, uncounted, until it is kept without the item', async () => {
-  const { phone, other, item, sale, stored } = await twoPhones();
-  const lamp = item({ costCents: 1000 });
-  await phone.save(lamp);
-  for (const each of [phone, other]) await each.sync();
-  for (const each of [other, phone]) await each.save(sale(lamp.id));
-  for (const each of [other, phone]) await each.sync();
-
-  const { books, countedBooks, outbox } = phone.engine.snapshot;
-  expect(outbox[0]?.delivery).toMatchObject({
-    state: 'failed',
-    problem: { message: '“Lamp” is already sold.' },
-  });
-  expect([books.list('sales').length, countedBooks.list('sales').length]).toEqual([2, 1]);
-  await phone.engine.keepSaleWithoutItem(outbox[0]!.key);
-  await phone.sync();
-  expect((await stored()).sales.at(-1)).toMatchObject({ itemId: null, freeTitle: 'Lamp', costCents: 1000 });
-});
-
-it('holds back what names a failed create, and sends it once the create is fixed', async () => {
-  const { phone, other, boothId, item, sale, stored } = await twoPhones();
-  const annex = newId();
-  await other.save({ type: 'booth.update', id: boothId, archived: true });
-  await other.sync();
-  const lamp = item();
-  await phone.save(
-    { type: 'booth.create', id: annex, name: 'Annex' },
-    lamp,
-    sale(lamp.id, { boothId: annex }),
-  );
-  await phone.sync();
-  expect(states(phone)).toEqual(['failed', 'pending']);
-
-  await phone.save({ type: 'item.update', id: lamp.id, boothId: annex });
-  await phone.sync();
-  expect([(await stored()).items, states(phone)]).toMatchObject([[{ boothId: annex, status: 'sold' }], []]);
 });
 
 it('uploads a photo once, after two failures, and keeps the file until then', async () => {

@@ -12,7 +12,7 @@ import { PhotoQueue, type PhotoFiles, type WaitingPhoto } from './photoQueue';
 import { pullFeed } from './pull';
 import { Pusher } from './push';
 import { recoverRows } from './recovery';
-import { discardEntry, keepSaleWithoutItem, restoreSoldItem, retryEntry, sendFindToBooth } from './repairs';
+import { discardEntry, keepSaleWithoutItem, restoreSoldItem, retryEntry, sendToBooth } from './repairs';
 import { Replica } from './replica';
 import { saveCommands, type SaveOptions, type SaveResult } from './save';
 import type { Storage } from './storage';
@@ -123,8 +123,8 @@ export class SyncEngine {
     return this.replica.inTurn(() => restoreSoldItem(this.replica, this.setup, key));
   }
 
-  sendFindToBooth(key: string, boothId: string): Promise<void> {
-    return this.replica.inTurn(() => sendFindToBooth(this.replica, this.setup, key, boothId));
+  sendToBooth(key: string, boothId: string): Promise<void> {
+    return this.replica.inTurn(() => sendToBooth(this.replica, this.setup, key, boothId));
   }
 
   discard(key: string, sales: 'keep' | 'drop'): Promise<void> {

@@ -28,6 +28,8 @@ export const isCreate = (command: Command): boolean => command.type.endsWith('.c
 
 export const isDelete = (command: Command): boolean => command.type.endsWith('.delete');
 
+export const isSaleEdit = (command: Command): boolean => command.type === 'sale.update';
+
 function namedIds({ command, rowIds }: OutboxEntry): (string | null | undefined)[] {
   const { id, boothId, itemId } = command as { id: string; boothId?: string; itemId?: string | null };
   return [id, boothId, itemId, ...rowIds];
@@ -53,11 +55,11 @@ export function heldEntries(
   return held;
 }
 
-/** Among failed entries, only a create holds others back. */
-export const rowNeverCreated = (entry: OutboxEntry): string[] =>
-  hasFailed(entry) && isCreate(entry.command) ? [entry.command.id] : [];
+/** A failed create holds others back. So does a sale's failed edit, since its amounts and quantity go together. */
+export const rowHeldUpBy = (entry: OutboxEntry): string[] =>
+  hasFailed(entry) && (isCreate(entry.command) || isSaleEdit(entry.command)) ? [entry.command.id] : [];
 
 /** What could never be sent if this entry were discarded. */
 export const dependantsOf = (entries: readonly OutboxEntry[], key: string): OutboxEntry[] => [
-  ...heldEntries(entries, (entry) => (entry.key === key ? rowNeverCreated(entry) : [])),
+  ...heldEntries(entries, (entry) => (entry.key === key ? rowHeldUpBy(entry) : [])),
 ];

@@ -2,7 +2,16 @@
 import type { BatchOutcome } from '@booth/core/wire';
 import { pushBatch, serverAnswers } from '@/services/feed';
 import { endsSession, isPassing, type Failure, type Http } from '@/services/http';
-import { heldEntries, isCreate, isDelete, isPending, pending, rowNeverCreated } from './entry';
+import {
+  hasFailed,
+  heldEntries,
+  isCreate,
+  isDelete,
+  isPending,
+  isSaleEdit,
+  pending,
+  rowHeldUpBy,
+} from './entry';
 import type { Delivery, OutboxEntry } from './entry';
 import type { Replica } from './replica';
 import { nextRequestful } from './requestSize';
@@ -15,6 +24,17 @@ function deliveryOf({ command }: OutboxEntry, outcome: BatchOutcome): Delivery {
   // Another phone, or this one before a restore, has already done what was asked.
   const isDone = code === 'already_exists' ? isCreate(command) : code === 'not_found' && isDelete(command);
   return isDone ? { state: 'sent', version: 0 } : { state: 'failed', problem: { code, message, field } };
+}
+
+/** A sale's second edit builds on its first, and the server would take it even after refusing that one. */
+function upToSecondEdit(entries: OutboxEntry[]): OutboxEntry[] {
+  const edited = new Set<string>();
+  for (const [index, { command }] of entries.entries()) {
+    if (!isSaleEdit(command)) continue;
+    if (edited.has(command.id)) return entries.slice(0, index);
+    edited.add(command.id);
+  }
+  return entries;
 }
 
 export class Pusher {
@@ -46,7 +66,7 @@ export class Pusher {
     }
 
     for (;;) {
-      const batch = nextRequestful(this.ready().slice(0, this.batchSize));
+      const batch = upToSecondEdit(nextRequestful(this.ready().slice(0, this.batchSize)));
       if (batch.length === 0) return undefined;
       const failure = await this.send(http, batch);
       if (!failure) {
@@ -60,9 +80,7 @@ export class Pusher {
   private sendable(): OutboxEntry[] {
     const { entries } = this.replica.outbox;
     const held = heldEntries(entries, (entry) =>
-      isPending(entry) && this.isParked(entry.key)
-        ? [entry.command.id, ...entry.rowIds]
-        : rowNeverCreated(entry),
+      isPending(entry) && this.isParked(entry.key) ? [entry.command.id, ...entry.rowIds] : rowHeldUpBy(entry),
     );
     return entries.filter((entry) => isPending(entry) && !held.has(entry));
   }
@@ -104,22 +122,33 @@ export class Pusher {
     });
 
     // An entry refused only because a create earlier in the batch was goes back to waiting for that create.
-    const updated = new Map<string, OutboxEntry>();
+    const updated = new Map<string, OutboxEntry | []>();
     const asWaiting = answered.map((entry) =>
       entry.delivery.state === 'failed' && entry.delivery.problem.code === 'not_found'
         ? { ...entry, delivery: pending }
         : entry,
     );
-    const failedCreates = new Set(answered.flatMap(rowNeverCreated));
-    const held = heldEntries(asWaiting, ({ command }) =>
-      isCreate(command) && failedCreates.has(command.id) ? [command.id] : [],
+    const failedKeys = new Set(answered.filter(hasFailed).map(({ key }) => key));
+    const held = heldEntries(asWaiting, ({ key, command }) =>
+      isCreate(command) && failedKeys.has(key) ? [command.id] : [],
     );
     const heldKeys = new Set([...held].map(({ key }) => key));
+    const deletes = this.replica.outbox.entries.filter(
+      (entry) => isDelete(entry.command) && isPending(entry),
+    );
+    const deletedIds = new Set(deletes.map(({ command }) => command.id));
     for (const entry of answered) {
-      const waits = heldKeys.has(entry.key);
-      updated.set(entry.key, waits ? { ...entry, key: this.newId(), delivery: pending } : entry);
-      this.failures.delete(entry.key);
-      if (!waits && entry.delivery.state === 'failed') this.onRefused(entry.delivery.problem.code);
+      const { key, command, delivery } = entry;
+      this.failures.delete(key);
+      if (heldKeys.has(key)) {
+        updated.set(key, { ...entry, key: this.newId(), delivery: pending });
+      } else if (hasFailed(entry) && !isDelete(command) && deletedIds.has(command.id)) {
+        // Kept as Failed, it would bring back a record that the vendor has since deleted.
+        updated.set(key, []);
+      } else {
+        updated.set(key, entry);
+        if (delivery.state === 'failed') this.onRefused(delivery.problem.code);
+      }
     }
     await this.replica.inTurn(() => this.replica.rewrite((entry) => updated.get(entry.key) ?? entry));
   }

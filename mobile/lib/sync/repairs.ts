@@ -1,7 +1,7 @@
 /** What a vendor can do about a change the server refused. A mended entry keeps its place, under a new key. */
 import { limits } from '@booth/core/limits';
 import type { Command } from '@booth/core/schemas/commands';
-import { dependantsOf, hasFailed, isCreate, isDelete, pending, type OutboxEntry } from './entry';
+import { dependantsOf, hasFailed, isCreate, isDelete, isSaleEdit, pending, type OutboxEntry } from './entry';
 import type { Rewrite } from './outbox';
 import type { Replica } from './replica';
 import type { SaveTools } from './save';
@@ -18,6 +18,26 @@ const resent = (entry: OutboxEntry, ids: Ids, command = entry.command): OutboxEn
 const failedEntry = (replica: Replica, key: string) =>
   replica.outbox.entries.find((entry) => entry.key === key && hasFailed(entry));
 
+// Through JSON, so that a field left undefined does not wipe the value it was refused with.
+const withEdits = (command: Command, edits: readonly Command[]): Command =>
+  Object.assign({}, ...JSON.parse(JSON.stringify([command, ...edits])), { type: command.type });
+
+/** The edits that waited behind a refused sale go again as one with it. A return stays a step of its own. */
+function replaceFailed(replica: Replica, key: string, change: Rewrite): Promise<void> {
+  const failed = failedEntry(replica, key);
+  const edits = dependantsOf(replica.outbox.entries, key).filter(
+    ({ command }) => command.id === failed?.command.id && isSaleEdit(command) && !('returnedOn' in command),
+  );
+  const commands = edits.map(({ command }) => command);
+  return replica.rewrite((entry) => {
+    if (entry === failed) return change({ ...entry, command: withEdits(entry.command, commands) });
+    return edits.includes(entry) ? null : entry;
+  });
+}
+
+const drop = (replica: Replica, dropped: OutboxEntry) =>
+  replica.rewrite((entry) => (entry === dropped ? null : entry));
+
 /** Editing a failed record is how it is fixed, and deleting one that never arrived withdraws it. */
 export async function mendFailedEntries(
   replica: Replica,
@@ -25,34 +45,29 @@ export async function mendFailedEntries(
   saved: OutboxEntry[],
 ): Promise<void> {
   for (const failed of replica.outbox.entries.filter(hasFailed)) {
-    const later = saved.map(({ command }) => command).filter(({ id }) => id === failed.command.id);
+    const { key, command } = failed;
+    const later = saved.map((entry) => entry.command).filter(({ id }) => id === command.id);
     const edits = later.filter(({ type }) => type.endsWith('.update'));
 
     if (later.some(isDelete)) {
-      await discardEntry(replica, tools, failed.key, 'drop');
-    } else if (edits.length > 0 && (isCreate(failed.command) || failed.command.type.endsWith('.update'))) {
-      // Through JSON, so that a field left undefined does not wipe the value it was refused with.
-      const fields: unknown = Object.assign({}, ...JSON.parse(JSON.stringify([failed.command, ...edits])));
-      const mended = tools.parse({ ...(fields as Command), type: failed.command.type });
-      if (mended.ok)
-        await replaceFailed(replica, failed.key, (entry) => resent(entry, tools, mended.command));
+      await (isCreate(command) ? discardEntry(replica, tools, key, 'drop') : drop(replica, failed));
+    } else if (edits.length > 0 && (isCreate(command) || command.type.endsWith('.update'))) {
+      await replaceFailed(replica, key, (entry) => {
+        const mended = tools.parse(withEdits(entry.command, edits));
+        return mended.ok ? resent(entry, tools, mended.command) : entry;
+      });
     }
   }
-}
-
-function replaceFailed(replica: Replica, key: string, change: Rewrite): Promise<void> {
-  const failed = failedEntry(replica, key);
-  return replica.rewrite((entry) => (entry === failed ? change(entry) : entry));
 }
 
 export function retryEntry(replica: Replica, ids: Ids, key: string): Promise<void> {
   return replaceFailed(replica, key, (entry) => resent(entry, ids));
 }
 
-/** No edit can do this, since an item never moves out of a mall's booth. */
-export function sendFindToBooth(replica: Replica, ids: Ids, key: string, boothId: string): Promise<void> {
+/** No edit can do this for a find, since an item never moves out of a mall's booth. */
+export function sendToBooth(replica: Replica, ids: Ids, key: string, boothId: string): Promise<void> {
   return replaceFailed(replica, key, (entry) =>
-    entry.command.type === 'item.create' ? resent(entry, ids, { ...entry.command, boothId }) : entry,
+    'boothId' in entry.command ? resent(entry, ids, { ...entry.command, boothId }) : entry,
   );
 }
 
@@ -106,5 +121,5 @@ export async function discardEntry(
     if (!dependants.has(entry)) return entry;
     return keepsSales && entry.command.type.startsWith('sale.') ? withoutItem(replica, ids, entry) : null;
   });
-  await replaceFailed(replica, key, () => null);
+  await drop(replica, failed);
 }

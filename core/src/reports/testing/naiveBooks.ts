@@ -72,9 +72,7 @@ export function naiveStock({ items, sales }: RandomBooks, lastDay: string): numb
         ...itsSales.map(({ soldOn, quantity }) => ({ day: soldOn, units: -quantity })),
         ...itsSales.flatMap(({ returnedOn: day, quantity }) => (day ? [{ day, units: quantity }] : [])),
       ]);
-      const stillToArrive = sum(arrivals.map(({ units }) => units)) - unitsBy(arrivals);
-      const boughtEarly = Math.min(Math.max(0, -onHand), stillToArrive);
-      return (onHand + boughtEarly) * (item.costCents ?? 0);
+      return Math.max(0, onHand) * (item.costCents ?? 0);
     }),
   );
 }

@@ -1,3 +1,4 @@
+import { needsChecking } from '@booth/core/inventory/flags';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -5,12 +6,12 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { FailedChange } from '@/features/waiting/FailedChange';
 import { linkTrouble } from '@/features/waiting/linkTrouble';
-import { ReplacedSku } from '@/features/waiting/ReplacedSku';
+import { ItemToCheck } from '@/features/waiting/ItemToCheck';
 import { useWaitingSummary } from '@/features/waiting/useWaitingSummary';
 import { PendingChange, PhotoChange } from '@/features/waiting/WaitingCards';
 import { useAppSelector } from '@/hooks/useStore';
 import { usePullToRefresh } from '@/hooks/useSync';
-import { heldEntries, isPending, rowNeverCreated } from '@/lib/sync/entry';
+import { heldEntries, isPending, rowHeldUpBy } from '@/lib/sync/entry';
 
 const cardsPerStep = 30;
 
@@ -20,7 +21,7 @@ export default function WaitingScreen() {
   const { refreshing, onRefresh } = usePullToRefresh();
   const [shown, setShown] = useState(cardsPerStep);
   const trouble = linkTrouble[link];
-  const held = heldEntries(outbox, rowNeverCreated);
+  const held = heldEntries(outbox, rowHeldUpBy);
 
   const cards = [
     ...outbox.flatMap((entry) =>
@@ -32,7 +33,7 @@ export default function WaitingScreen() {
     ),
     ...books
       .list('items')
-      .flatMap((item) => (item.replacedSku ? <ReplacedSku key={item.id} item={item} /> : [])),
+      .flatMap((item) => (needsChecking(item) ? <ItemToCheck key={item.id} item={item} /> : [])),
     ...photos.map((photo) => <PhotoChange key={photo.id} photo={photo} />),
     ...outbox
       .filter(isPending)

@@ -5,9 +5,9 @@ import { useRow } from '@/hooks/useBooks';
 import type { ScreenProps } from '../../navigation/routes';
 
 export default function ExpenseFormScreen({ route }: ScreenProps<'ExpenseForm'>) {
-  const expenseId = route.params?.expenseId;
+  const { expenseId, month } = route.params ?? {};
   const expense = useRow('expenses', expenseId);
-  if (expense || !expenseId) return <ExpenseForm expense={expense} />;
+  if (expense || !expenseId) return <ExpenseForm expense={expense} month={month} />;
   return (
     <Screen title="Expense">
       <EmptyState icon="receipt-outline" title="This expense was deleted" />

@@ -1,3 +1,4 @@
+import type { Month } from '@booth/core/calendar';
 import type { DayRange } from '@booth/core/calendar';
 import type { Period } from '@booth/core/reports/periods';
 import { lazyScreen } from '../../navigation/lazyScreen';
@@ -7,7 +8,7 @@ export type MoneyTabParams = undefined;
 
 export type MoneyRoutes = {
   Expenses: { period: Period };
-  ExpenseForm: { expenseId?: string } | undefined;
+  ExpenseForm: { expenseId?: string; month?: Month } | undefined;
   MissingCosts: { range: DayRange; boothIds: string[] };
   WhatSells: undefined;
   YearSummary: undefined;

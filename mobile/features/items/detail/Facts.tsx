@@ -16,7 +16,6 @@ export function Facts({ item }: { item: Item }) {
   const booth = useRow('booths', item.boothId);
   const acquired = unitsAcquired(item);
   const days = Math.max(0, daysBetween(stockedOn(item, today), today));
-  const removal = item.status === 'removed' ? item.removals.at(-1) : undefined;
   return (
     <SectionCard title="Details" tone="blue">
       {booth && <FactRow label="Booth" value={booth.name} />}
@@ -33,7 +32,13 @@ export function Facts({ item }: { item: Item }) {
       {item.restocks.map(({ id, addedOn, units }) => (
         <FactRow key={id} label={`Added ${groupThousands(units)} more`} value={formatDay(addedOn)} />
       ))}
-      {removal && <FactRow label="Removed on" value={formatDay(removal.removedOn)} />}
+      {item.removals.map(({ removedOn, units }, index) => (
+        <FactRow
+          key={index}
+          label={acquired > 1 ? `Removed ${groupThousands(units)}` : 'Removed on'}
+          value={formatDay(removedOn)}
+        />
+      ))}
     </SectionCard>
   );
 }

@@ -1,3 +1,4 @@
+import { isOversold } from '@booth/core/inventory/flags';
 import type { ItemChange } from '@booth/core/inventory/plan';
 import type { Item } from '@booth/core/records';
 import { useNavigation } from '@react-navigation/native';
@@ -27,6 +28,13 @@ export function ItemNotices({ item }: { item: Item }) {
           title="This did not sync"
           message={refusal}
           action={{ label: 'Fix', onPress: () => navigation.navigate('ItemForm', { itemId: item.id }) }}
+        />
+      )}
+      {isOversold(item) && (
+        <Notice
+          tone="amber"
+          title="It has more sales than stock"
+          message="The server was restored from a backup, and every device’s sales were kept. Delete a sale that was recorded twice, or add the stock that is missing."
         />
       )}
       {item.replacedSku && (

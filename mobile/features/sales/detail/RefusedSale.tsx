@@ -1,6 +1,8 @@
 import type { Problem } from '@booth/core/wire';
 import { Notice } from '@/components/Notice';
 import { useRemedy } from '@/features/waiting/useRemedy';
+import { useCountedBooks } from '@/hooks/useBooks';
+import { useMoneyFormat } from '@/hooks/useCurrency';
 import { useAppSelector } from '@/hooks/useStore';
 import { hasFailed, type OutboxEntry } from '@/lib/sync/entry';
 
@@ -14,11 +16,17 @@ export function RefusedSale({ saleId }: { saleId: string }) {
 
 function Refusal({ entry, problem }: { entry: OutboxEntry; problem: Problem }) {
   const remedy = useRemedy(entry);
+  const money = useMoneyFormat();
+  const counted = useCountedBooks().row('sales', entry.command.id);
+  const advice =
+    counted?.returnedOn === null
+      ? `It still counts as ${counted.quantity} for ${money(counted.priceCents)}.`
+      : remedy?.advice;
   return (
     <Notice
       tone="red"
       title={entry.command.type === 'sale.create' ? 'Not in your totals yet' : 'Your change was not accepted'}
-      message={remedy?.caution ? `${problem.message} ${remedy.caution}` : problem.message}
+      message={advice ? `${problem.message} ${advice}` : problem.message}
       action={remedy}
     />
   );

@@ -7,6 +7,7 @@ import { Row } from '@/components/Row';
 import { showToast } from '@/components/Toast';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useSave } from '@/hooks/useSave';
+import { useSyncState } from '@/hooks/useSync';
 import { ReturnSheet } from './ReturnSheet';
 
 /** What a vendor can do to a sale that they recorded themselves. */
@@ -16,6 +17,8 @@ export function SaleActions({ sale }: { sale: Sale }) {
   const save = useSave();
   const [isReturning, setIsReturning] = useState(false);
   const { id } = sale;
+  // A returned sale takes no stock, so a return would slip a refused duplicate into the books.
+  const isRefused = useSyncState(id) === 'failed';
 
   async function run(command: Command) {
     const result = await save(command);
@@ -61,7 +64,8 @@ export function SaleActions({ sale }: { sale: Sale }) {
           icon="arrow-undo-outline"
           tone="amber"
           title="Record a return"
-          hint="The buyer brought it back"
+          hint={isRefused ? 'Once the sale is accepted' : 'The buyer brought it back'}
+          disabled={isRefused}
           onPress={() => setIsReturning(true)}
         />
       )}

@@ -75,7 +75,7 @@ export function SaleForm(start: SaleStart) {
           onChange={(sold) => change({ sold })}
           error={dayError}
         />
-        {(booths.length > 1 || !booth || errors.boothId) && (
+        {(booths.some(({ id }) => id !== start.boothId) || !booth || errors.boothId) && (
           <ChoiceChips
             label="Booth"
             options={booths.map(({ id, name }) => ({ value: id, label: name }))}

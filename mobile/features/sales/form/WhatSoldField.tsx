@@ -13,7 +13,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { itemsWithSku } from '@/features/items/itemsWithSku';
-import { useRow, useRows } from '@/hooks/useBooks';
+import { useRows, useSoldItem } from '@/hooks/useBooks';
 import { useAppStore } from '@/hooks/useStore';
 import { haptics } from '@/lib/device/haptics';
 import type { FieldErrors } from '@/lib/forms/fieldReader';
@@ -42,7 +42,7 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
   const items = useRows('items');
   const booths = useRows('booths').filter(({ mallId }) => mallId === null);
   const [scan, setScan] = useState<{ problem?: string } | null>(null);
-  const picked = useRow('items', entry.itemId);
+  const picked = useSoldItem(entry);
   const error = errors.itemId ?? errors.freeTitle;
 
   if (entry.itemId) {
@@ -56,10 +56,13 @@ export function WhatSoldField(props: WhatSoldFieldProps) {
     );
     return (
       <Field label={label} error={error}>
-        {picked ? (
+        {picked?.deletedAt === null ? (
           <ItemOnOffer item={picked} unitsFree={unitsFree(picked)} saleBoothId={boothId} trailing={unpick} />
         ) : (
-          <Row title="This item is not in your books" trailing={unpick} />
+          <Row
+            title={picked ? `“${picked.title}” was deleted` : 'This item is not on this device'}
+            trailing={unpick}
+          />
         )}
       </Field>
     );

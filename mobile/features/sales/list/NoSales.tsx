@@ -1,9 +1,10 @@
 import type { DayRange } from '@booth/core/calendar';
+import { countOf } from '@booth/core/countOf';
 import type { Sale } from '@booth/core/records';
 import { formatRange } from '@booth/core/reports/periods';
 import { spanOf } from '@booth/core/selling/saleLines';
 import { EmptyState } from '@/components/EmptyState';
-import { countOf } from '@booth/core/countOf';
+import { useBoothScope } from '@/hooks/useBoothScope';
 
 interface NoSalesProps {
   range: DayRange;
@@ -15,6 +16,7 @@ interface NoSalesProps {
 }
 
 export function NoSales({ range, isSearching, elsewhere, canRecord, onWiden }: NoSalesProps) {
+  const { open } = useBoothScope();
   const span = spanOf(elsewhere);
   if (span) {
     return (
@@ -28,6 +30,15 @@ export function NoSales({ range, isSearching, elsewhere, canRecord, onWiden }: N
   }
   if (isSearching) {
     return <EmptyState icon="search-outline" title="No sales match" hint="Try a title, tag, SKU or price." />;
+  }
+  if (open.length === 0) {
+    return (
+      <EmptyState
+        icon="storefront-outline"
+        title="No open booth"
+        hint="Add a booth, or bring one back, in Account."
+      />
+    );
   }
   return (
     <EmptyState

@@ -43,6 +43,7 @@ export function SaleRow({ sale, kind, figure, namesBooth }: SaleRowProps) {
         title={saleTitle(sale, itemsById)}
         quantity={sale.quantity}
         amountCents={lacksCost && figure === 'costCents' ? null : totals[figure]}
+        isUncounted={syncState === 'failed'}
         note={
           figure === 'salesCents' ? feeNote(sale.feeCents, money) + feeFate : `Sold ${money(sale.priceCents)}`
         }

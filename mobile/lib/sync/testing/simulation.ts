@@ -1,6 +1,6 @@
 /** One vendor with two phones, a mall, and everything that can go wrong between them and the server. */
 import assert from 'node:assert/strict';
-import { isDelete } from '../entry';
+import { heldEntries, isDelete, isSaleEdit, rowHeldUpBy } from '../entry';
 import { diceFor, type Dice } from './dice';
 import type { Disk } from './disk';
 import { openMall } from './mallStaff';
@@ -21,13 +21,23 @@ export interface PlantedFault {
   disk?(): Disk;
 }
 
+/** Mending a refused sale sends its waiting edits as part of it, and no longer under their own names. */
+function noteMergeable({ outbox }: Phone, witness: Witness) {
+  for (const entry of heldEntries(outbox, rowHeldUpBy)) {
+    if (isSaleEdit(entry.command) && !('returnedOn' in entry.command))
+      witness.mergeable.add(changeName(entry));
+  }
+}
+
 async function recordChange(phone: Phone, dice: Dice, witness: Witness) {
+  noteMergeable(phone, witness);
   const commands = someChange(phone, dice);
   for (const { id } of commands.filter(isDelete)) witness.deletedIds.add(id);
   for (const entry of await phone.save(...commands)) witness.saved.set(changeName(entry), entry);
 }
 
 async function recordRepair(phone: Phone, dice: Dice, witness: Witness) {
+  noteMergeable(phone, witness);
   for (const entry of await repairSomething(phone, dice)) witness.givenUp.add(changeName(entry));
 }
 

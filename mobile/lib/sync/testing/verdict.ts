@@ -1,14 +1,14 @@
 /** What must hold once the faults have stopped and every phone has synced. */
 import assert from 'node:assert/strict';
 import { kinds, type RowsByKind } from '@booth/core/records';
-import { hasFailed, heldEntries, rowNeverCreated } from '../entry';
+import { hasFailed, heldEntries, rowHeldUpBy } from '../entry';
 import type { Phone } from './phone';
 import { changeName, type Witness } from './witness';
 
 const byId = <Row extends { id: string }>(rows: readonly Row[]) => new Map(rows.map((row) => [row.id, row]));
 
 function checkAgreement(phone: Phone, server: RowsByKind) {
-  const held = heldEntries(phone.outbox, rowNeverCreated);
+  const held = heldEntries(phone.outbox, rowHeldUpBy);
   const stuck = phone.outbox.filter((entry) => !hasFailed(entry) && !held.has(entry));
   assert.deepEqual(stuck, [], 'An entry neither went nor failed');
 
@@ -35,7 +35,7 @@ function checkEachChangeOnce(phones: Phone[], server: RowsByKind, witness: Witne
   for (const [name, { command }] of witness.saved) {
     const runs = witness.accepted.get(name) ?? [];
     assert.equal(new Set(runs.map(({ history }) => history)).size, runs.length, `Ran twice: ${name}`);
-    if (shown.has(name) || witness.givenUp.has(name)) continue;
+    if (shown.has(name) || witness.givenUp.has(name) || witness.mergeable.has(name)) continue;
     // Deleting a record withdraws the failed changes to it.
     if (witness.deletedIds.has(command.id) && runs.length === 0) continue;
     assert.ok(runs.length > 0, `Never reached the server: ${name}`);

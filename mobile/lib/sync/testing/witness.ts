@@ -18,6 +18,7 @@ export class Witness {
   history = 0;
   readonly saved = new Map<string, OutboxEntry>();
   readonly givenUp = new Set<string>();
+  readonly mergeable = new Set<string>();
   readonly deletedIds = new Set<string>();
   readonly accepted = new Map<string, Acceptance[]>();
 
