@@ -241,7 +241,7 @@ test('a mistyped earlier rent is corrected, and the later rise stays', async ({ 
   await tap(page, /^Rent Feb 1/);
   await expect(field(page, 'Amount')).toHaveValue('100.00');
   await field(page, 'Amount').fill('105');
-  await expect(words(page, 'It is charged until the change in March 2026.')).toBeVisible();
+  await expect(page.getByText('It is charged until the change in March 2026.')).toBeVisible();
   await tap(page, 'Save');
   await expect(button(page, /^Rent /)).toHaveText([
     /Mar 1.*120/s,

@@ -15,8 +15,8 @@ const partKey = (save: number, part: number) =>
 const saveOf = (key: string) => Number(key.split('/')[1]);
 const firstPartOf = (key: string) => partKey(saveOf(key), 0);
 
-/** Gives what takes the entry's place: itself, other entries, or null for none. */
-export type Rewrite = (entry: OutboxEntry) => OutboxEntry | OutboxEntry[] | null;
+/** Gives what takes the entry's place: itself, another, several or none. */
+export type Rewrite = (entry: OutboxEntry) => OutboxEntry | OutboxEntry[];
 
 export class Outbox {
   entries: readonly OutboxEntry[] = [];
@@ -63,12 +63,8 @@ export class Outbox {
     const rewritten = new Map<string, readonly OutboxEntry[]>();
     for (const [key, part] of this.parts) {
       const changed = part.flatMap(change);
-      if (changed.some((entry, index) => entry !== part[index])) {
-        rewritten.set(
-          key,
-          changed.filter((entry) => entry !== null),
-        );
-      }
+      const isSame = changed.length === part.length && changed.every((entry, index) => entry === part[index]);
+      if (!isSame) rewritten.set(key, changed);
     }
     if (rewritten.size === 0) return;
 

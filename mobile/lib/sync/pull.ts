@@ -31,7 +31,7 @@ export async function pullFeed(replica: Replica, http: Http, tools: PullTools): 
       }
       await replica.inTurn(() =>
         replica.rewrite((entry) =>
-          entry.delivery.state === 'sent' && entry.delivery.version <= page.version ? null : entry,
+          entry.delivery.state === 'sent' && entry.delivery.version <= page.version ? [] : entry,
         ),
       );
       return undefined;

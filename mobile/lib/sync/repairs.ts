@@ -31,12 +31,12 @@ function replaceFailed(replica: Replica, key: string, change: Rewrite): Promise<
   const commands = edits.map(({ command }) => command);
   return replica.rewrite((entry) => {
     if (entry === failed) return change({ ...entry, command: withEdits(entry.command, commands) });
-    return edits.includes(entry) ? null : entry;
+    return edits.includes(entry) ? [] : entry;
   });
 }
 
 const drop = (replica: Replica, dropped: OutboxEntry) =>
-  replica.rewrite((entry) => (entry === dropped ? null : entry));
+  replica.rewrite((entry) => (entry === dropped ? [] : entry));
 
 /** Editing a failed record is how it is fixed, and deleting one that never arrived withdraws it. */
 export async function mendFailedEntries(
@@ -119,7 +119,7 @@ export async function discardEntry(
   // Dependants go first: were the app killed between the two steps, the failed entry would still be listed.
   await replica.rewrite((entry) => {
     if (!dependants.has(entry)) return entry;
-    return keepsSales && entry.command.type.startsWith('sale.') ? withoutItem(replica, ids, entry) : null;
+    return keepsSales && entry.command.type.startsWith('sale.') ? withoutItem(replica, ids, entry) : [];
   });
   await drop(replica, failed);
 }
