@@ -10,6 +10,7 @@ import { ListTools } from '@/features/items/list/ListTools';
 import { SearchAndStatus } from '@/features/items/list/SearchAndStatus';
 import { SelectionBar } from '@/features/items/list/SelectionBar';
 import { ShelfSummary } from '@/features/items/list/ShelfSummary';
+import { ShownShelf } from '@/features/items/list/shownShelf';
 import { UnfinishedFind } from '@/features/items/list/UnfinishedFind';
 import { useAddItem } from '@/features/items/list/useAddItem';
 import { useListView } from '@/features/items/list/useListView';
@@ -44,7 +45,7 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
         onLayout={view.setLayout}
         onFilter={() => setIsFiltering(true)}
       />
-      <ShelfSummary shelf={shelf} onSelect={ids ? undefined : () => selection.select([])} />
+      <ShelfSummary onSelect={ids ? undefined : () => selection.select([])} />
       <UnfinishedFind />
     </>
   );
@@ -64,26 +65,28 @@ export default function ItemsScreen({ route }: TabProps<'Items'>) {
       footer={selectionBar}
       floating={!ids && <FloatingAction label="Add item" icon="add" onPress={addItem} />}
     >
-      <SearchAndStatus view={view} counts={shelf.counts} />
-      <ItemList
-        items={shelf.items}
-        layout={view.layout}
-        tickedIds={ids}
-        question={JSON.stringify([view.status, view.query, view.order, view.refinements])}
-        isSearched={view.query !== ''}
-        header={header}
-        empty={
-          <EmptyState
-            icon="search-outline"
-            title="No items match"
-            hint={view.query ? 'Try fewer words, or another filter.' : 'Try another status or filter.'}
-            action={{ label: 'Show all items', onPress: () => show({}) }}
-          />
-        }
-        onOpen={(itemId) => navigation.navigate('ItemDetail', { itemId })}
-        onMenu={(itemId) => setActingOnIds([itemId])}
-        onToggle={selection.toggle}
-      />
+      <ShownShelf value={shelf}>
+        <SearchAndStatus view={view} />
+        <ItemList
+          items={shelf.items}
+          layout={view.layout}
+          tickedIds={ids}
+          question={JSON.stringify([view.status, view.query, view.order, view.refinements])}
+          isSearched={view.query !== ''}
+          header={header}
+          empty={
+            <EmptyState
+              icon="search-outline"
+              title="No items match"
+              hint={view.query ? 'Try fewer words, or another filter.' : 'Try another status or filter.'}
+              action={{ label: 'Show all items', onPress: () => show({}) }}
+            />
+          }
+          onOpen={(itemId) => navigation.navigate('ItemDetail', { itemId })}
+          onMenu={(itemId) => setActingOnIds([itemId])}
+          onToggle={selection.toggle}
+        />
+      </ShownShelf>
       {isFiltering && <FilterSheet items={sorted} view={view} onClose={() => setIsFiltering(false)} />}
       {actingOn.length > 0 && (
         <ItemActions items={actingOn} onClose={() => setActingOnIds([])} onDone={selection.stop} />

@@ -1,6 +1,8 @@
-import type { Shelf, StatusChoice } from '@booth/core/inventory/filter';
+import type { StatusChoice } from '@booth/core/inventory/filter';
+import { groupThousands } from '@booth/core/money';
 import { itemStatuses } from '@booth/core/records';
 import { useNavigation } from '@react-navigation/native';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import type { Choice } from '@/components/Chip';
@@ -9,8 +11,12 @@ import { IconButton } from '@/components/IconButton';
 import { SearchRow } from '@/components/SearchField';
 import { space } from '@/constants/layout';
 import { statusLooks } from '../StatusPill';
-import { StatusCount, StatusCounts } from './StatusCount';
+import { ShownShelf } from './shownShelf';
 import type { ListView } from './useListView';
+
+function StatusCount({ status }: { status: StatusChoice }) {
+  return groupThousands(use(ShownShelf).counts[status]);
+}
 
 const statusChoices: Choice<StatusChoice>[] = [
   { value: 'all', label: 'All', count: <StatusCount status="all" /> },
@@ -18,7 +24,7 @@ const statusChoices: Choice<StatusChoice>[] = [
 ];
 
 /** Stays in view above the list. */
-export function SearchAndStatus({ view, counts }: { view: ListView; counts: Shelf['counts'] }) {
+export function SearchAndStatus({ view }: { view: ListView }) {
   const navigation = useNavigation();
   const options = statusChoices.filter(({ value }) => value !== 'removed' || view.offersRemoved);
   return (
@@ -45,9 +51,7 @@ export function SearchAndStatus({ view, counts }: { view: ListView; counts: Shel
           onPress={() => navigation.navigate('QuickAdd')}
         />
       </SearchRow>
-      <StatusCounts value={counts}>
-        <ChipRow label="Status" options={options} value={view.status} onChange={view.setStatus} />
-      </StatusCounts>
+      <ChipRow label="Status" options={options} value={view.status} onChange={view.setStatus} />
     </View>
   );
 }

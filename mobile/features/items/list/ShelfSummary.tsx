@@ -1,15 +1,16 @@
-import type { Shelf } from '@booth/core/inventory/filter';
 import { itemCount } from '@booth/core/inventory/words';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { space, touchTarget } from '@/constants/layout';
 import { useMoneyFormat } from '@/hooks/useCurrency';
+import { ShownShelf } from './shownShelf';
 
 /** `onSelect` is left out once the vendor is selecting. */
-export function ShelfSummary({ shelf, onSelect }: { shelf: Shelf; onSelect?: () => void }) {
+export function ShelfSummary({ onSelect }: { onSelect?: () => void }) {
   const money = useMoneyFormat();
-  const { items, askingCents } = shelf;
+  const { items, askingCents } = use(ShownShelf);
   return (
     <View style={styles.summary}>
       <Text variant="label" color="muted" aria-live="polite" style={styles.words}>
