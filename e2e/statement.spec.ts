@@ -90,3 +90,17 @@ test('a price typed after picking an item replaces its asking price', async ({ p
   await expect(button(page, /^1 Brass sign \$40\.00/)).toBeVisible();
   await expect(button(page, /^2 Oak stool \$25\.00/)).toBeVisible();
 });
+
+test('a corrected line at the asking price follows its quantity', async ({ page, openApp, vendor }) => {
+  await vendor.addItem({ title: 'Mug', priceCents: 665, quantity: 3 });
+  await openApp();
+  await tap(page, 'Enter a statement');
+  await field(page, 'What sold').fill('Mug');
+  await tap(page, /^Mug/);
+  await field(page, 'Quantity').fill('3');
+  await tap(page, 'Add line');
+  await tap(page, /^1 3 × Mug \$19\.95/);
+  await tap(page, 'One fewer');
+  await tap(page, 'Update line');
+  await expect(button(page, /^1 2 × Mug \$13\.30/)).toBeVisible();
+});

@@ -1,9 +1,16 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ComponentType } from 'react';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { crashReports } from '@/lib/device/crashReports';
 
 export type LazyScreen<Props> = ComponentType<Props> & { preload: () => Promise<void> };
+
+function WayBack() {
+  const navigation = use(NavigationContext);
+  return navigation?.canGoBack() && <Button label="Back" variant="plain" onPress={navigation.goBack} />;
+}
 
 /**
  * Keeps a screen's code off the start-up path. Unlike `React.lazy`, a preloaded screen draws in the same frame
@@ -41,7 +48,9 @@ export function lazyScreen<Props extends object>(
           title="This screen did not load"
           hint="Check your connection, then try again."
           action={{ label: 'Try again', onPress: () => setFailed(false) }}
-        />
+        >
+          <WayBack />
+        </EmptyState>
       </Page>
     );
   }

@@ -1,4 +1,4 @@
-import { monthOf } from '@booth/core/calendar';
+import { monthOf, type Month } from '@booth/core/calendar';
 import { formatMonth } from '@booth/core/localTime';
 import type { Expense } from '@booth/core/records';
 import { amountIn } from '@booth/core/reports/expenses';
@@ -12,14 +12,15 @@ import { MonthField } from '@/components/MonthField';
 /** A series' amounts so far, and the month from which a newly typed one applies. */
 export function AmountChange({ expense, form }: { expense: Expense; form: DraftForm<ExpenseDraft> }) {
   const money = useMoneyFormat();
-  const { fromMonth, spentOn } = form.values;
+  const { fromMonth, endMonth, spentOn } = form.values;
   const firstMonth = monthOf(spentOn);
   const start = startOfAmount(expense, form.values);
-  const [next] = changesKept(expense, form.values);
+  const isCharged = (month: Month) => endMonth === null || month <= endMonth;
+  const next = changesKept(expense, form.values).find((change) => isCharged(change.fromMonth));
   const lasting = next ? `until the change in ${formatMonth(next.fromMonth)}` : 'from then on';
   const laterMonths = expense.amountChanges
     .map((change) => change.fromMonth)
-    .filter((month) => month > firstMonth);
+    .filter((month) => month > firstMonth && isCharged(month));
   return (
     <>
       {changesSeriesAmount(expense, form.values) && (

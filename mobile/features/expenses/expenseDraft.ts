@@ -47,13 +47,13 @@ export function newDraft(boothId: string | null, hasRent: boolean, today: Day): 
   };
 }
 
-/** A new figure for the latest amount is taken as a rise from now, and one for an earlier amount as a correction. */
+/** A new figure for the amount now charged is taken as a rise from now, and one for any other as a correction. */
 export function draftOf(expense: Expense, today: Day, shownMonth = monthOf(today)): ExpenseDraft {
   const { boothId, kind, spentOn, monthly, endMonth } = expense;
   const thisMonth = monthOf(spentOn > today ? spentOn : today);
-  const isLatest = expense.amountChanges.every(({ fromMonth }) => fromMonth <= shownMonth);
   const start = startOfAmount(expense, { shownMonth, spentOn });
   const riseMonth = endMonth !== null && endMonth < thisMonth ? endMonth : thisMonth;
+  const isChargedNow = start === startOfAmount(expense, { shownMonth: riseMonth, spentOn });
   return {
     boothId,
     kind,
@@ -63,7 +63,7 @@ export function draftOf(expense: Expense, today: Day, shownMonth = monthOf(today
     monthly,
     endMonth,
     shownMonth,
-    fromMonth: isLatest && riseMonth > start ? riseMonth : start,
+    fromMonth: isChargedNow ? riseMonth : start,
   };
 }
 

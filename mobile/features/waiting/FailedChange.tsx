@@ -20,8 +20,9 @@ import { useRemedy } from './useRemedy';
 import { useRepair } from './useRepair';
 
 /** The form in which the refused record can be corrected, if it has one. */
-function formFor({ type, id }: Command, books: Books) {
-  if (!/\.(create|update)$/.test(type)) return undefined;
+function formFor(command: Command, books: Books) {
+  const { type, id } = command;
+  if (!/\.(create|update)$/.test(type) || 'returnedOn' in command) return undefined;
   if (books.row('items', id)) return { name: 'ItemForm', params: { itemId: id } } as const;
   if (books.row('sales', id)) return { name: 'SaleForm', params: { saleId: id } } as const;
   if (books.row('expenses', id)) return { name: 'ExpenseForm', params: { expenseId: id } } as const;

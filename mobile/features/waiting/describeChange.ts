@@ -36,6 +36,11 @@ const icons = {
 
 const subjectOf = (command: Command) => command.type.split('.')[0] as keyof typeof icons;
 
+function actionOf(command: Command): string {
+  if (command.type !== 'sale.update' || command.returnedOn === undefined) return actions[command.type];
+  return command.returnedOn ? 'Return' : 'Return taken back';
+}
+
 function nameOf(command: Command, books: Books): string | null | undefined {
   switch (subjectOf(command)) {
     case 'booth':
@@ -57,7 +62,7 @@ function nameOf(command: Command, books: Books): string | null | undefined {
 /** A change in the vendor's words: "New sale: Brass lamp". */
 export function describeChange(command: Command, books: Books): { title: string; icon: IconName } {
   const name = nameOf(command, books);
-  return { title: actions[command.type] + (name ? `: ${name}` : ''), icon: icons[subjectOf(command)] };
+  return { title: actionOf(command) + (name ? `: ${name}` : ''), icon: icons[subjectOf(command)] };
 }
 
 /** Enough to recognise a refused change by, or to enter it again. */

@@ -34,7 +34,7 @@ export function useWaitingSummary(): WaitingSummary {
 
   if (failed > 0 || unreadable) {
     const words = failed > 0 ? `${changes(failed)} not accepted` : 'Some changes cannot be read';
-    return { words, icon: 'warning-outline', count, needsNotice: true };
+    return { words, icon: 'warning-outline', count: failed, needsNotice: true };
   }
   if (trouble) {
     const words = pending > 0 ? `${trouble.title}, ${changes(pending)} waiting` : trouble.title;

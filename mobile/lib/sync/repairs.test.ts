@@ -90,6 +90,7 @@ it.each([
   await edit({ priceCents: 2000 });
   await phone.sync();
   expect(await storedOwn()).toMatchObject({ quantity: 1, priceCents: 700 });
+  expect(phone.engine.snapshot.countedBooks.row('sales', own.id)).toEqual(await storedOwn());
   const [{ key, delivery }] = phone.outbox;
   expect(delivery).toMatchObject({ problem: { message: 'No more of “Jar” left.' } });
 

@@ -2,7 +2,7 @@
 import type { Kind } from '@booth/core/records';
 import { BooksView, type Books } from './books';
 import { RowCache } from './cache';
-import { hasFailed, type OutboxEntry } from './entry';
+import { hasFailed, heldEntries, rowHeldUpBy, type OutboxEntry } from './entry';
 import { Outbox, type Rewrite } from './outbox';
 import type { Storage } from './storage';
 
@@ -26,7 +26,7 @@ export class Replica {
     return new Replica(userId, cache, outbox, onChange);
   }
 
-  /** Refused changes stay on screen, so that nothing typed is lost, but no total counts them. */
+  /** Refused changes stay on screen, so that nothing typed is lost, but no total counts them or what waits for them. */
   get countedBooks(): Books {
     return (this.viewWithoutFailed ?? this.view).books;
   }
@@ -41,7 +41,7 @@ export class Replica {
   async append(entries: readonly OutboxEntry[]): Promise<void> {
     await this.outbox.append(entries);
     this.view.add(entries);
-    this.viewWithoutFailed?.add(entries);
+    this.viewWithoutFailed?.add(this.counted(entries));
     this.onChange();
   }
 
@@ -64,9 +64,14 @@ export class Replica {
     this.onChange();
   }
 
+  private counted(entries: readonly OutboxEntry[]): OutboxEntry[] {
+    const held = heldEntries(this.outbox.entries, rowHeldUpBy);
+    return entries.filter((entry) => !hasFailed(entry) && !held.has(entry));
+  }
+
   private rebuildViews(pulledKinds: Kind[]): void {
     const { entries } = this.outbox;
-    const counted = entries.filter((entry) => !hasFailed(entry));
+    const counted = this.counted(entries);
     this.view.rebuild(this.cache.ledger, entries, pulledKinds);
     this.viewWithoutFailed = counted.length < entries.length ? new BooksView(this.userId) : undefined;
     this.viewWithoutFailed?.rebuild(this.cache.ledger, counted, pulledKinds);

@@ -18,10 +18,9 @@ function Refusal({ entry, problem }: { entry: OutboxEntry; problem: Problem }) {
   const remedy = useRemedy(entry);
   const money = useMoneyFormat();
   const counted = useCountedBooks().row('sales', entry.command.id);
-  const advice =
-    counted?.returnedOn === null
-      ? `It still counts as ${counted.quantity} for ${money(counted.priceCents)}.`
-      : remedy?.advice;
+  const advice = counted
+    ? `It still counts as ${counted.quantity} for ${money(counted.priceCents)}${counted.returnedOn ? ', returned' : ''}.`
+    : remedy?.advice;
   return (
     <Notice
       tone="red"

@@ -44,7 +44,7 @@ export function LineEditor({ statement }: { statement: Statement }) {
         item={item}
         rates={rates}
         priceRef={priceRef}
-        onQuantity={(quantity) => change({ quantity })}
+        onQuantity={statement.changeQuantity}
         onEnter={statement.commit}
       />
       {isCorrecting && (

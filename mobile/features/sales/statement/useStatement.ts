@@ -9,7 +9,14 @@ import { haptics } from '@/lib/device/haptics';
 import { newId } from '@/lib/device/newId';
 import { FieldReader, type FieldErrors } from '@/lib/forms/fieldReader';
 import type { PlacedSale } from '../form/saleCommands';
-import { blankEntry, entryOf, noRates, readEntry, type SaleEntry } from '../form/saleEntry';
+import {
+  amountsAtQuantity,
+  blankEntry,
+  entryOf,
+  noRates,
+  readEntry,
+  type SaleEntry,
+} from '../form/saleEntry';
 import { checkLine } from './checkLine';
 import { useStatementDraft } from './useStatementDraft';
 
@@ -42,6 +49,13 @@ export function useStatement(boothId: string) {
     setErrors(noErrors);
     const changed = { ...entry, ...typed };
     update(correction ? { correction: { ...correction, entry: changed } } : { entry: changed });
+  }
+
+  /** A price copied from the statement stays. One that the item filled in follows the quantity, as on a new line. */
+  function changeQuantity(quantity: number) {
+    const line = lines.find(({ id }) => id === correction?.lineId);
+    const isAskingPrice = line && item && line.priceCents === item.priceCents * line.quantity;
+    change({ quantity, ...(isAskingPrice && amountsAtQuantity(line, entry, quantity)) });
   }
 
   /** Nothing is sold until the statement is saved, so a repeated item is pointed to its other line. */
@@ -102,6 +116,7 @@ export function useStatement(boothId: string) {
     isTypingNextLine: Boolean(draft.entry.itemId || draft.entry.freeTitle.trim() || draft.entry.price),
     unitsFree,
     change,
+    changeQuantity,
     commit,
     correct,
     open: correction ? moveCorrection : correct,
