@@ -12,8 +12,8 @@ const fullDrawDistance = 400;
 const drawnFurther = (distance: number) => Math.min(distance + 80, fullDrawDistance);
 const shortestRow = 52;
 const restMs = 100;
-/** Longer than the gap between two keys, or a screen's slide out of sight. */
-const longRestMs = 600;
+/** Longer than the gap between two keys. */
+const restInSearchMs = 600;
 
 interface ListProps<Row> extends Omit<FlashListProps<Row>, 'onScroll'> {
   data: readonly Row[];
@@ -60,7 +60,7 @@ export function List<Row>({ question = '', isSearched, data, ...props }: ListPro
   useEffect(() => {
     const next = isShown ? drawnFurther(drawDistance) : 0;
     if (next === drawDistance) return;
-    const timer = setTimeout(() => setDrawDistance(next), isSearched || !isShown ? longRestMs : restMs);
+    const timer = setTimeout(() => setDrawDistance(next), isSearched && isShown ? restInSearchMs : restMs);
     return () => clearTimeout(timer);
   }, [question, isSearched, isShown, drawDistance]);
 
@@ -74,7 +74,7 @@ export function List<Row>({ question = '', isSearched, data, ...props }: ListPro
       overrideProps={aScreenfulAtOnce}
       drawDistance={drawDistance}
       // Spare rows are drawn again with the rest.
-      maxItemsInRecyclePool={drawDistance > 0 ? 2 : 0}
+      maxItemsInRecyclePool={1}
       onScroll={({ nativeEvent }) => {
         isScrolled.current = nativeEvent.contentOffset.y !== 0;
         setDrawDistance(drawnFurther);
