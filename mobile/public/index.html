@@ -26,7 +26,7 @@
        * is a tab that is not showing.
        */
       [aria-hidden='true'][style*='display: none'],
-      [style*='z-index: -1'] > [aria-hidden='true'] {
+      [style*='z-index: -1'] {
         display: flex !important;
         visibility: hidden;
       }
