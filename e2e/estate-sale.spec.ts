@@ -137,3 +137,34 @@ test('a lot bought with no signal is priced, tagged and put out in two booths', 
     await expect(words(device, 'Pending')).toHaveCount(0);
   }
 });
+
+test('a removed find leaves the run and its lot, and its toast stays behind', async ({
+  page,
+  vendor,
+  openApp,
+}) => {
+  await openApp(vendor);
+  await openTab(page, 'Items');
+  await tap(page, /^Quick add/);
+  await tap(page, 'Start adding');
+  for (const title of ['Crock', 'Quilt', 'Radio']) {
+    await field(page, 'Title').fill(title);
+    await tap(page, 'Next find');
+    await expect(field(page, 'Title')).toHaveValue('');
+  }
+  await tap(page, /Quilt/);
+  await tap(page, 'More actions');
+  await tap(page, 'Remove');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await tap(page, 'Edit');
+  await expect(button(page, 'Save')).toBeVisible();
+  // Sooner than the toast would go by itself.
+  await expect(button(page, 'Undo')).toBeHidden({ timeout: 4_000 });
+  await tap(page, 'Back');
+  await tap(page, 'Back');
+
+  await page.getByRole('switch', { name: 'Bought as a lot' }).click();
+  await field(page, 'Total paid').fill('30');
+  await tap(page, 'Split $30.00 over 2 finds');
+  await expect(words(page, /^Cost /)).toHaveText(['Cost $15.00', 'Cost $15.00']);
+});

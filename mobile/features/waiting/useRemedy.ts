@@ -13,7 +13,7 @@ interface Remedy {
   advice?: string;
 }
 
-/** The likeliest way to keep a refused record, where that is neither editing it nor sending it again. */
+/** The likeliest way to keep a refused find or sale, short of editing it. */
 export function useRemedy({ key, command, delivery }: OutboxEntry): Remedy | undefined {
   const books = useBooks();
   const { open } = useBoothScope();
