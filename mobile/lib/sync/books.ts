@@ -18,6 +18,8 @@ export interface Books {
   lastKnown<K extends Kind>(kind: K, id: string | null | undefined): Rows[K] | undefined;
   /** The sales that count against the item's stock. */
   salesOf(itemId: string): readonly Sale[];
+  /** With the refused ones, as they were typed. */
+  shownSalesOf(itemId: string): readonly Sale[];
   itemWithSku(boothId: string, sku: string): Item | undefined;
 }
 
@@ -82,6 +84,7 @@ export class BooksView {
       },
       lastKnown,
       salesOf: (itemId) => this.ledger.rowsAt('sales', itemId),
+      shownSalesOf: (itemId) => this.ledger.shownSalesOf(itemId),
       itemWithSku: (boothId, sku) => this.ledger.rowsAt('items', skuLookup(boothId, sku))[0],
     };
   }

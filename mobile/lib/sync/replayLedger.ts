@@ -14,6 +14,10 @@ export class ReplayLedger extends LedgerOverlay {
     return this.salesBeforeRefusal.has(saleId);
   }
 
+  shownSalesOf(itemId: string): readonly Sale[] {
+    return super.rowsAt('sales', itemId);
+  }
+
   override rowsAt<K extends Kind>(kind: K, lookup: string): readonly Rows[K][] {
     const shown = super.rowsAt(kind, lookup);
     if (kind !== 'sales' || this.salesBeforeRefusal.size === 0) return shown;

@@ -3,22 +3,25 @@ import { groupThousands } from '@booth/core/money';
 import type { Sale } from '@booth/core/records';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { SectionCard } from '@/components/SectionCard';
 import { SyncMark } from '@/components/SyncMark';
 import { Text } from '@/components/Text';
-import { useRows } from '@/hooks/useBooks';
 import { useMoneyFormat } from '@/hooks/useCurrency';
+import { useAppSelector } from '@/hooks/useStore';
 import { useSyncState } from '@/hooks/useSync';
 
 const salesAtOnce = 10;
 
 export function SaleHistory({ itemId }: { itemId: string }) {
   const [shownCount, setShownCount] = useState(salesAtOnce);
-  const sales = useRows('sales')
-    .filter((sale) => sale.itemId === itemId)
-    .sort((a, b) => Date.parse(b.soldAt) - Date.parse(a.soldAt));
+  const sales = useAppSelector(
+    ({ sync }) =>
+      [...sync.books.shownSalesOf(itemId)].sort((a, b) => Date.parse(b.soldAt) - Date.parse(a.soldAt)),
+    shallowEqual,
+  );
   return (
     <SectionCard title="Sale history" tone="green">
       {sales.length === 0 && <Text color="muted">No sales yet.</Text>}
