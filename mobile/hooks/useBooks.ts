@@ -14,6 +14,10 @@ export const useRows = <K extends Kind>(kind: K): readonly Rows[K][] =>
 export const useRow = <K extends Kind>(kind: K, id: string | null | undefined): Rows[K] | undefined =>
   useAppSelector((state) => state.sync.books.row(kind, id));
 
+/** The sale without any change that the server refused. */
+export const useCountedSale = (id: string | undefined): Sale | undefined =>
+  useAppSelector((state) => state.sync.countedBooks.row('sales', id));
+
 /** A refused sale can name an item that another phone has deleted. */
 export const useSoldItem = ({ itemId }: Pick<Sale, 'itemId'>): Item | undefined =>
   useAppSelector((state) => state.sync.books.lastKnown('items', itemId));

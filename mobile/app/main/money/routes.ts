@@ -1,5 +1,4 @@
-import type { Month } from '@booth/core/calendar';
-import type { DayRange } from '@booth/core/calendar';
+import type { DayRange, Month } from '@booth/core/calendar';
 import type { Period } from '@booth/core/reports/periods';
 import { lazyScreen } from '../../navigation/lazyScreen';
 import type { Screens } from '../../navigation/routes';

@@ -1,23 +1,21 @@
 import type { Problem } from '@booth/core/wire';
 import { Notice } from '@/components/Notice';
 import { useRemedy } from '@/features/waiting/useRemedy';
-import { useCountedBooks } from '@/hooks/useBooks';
+import { useCountedSale } from '@/hooks/useBooks';
 import { useMoneyFormat } from '@/hooks/useCurrency';
-import { useAppSelector } from '@/hooks/useStore';
-import { hasFailed, type OutboxEntry } from '@/lib/sync/entry';
+import { useFailedEntry } from '@/hooks/useSync';
+import type { OutboxEntry } from '@/lib/sync/entry';
 
 /** Draws nothing unless the server refused this sale. */
 export function RefusedSale({ saleId }: { saleId: string }) {
-  const entry = useAppSelector(({ sync }) =>
-    sync.outbox.find((waiting) => waiting.command.id === saleId && hasFailed(waiting)),
-  );
+  const entry = useFailedEntry(saleId);
   return entry?.delivery.state === 'failed' && <Refusal entry={entry} problem={entry.delivery.problem} />;
 }
 
 function Refusal({ entry, problem }: { entry: OutboxEntry; problem: Problem }) {
   const remedy = useRemedy(entry);
   const money = useMoneyFormat();
-  const counted = useCountedBooks().row('sales', entry.command.id);
+  const counted = useCountedSale(entry.command.id);
   const advice = counted
     ? `It still counts as ${counted.quantity} for ${money(counted.priceCents)}${counted.returnedOn ? ', returned' : ''}.`
     : remedy?.advice;

@@ -1,10 +1,9 @@
 import type { Item, Sale } from '@booth/core/records';
 import { unitsLeft } from '@booth/core/stock';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRow } from '@/hooks/useBooks';
+import { useCountedSale, useRow } from '@/hooks/useBooks';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useAppSelector } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
 import { announce } from '@/lib/device/announce';
 import { editSale, recordSale } from './saleCommands';
@@ -32,7 +31,7 @@ export function useSaleForm({ sale, isLinking, itemId, boothId }: SaleStart) {
   const allowLeaving = useLeaveGuard(form.isDirty, form.discard);
   const item = useRow('items', form.values.itemId);
   const booth = useRow('booths', form.values.boothId);
-  const counted = useAppSelector(({ sync }) => sync.countedBooks.row('sales', sale?.id));
+  const counted = useCountedSale(sale?.id);
 
   // A sale being linked has its amounts from the statement, and only its count is still to be told.
   const changeQuantity = (quantity: number) =>
